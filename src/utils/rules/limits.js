@@ -1,0 +1,19 @@
+/** Text lengths are in Unicode code points, after trimming. */
+export const LIMITS = {
+  displayName: { min: 2, max: 30 },
+  aceOther: { max: 60 },
+  bio: { max: 500 },
+  message: { min: 1, max: 2000 },
+  cityQuery: { min: 1, max: 120 },
+  age: { min: 18, max: 120 },
+  /** The top of the range means "and over". */
+  ageFilter: { min: 18, max: 99 },
+  distanceKm: { min: 5, max: 500 },
+  photos: { min: 1, max: 6, unattached: 30 },
+  upload: { megabytes: 20, megapixels: 64 },
+  storedPhoto: { pixels: 1600, bytes: 2_000_000 },
+  codeDigits: 6,
+};
+
+export const UPLOAD_BYTES = LIMITS.upload.megabytes * 1024 * 1024;
+export const UPLOAD_TOO_LARGE = `This photo is over ${LIMITS.upload.megabytes} MB. Choose a smaller one.`;

@@ -1,0 +1,18 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits.js';
+import { text } from './fields.js';
+
+export const messageText = text(LIMITS.message);
+export const sequenceNumber = z.int32('Send a sequence number.').min(0, 'Send a sequence number.');
+
+export const outgoingMessage = z.object({
+  id: z.string().regex(/^[\w-]{1,64}$/),
+  matchId: z.string(),
+  text: messageText,
+});
+
+export const readMark = z.object({ matchId: z.string(), upTo: sequenceNumber });
+
+/** @typedef {z.infer<typeof outgoingMessage>} OutgoingMessage */
+/** @typedef {'match_not_active' | 'invalid' | 'rate_limited' | 'unavailable'} SendError */
+/** @typedef {{id: string, sentAt: string, seq: number} | {id: string, error: SendError}} SendAck */
