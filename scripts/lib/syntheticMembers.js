@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { randomLcg, randomNormal } from 'd3-random';
+import { sql } from 'kysely';
+import { readCities } from '../../server/services/cities/cityData.js';
+import { utcDate } from '../../src/utils/rules/age.js';
+import { snapToGrid } from '../../src/utils/rules/grid.js';
+
+/** @import { Database } from '../../server/services/database/database.js' */
+
+const DAY_MS = 86_400_000;
+
+// The chance of each answer. These are guesses, chosen to give both common and rare identities.
+const ACE = {
+  asexual: 0.55,
+  demisexual: 0.3,
+  graysexual: 0.2,
+  fraysexual: 0.02,
+  lithosexual: 0.015,
+  myrsexual: 0.01,
+  requissexual: 0.005,
+  other: 0.03,
+};
+const ROMANTIC = {
+  romantic: 0.5,
+  aromantic: 0.22,
+  aroflux: 0.05,
+  'aro-spike': 0.02,
+  recipromantic: 0.02,
+  autoromantic: 0.01,
+  other: 0.05,
+};
+const ATTITUDES = {
+  indifferent: 0.35,
+  averse: 0.25,
+  repulsed: 0.2,
+  favorable: 0.12,
+  ambivalent: 0.1,
+};
+
+/**
+ * Makes members for the demo and the benchmarks, placed by real city populations.
+ * @param {number} seed
+ */
+export function memberMaker(seed) {
+  const random = randomLcg(seed);
+  const scatter = randomNormal.source(random)(0, 0.06);
+  const cities = readCities();
+  // Each city appears once per 5,000 people, so a uniform draw is weighted by population.
+  const tickets = cities.flatMap((city) => Array(Math.round(city.population / 5000)).fill(city));
+
+  /**
+   * @template T
+   * @param {readonly T[]} options
+   */
+  const pick = (options) => options[Math.floor(random() * options.length)];
+  /** @param {Record<string, number>} chances */
+  const some = (chances) => Object.keys(chances).filter((code) => random() < chances[code]);
+  /** @param {{lat: number, lng: number}} centre */
+  const near = ({ lat, lng }) =>
+    snapToGrid({
+      lat: Math.max(-90, Math.min(90, lat + scatter())),
+      lng: ((lng + scatter() + 540) % 360) - 180,
+    });
+
+  function member() {
+    const aceIdentities = some(ACE);
+    return {
+      userId: randomUUID(),
+      displayName: 'Synthetic member',
+      bio: 'A line or two about what they enjoy, and what they hope to find here. '
+        .repeat(random() * 4)
+        .trim(),
+      birthDate: utcDate(new Date(Date.now() - (18.1 + 52 * random() ** 2.5) * 365.25 * DAY_MS)),
+      intent: pick(['romance', 'friendship', 'both', 'both']),
+      aceIdentities: aceIdentities.length > 0 ? aceIdentities : ['asexual'],
+      romanticIdentities: some(ROMANTIC),
+      sexAttitudes: some(ATTITUDES),
+      incognito: random() < 0.05,
+      ...near(pick(tickets)),
+      lastActiveAt: new Date(Date.now() - 90 * DAY_MS * random() ** 2),
+    };
+  }
+
+  return { random, pick, near, member };
+}
+
+/** @typedef {ReturnType<ReturnType<typeof memberMaker>['member']>} SyntheticMember */
+
+/**
+ * Stores members in bulk. Their addresses are under .invalid, which can never receive mail.
+ * @param {Database} db
+ * @param {SyntheticMember[]} members
+ */
+export const insertMembers = (db, members) =>
+  sql`
+    with given as (
+      select * from json_to_recordset(${JSON.stringify(members)}::text::json) as given (
+        "userId" uuid, "displayName" text, bio text, "birthDate" date, intent text,
+        "aceIdentities" text[], "romanticIdentities" text[], "sexAttitudes" text[],
+        incognito boolean, lat float8, lng float8, "lastActiveAt" timestamptz
+      )
+    ), accounts as (
+      insert into users select "userId", "userId" || '@sample.invalid', now() from given
+    )
+    insert into profiles (
+      user_id, display_name, bio, birth_date, intent, ace_identities, romantic_identities,
+      sex_attitudes, incognito, lat, lng, last_active_at, location_updated_at
+    )
+    select *, now() from given`.execute(db);

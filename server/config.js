@@ -1,0 +1,101 @@
+import { resolve } from 'node:path';
+import envPaths from 'env-paths';
+import ipaddr from 'ipaddr.js';
+import * as z from 'zod';
+import { StartupError } from './errors.js';
+
+/** Each setting with its help text. */
+export const SETTINGS = {
+  HOST: 'Address to listen on (default 127.0.0.1)',
+  PORT: 'Port to listen on (default 3000)',
+  DATA_DIR:
+    "Folder for photos, the secret key and the embedded database (default: this user's data folder)",
+  DATABASE_URL: 'Use this PostgreSQL instead of the embedded database',
+  SMTP_URL: 'Send sign-in codes through this mail server instead of printing them',
+  MAIL_FROM: 'Sender of those emails; required with SMTP_URL',
+  TRUST_PROXY: 'Comma-separated proxies whose X-Forwarded-For is believed (default loopback)',
+};
+
+const PORT_MESSAGE = 'must be a number from 0 to 65535';
+const PROXY_NAMES = ['loopback', 'linklocal', 'uniquelocal'];
+
+/** @param {string} host */
+const isLoopback = (host) =>
+  host === 'localhost' || (ipaddr.isValid(host) && ipaddr.process(host).range() === 'loopback');
+
+/** @param {string} proxy */
+const isProxy = (proxy) =>
+  PROXY_NAMES.includes(proxy) ||
+  (/[.:]/.test(proxy) &&
+    !proxy.endsWith('/0') &&
+    (ipaddr.isValid(proxy) || ipaddr.isValidCIDR(proxy)));
+
+/** @param {...string} schemes */
+const urlOf = (...schemes) =>
+  z
+    .string()
+    .refine(
+      (url) => schemes.some((scheme) => url.startsWith(scheme)) && URL.canParse(url),
+      `must be a URL that starts with ${schemes.join(' or ')}`,
+    );
+
+const settings = z
+  .object({
+    HOST: z
+      .union([z.ipv4(), z.ipv6(), z.hostname()], 'must be an IP address or a host name')
+      .default('127.0.0.1'),
+    PORT: z.coerce
+      .number(PORT_MESSAGE)
+      .int(PORT_MESSAGE)
+      .min(0, PORT_MESSAGE)
+      .max(65535, PORT_MESSAGE)
+      .default(3000),
+    DATA_DIR: z.string().default(envPaths('asexual-dating', { suffix: '' }).data),
+    DATABASE_URL: urlOf('postgres://', 'postgresql://').optional(),
+    SMTP_URL: urlOf('smtp://', 'smtps://').optional(),
+    MAIL_FROM: z
+      .string()
+      .regex(/^.*\S@\S.*$/, 'must hold an email address')
+      .optional(),
+    TRUST_PROXY: z
+      .string()
+      .default('loopback')
+      .transform((list) => list.split(',').map((proxy) => proxy.trim()))
+      .refine(
+        (proxies) => proxies.every(isProxy),
+        `must list IP addresses, CIDR ranges, ${PROXY_NAMES.join(', ')}`,
+      ),
+  })
+  .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {
+    path: ['MAIL_FROM'],
+    error: 'is required when SMTP_URL is set',
+  })
+  .refine(({ SMTP_URL, HOST }) => SMTP_URL || isLoopback(HOST), {
+    path: ['HOST'],
+    error: 'must be a loopback address until SMTP_URL is set, as sign-in codes are only printed',
+  });
+
+/**
+ * Blank settings count as unset. Errors never repeat a value, which may hold a password.
+ * @param {Record<string, string | undefined>} env
+ */
+export function readConfig(env) {
+  const given = Object.keys(SETTINGS).map((name) => [name, env[name]?.trim() || undefined]);
+  const { data, error } = settings.safeParse(Object.fromEntries(given));
+  if (error) {
+    throw new StartupError(
+      error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`).join('\n'),
+    );
+  }
+  return {
+    host: data.HOST,
+    port: data.PORT,
+    dataDir: resolve(data.DATA_DIR),
+    databaseUrl: data.DATABASE_URL,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    trustProxy: data.TRUST_PROXY,
+  };
+}
+
+/** @typedef {ReturnType<typeof readConfig>} Config */

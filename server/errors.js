@@ -1,0 +1,63 @@
+/** @import { Failure } from '../src/utils/rules/schemas/replies.js' */
+
+const STATUS = {
+  unauthorized: 401,
+  not_found: 404,
+  too_large: 413,
+  invalid: 422,
+  rate_limited: 429,
+  internal: 500,
+  unavailable: 503,
+};
+
+/** A refusal that is safe to show to the member. */
+export class ApiError extends Error {
+  /**
+   * @param {Failure} body
+   * @param {{cause?: unknown, retryAfter?: number}} [details] `retryAfter` is in seconds.
+   */
+  constructor(body, { cause, retryAfter } = {}) {
+    super(body.message, { cause });
+    this.body = body;
+    this.status = STATUS[body.error];
+    this.retryAfter = retryAfter;
+  }
+}
+
+/** A reason not to start that the host can fix. It is printed without a stack trace. */
+export class StartupError extends Error {}
+
+export const unauthorized = () =>
+  new ApiError({ error: 'unauthorized', message: 'Sign in to continue.' });
+
+/** The one reply for anything missing or hidden, so that the two cannot be told apart. */
+export const notFound = () =>
+  new ApiError({ error: 'not_found', message: 'This is no longer available.' });
+
+/**
+ * @param {Record<string, string>} fields
+ * @param {Pick<Failure, 'candidates'>} [extra]
+ */
+export const invalid = (fields, extra) =>
+  new ApiError({ error: 'invalid', message: Object.values(fields)[0], fields, ...extra });
+
+/**
+ * @param {string} field
+ * @param {string} message
+ */
+export const tooLarge = (field, message) =>
+  new ApiError({ error: 'too_large', message, fields: { [field]: message } });
+
+/**
+ * @param {string} message
+ * @param {unknown} cause
+ */
+export const unavailable = (message, cause) =>
+  new ApiError({ error: 'unavailable', message }, { cause });
+
+/**
+ * The `code` that Node, PostgreSQL and Fastify put on their errors.
+ * @param {unknown} error
+ */
+export const codeOf = (error) =>
+  error instanceof Object && 'code' in error ? String(error.code) : undefined;

@@ -1,0 +1,171 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
+import { request } from 'node:http';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { freePort } from '../scripts/lib/freePort.js';
+import { startPostgres } from '../scripts/lib/postgres.js';
+import { eventually } from './testing/eventually.js';
+import { serverProcess } from './testing/serverProcess.js';
+import { POSTGRES_URL, emptyStorage, tempFolder } from './testing/storage.js';
+
+async function running(t, env) {
+  const server = serverProcess(env ?? (await emptyStorage()));
+  t.after(() => server.kill());
+  return server.start();
+}
+
+test('after each of ten kill -9s, everything acknowledged is there, once', async (t) => {
+  const server = await running(t);
+  const { a, b, matchId } = await server.matchedPair();
+  const acknowledged = new Map();
+  const liked = [];
+  let unanswered = [];
+
+  for (let round = 0; round < 10; round++) {
+    const others = await server.joinMany(6);
+    const socket = await a.connect();
+    const outbox = [...unanswered, ...Array.from({ length: 40 }, () => randomUUID())];
+    const target = acknowledged.size + 3 + round * 2;
+
+    await Promise.allSettled([
+      ...others.map((other) => b.like(other).then(() => liked.push(other.id))),
+      ...outbox.map(async (id) => {
+        const { seq } = await socket.say(matchId, id, id);
+        acknowledged.set(id, seq);
+        if (acknowledged.size === target) server.kill();
+      }),
+    ]);
+    await server.kill();
+    unanswered = outbox.filter((id) => !acknowledged.has(id));
+    await server.start();
+
+    const stored = [];
+    for (let page = { hasMore: true }; page.hasMore; stored.push(...page.items)) {
+      page = await b.get(`/matches/${matchId}/messages?after=${stored.length}`);
+    }
+    assert.deepEqual(
+      stored.map(({ seq }) => seq),
+      stored.map((_, index) => index + 1),
+    );
+    assert.equal(new Set(stored.map(({ id }) => id)).size, stored.length);
+    for (const [id, seq] of acknowledged) assert.equal(stored[seq - 1]?.id, id);
+    const sent = await b.ids('/likes/sent');
+    for (const id of liked) assert.equal(sent.filter((other) => other === id).length, 1);
+  }
+  assert.ok(liked.length > 0 && acknowledged.size >= 120);
+});
+
+test('a second server on the same DATA_DIR stops, even while the first is paused', async (t) => {
+  const env = await emptyStorage();
+  const first = await running(t, env);
+  const member = await first.join();
+  process.kill(first.pid, 'SIGSTOP');
+  await assert.rejects(
+    serverProcess(env).start(),
+    /Exit code 1[^]*Another server is already using DATA_DIR/,
+  );
+  process.kill(first.pid, 'SIGCONT');
+  assert.ok((await member.get('/me')).profile);
+});
+
+test('a crash during the very first start needs no cleanup', async (t) => {
+  const env = await emptyStorage();
+  const doomed = serverProcess(env);
+  const started = doomed.start().catch(() => {});
+  await eventually(() => assert.match(doomed.output.join(), /Preparing/));
+  await sleep(1500);
+  await Promise.all([doomed.kill(), started]);
+  assert.ok((await (await running(t, env)).join()).id);
+});
+
+test('SIGTERM lets a request in flight finish', async (t) => {
+  const server = await running(t);
+  const member = await server.join();
+  const socket = await member.connect();
+  const body = JSON.stringify({ bio: 'Saved at the last moment' });
+  const slow = request(`${server.url}/profile`, {
+    method: 'PATCH',
+    headers: {
+      authorization: `Bearer ${member.accessToken}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    },
+  });
+  await once(slow, 'continue');
+  slow.write(body.slice(0, 5));
+
+  const exited = server.kill('SIGTERM');
+  await socket.closed();
+  slow.end(body.slice(5));
+  const [response] = await once(slow, 'response');
+  assert.deepEqual([response.resume().statusCode, await exited], [200, 0]);
+
+  await server.start();
+  assert.equal((await member.get('/me')).profile.bio, 'Saved at the last moment');
+});
+
+test('a setting that cannot work stops start-up and is named', async (t) => {
+  const file = join(tempFolder(), 'file');
+  writeFileSync(file, '');
+  const { port } = new URL((await running(t)).url);
+  const cases = [
+    [{ PORT: 'eighty' }, /PORT must be a number/],
+    [{ PORT: port }, /PORT \d+ is already in use/],
+    [{ DATA_DIR: join(file, 'inside') }, /DATA_DIR .* cannot be written/],
+    [
+      { DATABASE_URL: `postgres://sam:hunter2@127.0.0.1:${await freePort()}/db` },
+      /DATABASE_URL cannot be used.*ECONNREFUSED/,
+    ],
+  ];
+  for (const [setting, message] of cases) {
+    const error = await serverProcess({ ...(await emptyStorage()), ...setting })
+      .start()
+      .then(assert.fail, (failure) => failure);
+    assert.match(error.message, message);
+    assert.doesNotMatch(error.message, /hunter2|\n +at /);
+  }
+});
+
+test(
+  'while PostgreSQL is away errors are clear, and afterwards nobody is signed out',
+  { skip: !POSTGRES_URL && 'runs with npm run test:postgres' },
+  async (t) => {
+    const postgres = await startPostgres();
+    t.after(postgres.remove);
+    const server = await running(t, {
+      DATA_DIR: tempFolder(),
+      PORT: '0',
+      DATABASE_URL: postgres.url,
+    });
+    const { a, b, matchId } = await server.matchedPair();
+    const socket = await a.connect();
+    await socket.settle();
+    const refresh = () => a.request('POST', '/auth/refresh', { refreshToken: a.refreshToken });
+
+    postgres.stop();
+    for (const reply of [
+      await a.request('GET', '/health'),
+      await a.request('GET', '/me'),
+      await refresh(),
+    ]) {
+      assert.deepEqual([reply.status, reply.body.error], [503, 'unavailable']);
+    }
+    assert.deepEqual(await socket.say(matchId, 'private words', 'one'), {
+      id: 'one',
+      error: 'unavailable',
+    });
+    await assert.rejects(b.connect(), { message: 'unavailable' });
+
+    postgres.start();
+    assert.equal((await socket.say(matchId, 'private words', 'one')).seq, 1);
+    assert.deepEqual([(await b.get('/matches')).unreadTotal, (await refresh()).status], [1, 200]);
+    const log = server.output.filter((line) => !line.startsWith('Sign-in code')).join('\n');
+    assert.match(log, /unavailable/);
+    for (const secret of ['private words', a.email, a.accessToken, a.refreshToken, a.id])
+      assert.equal(log.includes(secret), false);
+  },
+);

@@ -1,0 +1,111 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { assertRefused, newEmail } from '../../testing/client.js';
+import { startMailbox } from '../../testing/mailbox.js';
+import { MINUTE, startTestServer } from '../../testing/testServer.js';
+
+const server = await startTestServer();
+after(server.close);
+
+const verify = (email, code) =>
+  server.guest().request('POST', '/auth/email/verify', { email, code });
+const wrong = (code) => String((Number(code) + 1) % 1e6).padStart(6, '0');
+
+test('a code signs in once', async () => {
+  const email = newEmail();
+  const code = await server.askForCode(email);
+  const { status, body } = await verify(email, code);
+  assert.equal(status, 200);
+  assert.deepEqual(Object.keys(body).sort(), [
+    'accessToken',
+    'expiresIn',
+    'hasProfile',
+    'refreshToken',
+    'user',
+  ]);
+  assert.deepEqual([body.expiresIn, body.hasProfile, body.user.status], [900, false, 'active']);
+  assertRefused(await verify(email, code), 'code');
+});
+
+test('case and spaces in the email and the code make no difference', async () => {
+  const member = await server.join();
+  await server
+    .guest()
+    .ok('POST', '/auth/email/start', { email: `  ${member.email.toUpperCase()} ` });
+  const code = server.codesFor(member.email).at(-1);
+  const { body } = await verify(member.email, ` ${code.slice(0, 3)} ${code.slice(3)}\n`);
+  assert.deepEqual([body.user.id, body.hasProfile], [member.id, true]);
+});
+
+test('the fifth try works and the sixth does not, even when guesses are simultaneous', async () => {
+  for (const [misses, status] of [
+    [4, 200],
+    [5, 422],
+  ]) {
+    const email = newEmail();
+    const code = await server.askForCode(email);
+    await Promise.all(Array.from({ length: misses }, () => verify(email, wrong(code))));
+    assert.equal((await verify(email, code)).status, status);
+  }
+});
+
+test('a code lasts ten minutes', async () => {
+  const [early, late] = [newEmail(), newEmail()];
+  const codes = [await server.askForCode(early), await server.askForCode(late)];
+  server.advanceClock(9.5 * MINUTE);
+  assert.equal((await verify(early, codes[0])).status, 200);
+  server.advanceClock(0.5 * MINUTE);
+  assertRefused(await verify(late, codes[1]), 'code', /expired/);
+});
+
+test('known and unknown addresses get the same replies', async () => {
+  const known = (await server.join()).email;
+  const probe = async (email) => {
+    const guess = await verify(email, '000000');
+    const ask = await server.guest().request('POST', '/auth/email/start', { email });
+    return [guess.status, guess.body, ask.status, ask.body];
+  };
+  assert.deepEqual(await probe(known), await probe(newEmail()));
+});
+
+test('neither a pending address nor its code is stored', async () => {
+  const email = newEmail();
+  const code = await server.askForCode(email);
+  assert.doesNotMatch(await server.dump(), new RegExp(`${email}|[(,]${code}[,)]`));
+});
+
+test('text that is not one address is refused', async () => {
+  for (const email of [
+    '',
+    'sam',
+    'a@example.com\r\nBcc: b@example.com',
+    'a@example.com, b@example.com',
+    7,
+  ]) {
+    assertRefused(await server.guest().request('POST', '/auth/email/start', { email }), 'email');
+  }
+});
+
+test('with SMTP the code is emailed discreetly, and an outage costs no allowance', async (t) => {
+  const mailbox = await startMailbox();
+  const mailing = await startTestServer({ env: mailbox.env });
+  t.after(() => Promise.all([mailing.close(), mailbox.stop()]));
+  const [guest, email] = [mailing.guest(), newEmail()];
+
+  await mailbox.stop();
+  for (let attempt = 0; attempt < 6; attempt++) {
+    const { status, body } = await guest.request('POST', '/auth/email/start', { email });
+    assert.deepEqual([status, body.error], [503, 'unavailable']);
+    assert.match(body.message, /could not send the email/);
+  }
+  await mailbox.start();
+  await guest.ok('POST', '/auth/email/start', { email });
+
+  assert.deepEqual(
+    mailbox.received.map(({ to }) => to),
+    [[email]],
+  );
+  assert.doesNotMatch(mailbox.received[0].raw, /sexual|dating|\bmatch|friend/i);
+  await guest.ok('POST', '/auth/email/verify', { email, code: mailbox.lastCode() });
+  assert.doesNotMatch(mailing.output.join('\n'), new RegExp(`${email}|Sign-in code`));
+});

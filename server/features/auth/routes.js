@@ -1,0 +1,82 @@
+import * as z from 'zod';
+import {
+  codeAnswer,
+  codeRequest,
+  deleteConfirmation,
+} from '../../../src/utils/rules/schemas/account.js';
+import * as replies from '../../../src/utils/rules/schemas/replies.js';
+import { noContent } from '../../http/schemas.js';
+import { authenticate } from './accessTokens.js';
+import { issueCode, spendCode } from './codes.js';
+import { deleteAccount } from './deleteAccount.js';
+import { bearerToken } from './requireSignIn.js';
+import { endSession, findSessionId, renewSession, startSession } from './sessions.js';
+
+const refresh = z.object({ refreshToken: z.string('Send the refresh token.') });
+
+/** @type {import('../../http/types.js').Routes} */
+export function authRoutes(app, services) {
+  const config = { public: true };
+
+  app.post(
+    '/auth/email/start',
+    { config, schema: { summary: 'Email a sign-in code', body: codeRequest, response: noContent } },
+    async ({ body, ip }, reply) => {
+      await issueCode(services, body.email, ip);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/auth/email/verify',
+    {
+      config,
+      schema: {
+        summary: 'Sign in with a code',
+        body: codeAnswer,
+        response: { 200: replies.tokens },
+      },
+    },
+    async ({ body }) => {
+      await spendCode(services, body.email, body.code);
+      return startSession(services, body.email);
+    },
+  );
+
+  app.post(
+    '/auth/refresh',
+    {
+      config,
+      schema: { summary: 'Rotate the tokens', body: refresh, response: { 200: replies.tokens } },
+    },
+    ({ body }) => renewSession(services, body.refreshToken),
+  );
+
+  app.post(
+    '/auth/signout',
+    {
+      config,
+      schema: {
+        summary: 'End this sign-in, named by the refresh token or the Authorization header',
+        body: refresh.partial().nullish(),
+        response: noContent,
+      },
+    },
+    async (request, reply) => {
+      const sessionId = request.body?.refreshToken
+        ? await findSessionId(services, request.body.refreshToken)
+        : (await authenticate(services, bearerToken(request))).sessionId;
+      if (sessionId) await endSession(services, sessionId);
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete(
+    '/me',
+    { schema: { summary: 'Erase my account', body: deleteConfirmation, response: noContent } },
+    async ({ member }, reply) => {
+      await deleteAccount(services, member.userId);
+      return reply.code(204).send();
+    },
+  );
+}

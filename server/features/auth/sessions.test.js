@@ -1,0 +1,88 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { Client } from '../../testing/client.js';
+import { HOUR, MINUTE, startTestServer } from '../../testing/testServer.js';
+
+const server = await startTestServer();
+after(server.close);
+
+const refresh = ({ refreshToken }) =>
+  server.guest().request('POST', '/auth/refresh', { refreshToken });
+const statusOfMe = async (tokens) =>
+  (await new Client(server, tokens).request('GET', '/me')).status;
+
+test('an access token lasts fifteen minutes, and refreshing gives a new one', async () => {
+  const member = await server.signIn();
+  server.advanceClock(14 * MINUTE);
+  assert.equal(await statusOfMe(member), 200);
+  server.advanceClock(MINUTE + 1000);
+  assert.equal(await statusOfMe(member), 401);
+  await assert.rejects(member.connect(), { message: 'unauthorized' });
+  assert.equal(await statusOfMe((await refresh(member)).body), 200);
+});
+
+test('a refresh token works again until its successor is used; after that it ends the sign-in', async () => {
+  const first = await server.signIn();
+  await refresh(first);
+  const second = (await refresh(first)).body;
+  const third = (await refresh(second)).body;
+  const socket = await first.connect(third.accessToken);
+
+  assert.equal((await refresh(first)).status, 401);
+  assert.equal((await refresh(third)).status, 401);
+  assert.equal(await statusOfMe(third), 401);
+  await socket.closed();
+});
+
+test('two holders of one token cannot both carry on', async () => {
+  const original = await server.signIn();
+  const [mine, theirs] = [(await refresh(original)).body, (await refresh(original)).body];
+  assert.equal((await refresh(mine)).status, 200);
+  assert.equal((await refresh(theirs)).status, 401);
+});
+
+test('refresh tokens are stored only as hashes', async () => {
+  const { refreshToken } = await server.signIn();
+  assert.equal((await server.dump()).includes(refreshToken), false);
+});
+
+test('signing out ends that sign-in and its sockets at once, and no other', async () => {
+  const ways = [
+    (member) => member.ok('POST', '/auth/signout'),
+    ({ refreshToken }) => server.guest().ok('POST', '/auth/signout', { refreshToken }),
+  ];
+  for (const signOut of ways) {
+    const phone = await server.signIn();
+    const laptop = await server.signIn(phone.email);
+    const [phoneSocket, laptopSocket] = [await phone.connect(), await laptop.connect()];
+    await signOut(phone);
+
+    await phoneSocket.closed();
+    assert.deepEqual([await statusOfMe(phone), (await refresh(phone)).status], [401, 401]);
+    assert.equal(await statusOfMe(laptop), 200);
+    assert.deepEqual(await laptopSocket.settle(), { unreadTotal: 0 });
+  }
+});
+
+test('a socket is closed when its token expires', async () => {
+  const member = await server.signIn();
+  server.advanceClock(15 * MINUTE - 3000);
+  await (await member.connect()).closed();
+});
+
+test('an altered or unsigned token is refused', async () => {
+  const member = await server.signIn();
+  const [header, payload] = member.accessToken.split('.');
+  const unsigned = Buffer.from('{"alg":"none"}').toString('base64url');
+  for (const accessToken of [`${header}.${payload}.AAAA`, `${unsigned}.${payload}.`, 'nonsense']) {
+    assert.equal(await statusOfMe({ accessToken }), 401);
+  }
+});
+
+test('a sign-in left unused for ninety days expires', async () => {
+  const [kept, idle] = [await server.signIn(), await server.signIn()];
+  server.advanceClock(89 * 24 * HOUR);
+  const renewed = (await refresh(kept)).body;
+  server.advanceClock(2 * 24 * HOUR);
+  assert.deepEqual([(await refresh(renewed)).status, (await refresh(idle)).status], [200, 401]);
+});

@@ -1,0 +1,26 @@
+import { invalid } from '../../errors.js';
+import { withPairLock } from '../../people/pairLock.js';
+import { endMatchesOf } from '../chat/matches.js';
+
+/**
+ * Hides two members from each other and ends their match. It works on a member the blocker cannot
+ * see, and does nothing for one who does not exist, so the reply gives neither away.
+ * @param {import('../../services/services.js').Services} services
+ * @param {{fromId: string, toId: string}} pair
+ */
+export async function block(services, { fromId, toId }) {
+  if (fromId === toId) throw invalid({ userId: 'This is your own profile.' });
+
+  const ended = await withPairLock(services.db, [fromId, toId], async (trx, bothExist) => {
+    if (!bothExist) return [];
+    await trx
+      .insertInto('blocks')
+      .values({ fromId, toId, createdAt: services.clock() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    return endMatchesOf({ ...services, db: trx }, fromId)
+      .where((eb) => eb.or([eb('userA', '=', toId), eb('userB', '=', toId)]))
+      .execute();
+  });
+  services.live.matchesEnded(ended);
+}

@@ -1,0 +1,135 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { assertRefused } from '../../testing/client.js';
+import { startTestServer } from '../../testing/testServer.js';
+
+const server = await startTestServer();
+after(server.close);
+
+const range = (from, to) => Array.from({ length: to - from + 1 }, (_, index) => from + index);
+
+async function chat() {
+  const pair = await server.matchedPair();
+  const history = (query = '') => pair.b.get(`/matches/${pair.matchId}/messages${query}`);
+  return { ...pair, history, aSocket: await pair.a.connect(), bSocket: await pair.b.connect() };
+}
+
+test("a message reaches the recipient and the sender's other devices", async () => {
+  const { a, matchId, aSocket, bSocket, history } = await chat();
+  const otherDevice = await a.connect();
+  const ack = await aSocket.say(matchId, '  hello <b>🍰</b>\nthere ', 'first');
+  assert.deepEqual(ack, { id: 'first', seq: 1, sentAt: ack.sentAt });
+
+  const message = { ...ack, matchId, senderId: a.id, text: 'hello <b>🍰</b>\nthere' };
+  await Promise.all([bSocket.settle(), otherDevice.settle()]);
+  assert.deepEqual(
+    [bSocket, otherDevice, aSocket].map((socket) => socket.payloads('message:new')),
+    [[message], [message], []],
+  );
+  assert.deepEqual(await history(), { items: [message], hasMore: false });
+});
+
+test('a repeat gets the first acknowledgement, even at the same instant or after an unmatch', async () => {
+  const { a, b, matchId, aSocket, bSocket, history } = await chat();
+  const otherDevice = await a.connect();
+  const [first, second] = await Promise.all([
+    aSocket.say(matchId, 'hi', 'same'),
+    otherDevice.say(matchId, 'hi', 'same'),
+  ]);
+  assert.deepEqual(second, first);
+  assert.equal((await aSocket.say(matchId, 'next')).seq, 2);
+  assert.deepEqual(
+    (await history()).items.map(({ text }) => text),
+    ['hi', 'next'],
+  );
+  assert.deepEqual(await bSocket.settle(), { unreadTotal: 2 });
+  assert.equal(bSocket.payloads('message:new').length, 2);
+
+  await b.ok('DELETE', `/matches/${matchId}`);
+  assert.deepEqual(await aSocket.say(matchId, 'hi', 'same'), first);
+  assert.deepEqual(await aSocket.say(matchId, 'hi', 'new'), {
+    id: 'new',
+    error: 'match_not_active',
+  });
+});
+
+test('two senders may use the same id', async () => {
+  const { matchId, aSocket, bSocket, history } = await chat();
+  await aSocket.say(matchId, 'from a', 'same');
+  await bSocket.say(matchId, 'from b', 'same');
+  assert.deepEqual(
+    (await history()).items.map(({ text }) => text),
+    ['from a', 'from b'],
+  );
+});
+
+test('bursts from both sides are numbered without gaps, each in the order sent', async () => {
+  const { matchId, aSocket, bSocket, history } = await chat();
+  const burst = (socket) => Promise.all(range(1, 60).map((n) => socket.say(matchId, `${n}`)));
+  const sides = (await Promise.all([burst(aSocket), burst(bSocket)])).map((acks) =>
+    acks.map(({ seq }) => seq),
+  );
+  const ascending = (numbers) => [...numbers].sort((x, y) => x - y);
+  assert.deepEqual(sides, sides.map(ascending));
+  assert.deepEqual(ascending(sides.flat()), range(1, 120));
+
+  const pages = {
+    '': [range(71, 120), true],
+    '?before=71': [range(21, 70), true],
+    '?before=21': [range(1, 20), false],
+    '?before=0': [[], false],
+    '?after=0': [range(1, 50), true],
+    '?after=70': [range(71, 120), false],
+    '?after=120': [[], false],
+    '?after=2147483647': [[], false],
+  };
+  for (const [query, expected] of Object.entries(pages)) {
+    const { items, hasMore } = await history(query);
+    assert.deepEqual([items.map(({ seq }) => seq), hasMore], expected, query);
+  }
+});
+
+test('a bad history position names its field', async () => {
+  const { a, matchId } = await server.matchedPair();
+  for (const before of ['x', '-1', '1.5', '99999999999']) {
+    assertRefused(
+      await a.request('GET', `/matches/${matchId}/messages?before=${before}`),
+      'before',
+    );
+  }
+});
+
+test('read marks lower my unread count, never raise it, and are not shown to the sender', async () => {
+  const { a, b, matchId, aSocket, bSocket } = await chat();
+  for (const text of ['one', 'two', 'three']) await aSocket.say(matchId, text);
+  const sendersView = await a.get('/matches');
+  const read = (upTo) => bSocket.ask('message:read', { matchId, upTo });
+
+  assert.equal((await b.get('/matches')).unreadTotal, 3);
+  assert.deepEqual(
+    [await read(2), await read(1), await read(999)],
+    [1, 1, 0].map((unreadTotal) => ({ unreadTotal })),
+  );
+  assert.deepEqual([await a.get('/matches'), aSocket.heard], [sendersView, []]);
+
+  await aSocket.say(matchId, 'four');
+  const [{ unreadCount, lastMessage }] = await b.all('/matches');
+  assert.deepEqual([unreadCount, lastMessage.text], [1, 'four']);
+});
+
+test('matches are paged by latest activity', async () => {
+  const [me, ...others] = await server.joinMany(23);
+  const ids = [];
+  for (const other of others) ids.unshift(await me.matchWith(other));
+  const oldest = ids.pop();
+  await (await me.connect()).say(oldest, 'hello again');
+  assert.deepEqual(await me.ids('/matches'), [oldest, ...ids]);
+});
+
+test('text is limited to 2,000 code points, and must be storable', async () => {
+  const { matchId, aSocket } = await chat();
+  assert.equal((await aSocket.say(matchId, '🍰'.repeat(2000))).seq, 1);
+  for (const text of ['🍰'.repeat(2001), ' \n ', 'a\0b', '\ud83d', 5]) {
+    assert.deepEqual(await aSocket.say(matchId, text, 'bad'), { id: 'bad', error: 'invalid' });
+  }
+});

@@ -1,0 +1,133 @@
+import { sql } from 'kysely';
+import { notFound } from '../../errors.js';
+import { readPublicProfiles } from '../../people/publicProfile.js';
+import { newestFirst } from '../../services/database/newestFirst.js';
+
+/** @import { Match } from '../../../src/utils/rules/schemas/replies.js' */
+/** @import { Database } from '../../services/database/database.js' */
+/** @import { Services } from '../../services/services.js' */
+
+/**
+ * A member's matches that have not ended. Whatever hides two matched members from each other also
+ * ends their match, so a match here is always with someone visible.
+ * @param {Database} db
+ * @param {string} userId
+ */
+export const activeMatchesOf = (db, userId) =>
+  db
+    .selectFrom('matchSides')
+    .where('matchSides.userId', '=', userId)
+    .where('matchSides.endedAt', 'is', null);
+
+/**
+ * @param {Database} db
+ * @param {string} userId
+ */
+const selectMatches = (db, userId) =>
+  activeMatchesOf(db, userId)
+    .leftJoin('messages as last', (join) =>
+      join.onRef('last.matchId', '=', 'matchSides.id').onRef('last.seq', '=', 'matchSides.lastSeq'),
+    )
+    .select(['matchSides.id', 'activeAt as at', 'otherId', 'createdAt', 'unread'])
+    .select(['last.id as messageId', 'last.senderId', 'last.text', 'last.sentAt', 'lastSeq']);
+
+/**
+ * @param {Services} services
+ * @param {string} userId
+ * @param {import('kysely').InferResult<ReturnType<typeof selectMatches>>} rows
+ * @returns {Promise<Match[]>}
+ */
+async function withProfiles(services, userId, rows) {
+  const profiles = await readPublicProfiles(
+    services,
+    userId,
+    rows.map(({ otherId }) => otherId),
+  );
+  return rows.flatMap(
+    ({ id, otherId, createdAt, unread, messageId, senderId, text, sentAt, lastSeq }) => {
+      const profile = profiles.find((candidate) => candidate.id === otherId);
+      if (!profile) return [];
+      const lastMessage =
+        messageId && senderId && text && sentAt
+          ? {
+              id: messageId,
+              matchId: id,
+              senderId,
+              text,
+              sentAt: sentAt.toISOString(),
+              seq: lastSeq,
+            }
+          : null;
+      return { id, profile, createdAt: createdAt.toISOString(), lastMessage, unreadCount: unread };
+    },
+  );
+}
+
+/**
+ * @param {Services} services
+ * @param {string} userId
+ * @param {string} matchId
+ * @returns {Promise<Match | undefined>}
+ */
+export async function readMatch(services, userId, matchId) {
+  const rows = await selectMatches(services.db, userId)
+    .where('matchSides.id', '=', matchId)
+    .execute();
+  return (await withProfiles(services, userId, rows))[0];
+}
+
+/**
+ * @param {Database} db
+ * @param {string} userId
+ */
+export async function countUnread(db, userId) {
+  const { total } = await activeMatchesOf(db, userId)
+    .where('unread', '>', sql.lit(0))
+    .select(sql`coalesce(sum(unread), 0)::int`.as('total'))
+    .executeTakeFirstOrThrow();
+  return Number(total);
+}
+
+/**
+ * @param {Services} services
+ * @param {string} userId
+ * @param {string} [cursor]
+ */
+export async function readMatchPage(services, userId, cursor) {
+  const [{ rows, nextCursor }, unreadTotal] = await Promise.all([
+    services.readPage({ list: 'matches', viewerId: userId, cursor }, (after, limit) => {
+      const { remaining, order } = newestFirst('matchSides.activeAt', 'matchSides.id', after);
+      return selectMatches(services.db, userId)
+        .where(remaining)
+        .orderBy(order)
+        .limit(limit)
+        .execute();
+    }),
+    countUnread(services.db, userId),
+  ]);
+  return { items: await withProfiles(services, userId, rows), nextCursor, unreadTotal };
+}
+
+/**
+ * An update that ends all of a member's matches, unless narrowed.
+ * @param {Services} services
+ * @param {string} userId
+ */
+export const endMatchesOf = ({ db, clock }, userId) =>
+  db
+    .updateTable('matches')
+    .set({ endedAt: clock() })
+    .where((eb) => eb.or([eb('userA', '=', userId), eb('userB', '=', userId)]))
+    .where('endedAt', 'is', null)
+    .returning(['id', 'userA', 'userB']);
+
+/**
+ * @param {Services} services
+ * @param {string} userId
+ * @param {string} matchId
+ */
+export async function unmatch(services, userId, matchId) {
+  const ended = await endMatchesOf(services, userId).where('id', '=', matchId).execute();
+  if (ended.length === 0) throw notFound();
+  services.live.matchesEnded(ended);
+}

@@ -1,0 +1,111 @@
+import { sql } from 'kysely';
+import { codeOf, notFound } from '../../errors.js';
+import { UNIQUE_VIOLATION } from '../../services/database/database.js';
+import { activeMatchesOf } from './matches.js';
+
+/** @import { OutgoingMessage } from '../../../src/utils/rules/schemas/chat.js' */
+/** @import { MessagePage } from '../../../src/utils/rules/schemas/replies.js' */
+/** @import { Database } from '../../services/database/database.js' */
+/** @import { Services } from '../../services/services.js' */
+
+const HISTORY_PAGE = 50;
+
+/**
+ * Commits a message in one statement. Locking the match's row gives it the next number, and
+ * keeps it from landing after an unmatch.
+ * @param {Services} services
+ * @param {string} senderId
+ * @param {OutgoingMessage} message
+ * @returns {Promise<{seq: number, sentAt: Date, recipientId?: string} | undefined>}
+ *   Has no recipient for a repeat, and is undefined if the match is not active.
+ */
+export async function storeMessage({ db, clock }, senderId, { id, matchId, text }) {
+  const sentAt = clock();
+  try {
+    const { rows } = await sql`
+      with numbered as (
+        update matches set
+          last_seq = last_seq + 1,
+          active_at = ${sentAt},
+          unread_a = unread_a + (user_a <> ${senderId})::int,
+          unread_b = unread_b + (user_b <> ${senderId})::int
+        where id = ${matchId} and ended_at is null and ${senderId}::uuid in (user_a, user_b)
+        returning id, last_seq, case user_a when ${senderId} then user_b else user_a end as recipient_id
+      ), stored as (
+        insert into messages (match_id, seq, sender_id, id, text, sent_at)
+        select id, last_seq, ${senderId}, ${id}, ${text}, ${sentAt} from numbered
+      )
+      select last_seq as seq, recipient_id from numbered`.execute(db);
+    const [stored] = /** @type {{seq: number, recipientId: string}[]} */ (rows);
+    if (stored) return { ...stored, sentAt };
+  } catch (error) {
+    // A repeat. The whole statement was undone, so the numbers have no gap.
+    if (codeOf(error) !== UNIQUE_VIOLATION) throw error;
+  }
+  return db
+    .selectFrom('messages')
+    .select(['seq', 'sentAt'])
+    .where('senderId', '=', senderId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+}
+
+/**
+ * @param {Database} db
+ * @param {string} userId
+ * @param {{matchId: string, before?: number, after?: number}} range The latest page by default.
+ * @returns {Promise<MessagePage>}
+ */
+export async function readMessages(db, userId, { matchId, before, after }) {
+  const match = await activeMatchesOf(db, userId)
+    .where('id', '=', matchId)
+    .select('lastSeq')
+    .executeTakeFirst();
+  if (!match) throw notFound();
+
+  // Numbers run from 1 with no gaps, so a page is a plain range.
+  const newest = Math.min(match.lastSeq, (before ?? Infinity) - 1);
+  const first =
+    after === undefined ? Math.max(1, newest - HISTORY_PAGE + 1) : Math.min(after, newest) + 1;
+  const last = Math.min(newest, first + HISTORY_PAGE - 1);
+
+  const rows = await db
+    .selectFrom('messages')
+    .selectAll()
+    .where('matchId', '=', matchId)
+    .where('seq', '>=', first)
+    .where('seq', '<=', last)
+    .orderBy('seq')
+    .execute();
+  return {
+    items: rows.map((row) => ({ ...row, sentAt: row.sentAt.toISOString() })),
+    hasMore: after === undefined ? first > 1 : last < newest,
+  };
+}
+
+/**
+ * Lowers the reader's unread count. The sender is never told.
+ * @param {Database} db
+ * @param {string} userId
+ * @param {{matchId: string, upTo: number}} mark
+ */
+export const markRead = (db, userId, { matchId, upTo }) =>
+  db.transaction().execute(async (trx) => {
+    // Locked before counting, or a message committed in between would be counted as read.
+    const match = await trx
+      .selectFrom('matches')
+      .select('userA')
+      .where('id', '=', matchId)
+      .where((eb) => eb.or([eb('userA', '=', userId), eb('userB', '=', userId)]))
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (!match) return;
+
+    const unread = sql.ref(match.userA === userId ? 'unreadA' : 'unreadB');
+    await sql`
+      update matches set ${unread} = least(${unread}, (
+        select count(*) from messages
+        where match_id = ${matchId} and seq > ${upTo} and sender_id <> ${userId}
+      ))
+      where id = ${matchId} and ${unread} > 0`.execute(trx);
+  });

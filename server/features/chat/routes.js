@@ -1,0 +1,61 @@
+import * as z from 'zod';
+import { sequenceNumber } from '../../../src/utils/rules/schemas/chat.js';
+import * as replies from '../../../src/utils/rules/schemas/replies.js';
+import { notFound } from '../../errors.js';
+import { id, noContent, pageQuery } from '../../http/schemas.js';
+import { readMatch, readMatchPage, unmatch } from './matches.js';
+import { readMessages } from './messages.js';
+
+const params = z.object({ id });
+const seq = z.coerce.number('Send a sequence number.').pipe(sequenceNumber).optional();
+
+/** @type {import('../../http/types.js').Routes} */
+export function chatRoutes(app, services) {
+  app.get(
+    '/matches',
+    {
+      schema: {
+        summary: 'My matches, latest activity first',
+        querystring: pageQuery,
+        response: { 200: replies.matchPage },
+      },
+    },
+    ({ member, query }) => readMatchPage(services, member.userId, query.cursor),
+  );
+
+  app.get(
+    '/matches/:id',
+    { schema: { summary: 'One of my matches', params, response: { 200: replies.match } } },
+    async (request) => {
+      const match = await readMatch(services, request.member.userId, request.params.id);
+      if (!match) throw notFound();
+      return match;
+    },
+  );
+
+  app.delete(
+    '/matches/:id',
+    { schema: { summary: 'Unmatch, for good', params, response: noContent } },
+    async (request, reply) => {
+      await unmatch(services, request.member.userId, request.params.id);
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/matches/:id/messages',
+    {
+      schema: {
+        summary: 'Up to 50 messages, oldest first; the latest by default',
+        params,
+        querystring: z.object({ before: seq, after: seq }),
+        response: { 200: replies.messagePage },
+      },
+    },
+    (request) =>
+      readMessages(services.db, request.member.userId, {
+        matchId: request.params.id,
+        ...request.query,
+      }),
+  );
+}

@@ -1,0 +1,131 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { assertRefused } from '../../testing/client.js';
+import { startTestServer } from '../../testing/testServer.js';
+
+const server = await startTestServer();
+after(server.close);
+
+const canSee = async (viewer, other) =>
+  (await viewer.request('GET', `/profiles/${other.id}`)).status === 200;
+const relation = async (viewer, other) => (await viewer.get(`/profiles/${other.id}`)).relation;
+const likesOf = async (member) => ({
+  received: await member.ids('/likes/received'),
+  sent: await member.ids('/likes/sent'),
+});
+const NO_LIKES = { received: [], sent: [] };
+
+test('liking back makes one match, which both hear of once', async () => {
+  const [a, b] = await server.joinMany(2);
+  const sockets = [await a.connect(), await b.connect()];
+  assert.deepEqual([await a.like(b), await a.like(b)], [{ match: null }, { match: null }]);
+  assert.deepEqual(
+    [await likesOf(a), await likesOf(b)],
+    [
+      { received: [], sent: [b.id] },
+      { received: [a.id], sent: [] },
+    ],
+  );
+  assert.deepEqual([await relation(a, b), await relation(b, a)], ['liked', 'likesMe']);
+
+  const { match } = await b.like(a);
+  assert.deepEqual(await b.like(a), { match });
+  assert.deepEqual(
+    [match.profile.id, match.profile.relation, match.lastMessage, match.unreadCount],
+    [a.id, 'matched', null, 0],
+  );
+  assert.deepEqual([await likesOf(a), await likesOf(b)], [NO_LIKES, NO_LIKES]);
+
+  await Promise.all(sockets.map((socket) => socket.settle()));
+  assert.deepEqual(sockets[0].payloads('match:new'), [await a.get(`/matches/${match.id}`)]);
+  assert.deepEqual(sockets[1].payloads('match:new'), [match]);
+});
+
+test('100 pairs who like each other at the same instant get one match each', async () => {
+  const pairs = [];
+  while (pairs.length < 100) pairs.push(await server.joinMany(2));
+  await Promise.all(
+    pairs.map(async ([a, b]) => {
+      const replies = await Promise.all([a.like(b), b.like(a)]);
+      const [made, ...extra] = replies.flatMap(({ match }) => match?.id ?? []);
+      assert.deepEqual(
+        [await a.ids('/matches'), await b.ids('/matches'), extra],
+        [[made], [made], []],
+      );
+    }),
+  );
+});
+
+test('a like that races a block never leaves a match', async () => {
+  for (let round = 0; round < 15; round++) {
+    const [a, b] = await server.joinMany(2);
+    await a.like(b);
+    await Promise.all([b.request('POST', '/likes', { userId: a.id }), a.block(b)]);
+    const open = await server.query(
+      `select id from match_sides where user_id = '${a.id}' and ended_at is null`,
+    );
+    assert.deepEqual(open, []);
+  }
+});
+
+test('I can like and match someone whose own filters exclude me', async () => {
+  const [me, picky] = await server.joinMany(2);
+  await picky.ok('PUT', '/filters', { aceIdentities: ['fraysexual'], ageMin: 80 });
+  await me.like(picky);
+  assert.deepEqual(await picky.ids('/likes/received'), [me.id]);
+  assert.ok((await picky.like(me)).match);
+});
+
+test('"Not for me" silently hides their like, and Undo brings it back', async () => {
+  const [me, admirer] = await server.joinMany(2);
+  await admirer.like(me);
+  await me.pass(admirer);
+  await me.pass(admirer);
+  assert.deepEqual([await likesOf(me), (await likesOf(admirer)).sent], [NO_LIKES, [me.id]]);
+  assert.equal(await relation(admirer, me), 'liked');
+  await me.ok('DELETE', `/passes/${admirer.id}`);
+  assert.deepEqual((await likesOf(me)).received, [admirer.id]);
+});
+
+test('an incognito member takes back a like with "Not for me"', async () => {
+  const [hidden, other] = [await server.join({ incognito: true }), await server.join()];
+  await hidden.like(other);
+  assert.equal(await canSee(other, hidden), true);
+  await hidden.pass(other);
+  assert.equal(await canSee(other, hidden), false);
+  assert.deepEqual([await likesOf(hidden), await likesOf(other)], [NO_LIKES, NO_LIKES]);
+  await hidden.like(other);
+  assert.equal(await canSee(other, hidden), true);
+});
+
+test('a suspended like makes no match until the pass is undone', async () => {
+  const [a, b] = await server.joinMany(2);
+  await a.like(b);
+  await a.pass(b);
+  assert.deepEqual(await b.like(a), { match: null });
+  assert.equal(await relation(b, a), 'liked');
+  await a.ok('DELETE', `/passes/${b.id}`);
+  assert.equal((await b.all('/matches'))[0].profile.id, a.id);
+});
+
+test('a match still sees me after I go incognito, even past a stray "Not for me"', async () => {
+  const { a, b } = await server.matchedPair();
+  await a.edit({ incognito: true });
+  await a.pass(b);
+  assert.equal(await relation(b, a), 'matched');
+});
+
+test('likes are paged, newest first', async () => {
+  const [me, ...admirers] = await server.joinMany(24);
+  for (const admirer of admirers) await admirer.like(me);
+  assert.equal((await me.get('/likes/received')).items.length, 20);
+  assert.deepEqual(await me.ids('/likes/received'), admirers.map(({ id }) => id).reverse());
+});
+
+test('a request without a member names the field', async () => {
+  const me = await server.join();
+  for (const path of ['/likes', '/passes', '/blocks']) {
+    assertRefused(await me.request('POST', path, {}), 'userId');
+    assertRefused(await me.request('POST', path, { userId: me.id }), 'userId', /your own/);
+  }
+});

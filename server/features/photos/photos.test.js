@@ -1,0 +1,157 @@
+import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
+import { join } from 'node:path';
+import { after, test } from 'node:test';
+import sharp from 'sharp';
+import { filesUnder } from '../../../scripts/lib/run.js';
+import { tidy } from '../../housekeeping.js';
+import { assertRefused } from '../../testing/client.js';
+import { heicBytes, plainPicture, sidewaysJpegWithGps, smallJpeg } from '../../testing/pictures.js';
+import { HOUR, startTestServer } from '../../testing/testServer.js';
+
+const server = await startTestServer();
+after(server.close);
+const member = await server.join();
+
+const isOnDisk = ({ id }) =>
+  filesUnder(join(server.dataDir, 'photos')).some((file) => file.includes(id));
+
+async function roundTrip(bytes, link = 'url') {
+  const { status, body } = await member.upload(bytes);
+  assert.equal(status, 201, JSON.stringify(body));
+  return member.get(body[link]);
+}
+
+async function colourAt(jpeg, left, top) {
+  const pixel = await sharp(jpeg).extract({ left, top, width: 1, height: 1 }).raw().toBuffer();
+  return [...pixel].map((value) => Math.round(value / 255));
+}
+
+test('a sideways JPEG with GPS tags comes out upright, with no metadata', async () => {
+  const original = await sidewaysJpegWithGps();
+  assert.ok(original.includes('SecretCamera'));
+  for (const link of ['url', 'thumbUrl']) {
+    const jpeg = await roundTrip(original, link);
+    const { width, height, exif, xmp, iptc, icc, orientation } = await sharp(jpeg).metadata();
+    assert.deepEqual([width, height], [300, 200]);
+    assert.deepEqual([exif, xmp, iptc, icc, orientation].filter(Boolean), []);
+    assert.deepEqual(
+      [await colourAt(jpeg, 20, 100), await colourAt(jpeg, 280, 100)],
+      [
+        [1, 0, 0],
+        [0, 0, 1],
+      ],
+    );
+  }
+});
+
+test('other formats are refused by name, whatever the file is called', async () => {
+  const files = {
+    HEIC: heicBytes,
+    WEBP: await plainPicture().webp().toBuffer(),
+    GIF: await plainPicture().gif().toBuffer(),
+    SVG: Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
+  };
+  for (const [format, bytes] of Object.entries(files)) {
+    assertRefused(await member.upload(bytes, 'holiday.jpg'), 'photo', new RegExp(format));
+  }
+});
+
+test('empty, damaged and misplaced files are refused, and nothing is kept', async () => {
+  const jpeg = await sidewaysJpegWithGps();
+  const before = await server.query('select id from photos order by id');
+  assertRefused(await member.upload(Buffer.alloc(0)), 'photo', /empty/);
+  assertRefused(await member.upload(Buffer.from('Dear diary')), 'photo', /not a picture/);
+  assertRefused(await member.upload(jpeg.subarray(0, jpeg.length - 300)), 'photo', /damaged/);
+  assertRefused(await member.upload(smallJpeg, 'a.jpg', 'picture'), 'photo', /field named/);
+  assertRefused(await member.request('POST', '/photos', { photo: 'x' }), 'photo', /multipart/);
+  const cutShort = '--x\r\nContent-Disposition: form-data; name="photo"; filename="a"\r\n\r\nabc';
+  assertRefused(
+    await member.request('POST', '/photos', cutShort, {
+      'content-type': 'multipart/form-data; boundary=x',
+    }),
+    'photo',
+  );
+  assert.deepEqual(await server.query('select id from photos order by id'), before);
+});
+
+test('grey, 16-bit, CMYK and transparent pictures keep their look', async () => {
+  const red = () => plainPicture({ background: 'red' });
+  const cases = [
+    [plainPicture({ background: 'black' }).toColourspace('b-w').png(), [0, 0, 0]],
+    [red().toColourspace('rgb16').png(), [1, 0, 0]],
+    [red().toColourspace('cmyk').jpeg(), [1, 0, 0]],
+    [red().ensureAlpha(0).png(), [1, 1, 1]],
+  ];
+  for (const [picture, colour] of cases) {
+    assert.deepEqual(await colourAt(await roundTrip(await picture.toBuffer()), 5, 5), colour);
+  }
+});
+
+test('even pure noise is stored within 1,600 pixels and 2 MB', async () => {
+  const size = 1600;
+  const harsh = randomBytes(size * size * 3).map((value) => (value > 127 ? 255 : 0));
+  const noise = await sharp(harsh, { raw: { width: size, height: size, channels: 3 } })
+    .png()
+    .toBuffer();
+  assert.ok((await roundTrip(noise)).length <= 2_000_000);
+
+  const large = await plainPicture({ width: 4000, height: 3000 }).jpeg().toBuffer();
+  const sizeOf = async (link) => {
+    const { width, height } = await sharp(await roundTrip(large, link)).metadata();
+    return [width, height];
+  };
+  assert.deepEqual(
+    [await sizeOf('url'), await sizeOf('thumbUrl')],
+    [
+      [1600, 1200],
+      [853, 640],
+    ],
+  );
+});
+
+test('photos need sign-in and are never cached', async () => {
+  const { headers } = await member.request('GET', member.photo.url);
+  assert.deepEqual(
+    [headers.get('cache-control'), headers.get('content-type')],
+    ['private, no-store', 'image/jpeg'],
+  );
+  assert.equal((await server.guest().request('GET', member.photo.url)).status, 401);
+});
+
+test('others see a photo only while it is attached', async () => {
+  const [owner, viewer] = await server.joinMany(2);
+  const photo = (await owner.upload()).body;
+  const statuses = () =>
+    Promise.all(
+      [owner.photo, photo].map(async ({ url }) => (await viewer.request('GET', url)).status),
+    );
+  assert.deepEqual(await statuses(), [200, 404]);
+  await owner.edit({ photoIds: [photo.id] });
+  assert.deepEqual(await statuses(), [404, 200]);
+});
+
+test('past thirty unattached photos, the oldest is purged', async () => {
+  const owner = await server.join();
+  const uploads = [];
+  while (uploads.length < 30) uploads.push((await owner.upload()).body);
+  assert.ok(uploads.every(isOnDisk));
+  await owner.upload();
+  assert.deepEqual([uploads[0], uploads[1], owner.photo].map(isOnDisk), [false, true, true]);
+});
+
+test('a photo is purged a day after it became unattached', async () => {
+  let owner = await server.join();
+  const dropped = owner.photo;
+  const [kept, neverUsed] = [(await owner.upload()).body, (await owner.upload()).body];
+  server.advanceClock(23 * HOUR);
+  owner = await server.signIn(owner.email);
+  await owner.edit({ photoIds: [kept.id] });
+
+  server.advanceClock(2 * HOUR);
+  await tidy(server.services);
+  assert.deepEqual([kept, dropped, neverUsed].map(isOnDisk), [true, true, false]);
+  server.advanceClock(23 * HOUR);
+  await tidy(server.services);
+  assert.deepEqual([kept, dropped].map(isOnDisk), [true, false]);
+});

@@ -1,0 +1,31 @@
+import { cityLabel } from '../../../src/utils/rules/cityLabel.js';
+import { snapToGrid } from '../../../src/utils/rules/grid.js';
+import { invalid } from '../../errors.js';
+import { cityById, resolveCity } from '../../services/cities/cities.js';
+
+/** @import { CityRecord } from '../../services/cities/cityData.js' */
+
+/** @param {CityRecord} city */
+export const publicCity = ({ id, name, region, country }) => ({ id, name, region, country });
+
+/**
+ * What is stored of a location. The exact position goes no further than this.
+ * @param {import('../../../src/utils/rules/schemas/profile.js').LocationInput} location
+ * @param {string} [field] The field to blame, when the location is part of a larger form.
+ */
+export function toPlace({ lat, lng, cityId, city: typed = '' }, field) {
+  if (lat !== undefined && lng !== undefined) return { ...snapToGrid({ lat, lng }), city: null };
+
+  const { city, candidates } =
+    cityId === undefined ? resolveCity(typed) : { city: cityById(cityId), candidates: [] };
+  if (city) return { ...snapToGrid(city), city: cityLabel(city) };
+
+  const message =
+    candidates.length > 0
+      ? 'Choose which place you mean.'
+      : 'We could not find that city. Try the nearest larger one.';
+  throw invalid(
+    { [field ?? (cityId === undefined ? 'city' : 'cityId')]: message },
+    { candidates: candidates.map(publicCity) },
+  );
+}

@@ -1,0 +1,95 @@
+import * as z from 'zod';
+import { LIMITS } from '../../../src/utils/rules/limits.js';
+import { text } from '../../../src/utils/rules/schemas/fields.js';
+import { location, profileInput } from '../../../src/utils/rules/schemas/profile.js';
+import * as replies from '../../../src/utils/rules/schemas/replies.js';
+import { notFound } from '../../errors.js';
+import { noContent, otherMember } from '../../http/schemas.js';
+import { readPublicProfiles } from '../../people/publicProfile.js';
+import { searchCities } from '../../services/cities/cities.js';
+import { createProfile, readMe, updateProfile } from './ownProfile.js';
+import { publicCity, toPlace } from './place.js';
+
+/** @type {import('../../http/types.js').Routes} */
+export function profileRoutes(app, services) {
+  const input = profileInput(services.clock);
+
+  app.get(
+    '/me',
+    { schema: { summary: 'My account and profile', response: { 200: replies.me } } },
+    ({ member }) => readMe(services, member.userId),
+  );
+
+  app.post(
+    '/profile',
+    {
+      schema: {
+        summary: 'Create my profile; safe to repeat',
+        body: input,
+        response: { 201: replies.me },
+      },
+    },
+    async ({ member, body: { location: where, ...fields } }, reply) => {
+      await createProfile(services, member.userId, {
+        ...fields,
+        place: toPlace(where, 'location'),
+      });
+      return reply.code(201).send(await readMe(services, member.userId));
+    },
+  );
+
+  app.patch(
+    '/profile',
+    {
+      schema: {
+        summary: 'Change any part of my profile',
+        body: input.partial(),
+        response: { 200: replies.me },
+      },
+    },
+    async ({ member, body: { location: where, ...fields } }) => {
+      await updateProfile(services, member.userId, {
+        ...fields,
+        place: where && toPlace(where, 'location'),
+      });
+      return readMe(services, member.userId);
+    },
+  );
+
+  app.put(
+    '/location',
+    { schema: { summary: 'Set my location', body: location, response: noContent } },
+    async ({ member, body }, reply) => {
+      await updateProfile(services, member.userId, { place: toPlace(body) });
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/cities',
+    {
+      schema: {
+        summary: 'Search cities: best match, then largest',
+        querystring: z.object({ q: text({ max: LIMITS.cityQuery.max }) }),
+        response: { 200: z.object({ items: z.array(replies.city) }) },
+      },
+    },
+    async ({ query }) => ({ items: searchCities(query.q).map(publicCity) }),
+  );
+
+  app.get(
+    '/profiles/:userId',
+    {
+      schema: {
+        summary: "A member's profile; my own id gives the preview",
+        params: otherMember,
+        response: { 200: replies.publicProfile },
+      },
+    },
+    async ({ member, params }) => {
+      const [profile] = await readPublicProfiles(services, member.userId, [params.userId]);
+      if (!profile) throw notFound();
+      return profile;
+    },
+  );
+}

@@ -1,0 +1,44 @@
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { fieldErrors } from '../../src/utils/rules/schemas/fields.js';
+import { ApiError, codeOf, invalid, notFound, tooLarge } from '../errors.js';
+import { FOREIGN_KEY_VIOLATION } from '../services/database/database.js';
+
+/** @import { FastifyError, FastifyReply, FastifyRequest } from 'fastify' */
+
+/** @param {FastifyError | ApiError} error */
+function toApiError(error) {
+  if (error instanceof ApiError) return error;
+  const { statusCode = 500 } = error;
+  const code = codeOf(error);
+
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    const issues = error.validation.map(({ instancePath, message }) => {
+      const path = instancePath.split('/').filter(Boolean);
+      return { path, message: message ?? '' };
+    });
+    return invalid(fieldErrors(issues));
+  }
+  // The row that this request referred to was deleted while it ran.
+  if (code === FOREIGN_KEY_VIOLATION) return notFound();
+  if (statusCode === 413) return tooLarge('body', 'This request is over 64 KB.');
+  if (code?.startsWith('FST_ERR_CTP')) {
+    return invalid({ body: 'Send valid JSON, with Content-Type: application/json.' });
+  }
+  if (statusCode < 500) return notFound();
+  return new ApiError(
+    { error: 'internal', message: 'Something went wrong on our side.' },
+    { cause: error },
+  );
+}
+
+/**
+ * @param {FastifyError | ApiError} error
+ * @param {FastifyRequest} request
+ * @param {FastifyReply} reply
+ */
+export function replyWithError(error, request, reply) {
+  const { status, body, retryAfter, cause } = toApiError(error);
+  if (status >= 500) request.log.error({ err: cause, route: request.routeOptions.url }, body.error);
+  if (retryAfter) reply.header('retry-after', retryAfter);
+  return reply.code(status).type('application/json').send(JSON.stringify(body));
+}

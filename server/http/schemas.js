@@ -1,0 +1,11 @@
+import * as z from 'zod';
+
+const NOBODY = '00000000-0000-0000-0000-000000000000';
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
+/** Any other text names nothing, and so gets the same answer as an id that does not exist. */
+export const id = z.string('Send an id.').overwrite((given) => (UUID.test(given) ? given : NOBODY));
+
+export const otherMember = z.object({ userId: id });
+export const pageQuery = z.object({ cursor: z.string('Send one cursor.').optional() });
+export const noContent = { 204: z.undefined().meta({ description: 'Done.' }) };

@@ -1,0 +1,30 @@
+import { fileURLToPath } from 'node:url';
+import fastifyStatic from '@fastify/static';
+
+const WEB_BUILD = fileURLToPath(new URL('../../dist/web', import.meta.url));
+const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
+
+/** @type {import('./types.js').Routes} */
+export async function webApp(app) {
+  await app.register(fastifyStatic, {
+    root: WEB_BUILD,
+    serve: false,
+    suppressWarning: true,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders: (reply, file) =>
+      reply.header(
+        'cache-control',
+        NAMED_BY_CONTENT.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      ),
+  });
+
+  const options = { config: { public: true }, schema: { hide: true } };
+  // Screens have addresses under /app, clear of the API's.
+  for (const url of ['/', '/app', '/app/*']) {
+    app.get(url, options, (_request, reply) => reply.sendFile('index.html'));
+  }
+  for (const url of ['/_expo/*', '/assets/*', '/favicon.ico']) {
+    app.get(url, options, (request, reply) => reply.sendFile(request.url.split('?')[0]));
+  }
+}

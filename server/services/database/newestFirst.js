@@ -1,0 +1,22 @@
+import { sql } from 'kysely';
+
+/** @import { Place } from '../cursors.js' */
+
+/**
+ * Keyset paging over a time and an id: the rows past a place, and the order to read them in.
+ * @param {string} timeColumn
+ * @param {string} idColumn
+ * @param {Place | undefined} after
+ */
+export function newestFirst(timeColumn, idColumn, after) {
+  const time = sql.ref(timeColumn);
+  const id = sql.ref(idColumn);
+  return {
+    remaining: after
+      ? /** @type {import('kysely').RawBuilder<boolean>} */ (
+          sql`(${time}, ${id}) < (${after.at}, ${after.id})`
+        )
+      : sql.lit(true),
+    order: sql`${time} desc, ${id} desc`,
+  };
+}

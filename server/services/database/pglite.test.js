@@ -1,0 +1,29 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
+import { syncBuiltinESMExports } from 'node:module';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { tempFolder } from '../../testing/storage.js';
+import { openPglitePool } from './pglite.js';
+
+test('a commit syncs the write-ahead log before it returns', async (t) => {
+  const folder = join(tempFolder(), 'database');
+  const pool = await openPglitePool(folder);
+  const client = await pool.connect();
+  await client.query('create table notes (text text)', []);
+
+  const synced = [];
+  const { fsyncSync } = fs;
+  t.mock.method(fs, 'fsyncSync', (descriptor) => {
+    synced.push(fs.fstatSync(descriptor).ino);
+    fsyncSync(descriptor);
+  });
+  syncBuiltinESMExports();
+  await client.query('insert into notes values ($1)', ['kept']);
+
+  const log = join(folder, 'pg_wal');
+  const logFiles = fs.readdirSync(log).map((name) => fs.statSync(join(log, name)).ino);
+  assert.ok(synced.some((file) => logFiles.includes(file)));
+  client.release();
+  await pool.end();
+});

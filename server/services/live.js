@@ -1,0 +1,54 @@
+import { Server } from 'socket.io';
+
+/** @import { Socket } from 'socket.io' */
+/** @import { Match, Message } from '../../src/utils/rules/schemas/replies.js' */
+
+export const PACKET_BYTES = 64 * 1024;
+
+/** @param {string} userId */
+const userRoom = (userId) => `user ${userId}`;
+/** @param {string} sessionId */
+const sessionRoom = (sessionId) => `session ${sessionId}`;
+
+/** Everything the server tells connected devices. */
+export function createLive() {
+  const io = new Server({ serveClient: false, maxHttpBufferSize: PACKET_BYTES });
+
+  return {
+    io,
+
+    /**
+     * @param {Socket} socket
+     * @param {{userId: string, sessionId: string}} member
+     */
+    enrol: (socket, { userId, sessionId }) =>
+      socket.join([userRoom(userId), sessionRoom(sessionId)]),
+
+    /**
+     * @param {Socket} origin
+     * @param {string} recipientId
+     * @param {Message} message
+     */
+    messageSent: (origin, recipientId, message) =>
+      origin.to([userRoom(recipientId), userRoom(message.senderId)]).emit('message:new', message),
+
+    /**
+     * @param {string} userId
+     * @param {Match} match As that member sees it.
+     */
+    matchMade: (userId, match) => io.to(userRoom(userId)).emit('match:new', match),
+
+    /** @param {{id: string, userA: string, userB: string}[]} matches */
+    matchesEnded(matches) {
+      for (const { id, userA, userB } of matches) {
+        io.to([userRoom(userA), userRoom(userB)]).emit('match:ended', { matchId: id });
+      }
+    },
+
+    /** @param {string} sessionId */
+    dropSession: (sessionId) => io.in(sessionRoom(sessionId)).disconnectSockets(true),
+
+    /** @param {string} userId */
+    dropMember: (userId) => io.in(userRoom(userId)).disconnectSockets(true),
+  };
+}

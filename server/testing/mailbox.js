@@ -1,0 +1,32 @@
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+import { freePort } from '../../scripts/lib/freePort.js';
+
+/** A real SMTP server on loopback that keeps what it receives, and can be stopped and started. */
+export async function startMailbox() {
+  const port = await freePort();
+  let smtp;
+  const mailbox = {
+    env: { SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM: 'codes@example.com' },
+    received: [],
+    start() {
+      smtp = new SMTPServer({
+        authOptional: true,
+        disabledCommands: ['STARTTLS'],
+        disableReverseLookup: true,
+        async onData(stream, { envelope }, done) {
+          mailbox.received.push({
+            to: envelope.rcptTo.map(({ address }) => address),
+            raw: await text(stream),
+          });
+          done();
+        },
+      });
+      return new Promise((resolve) => smtp.listen(port, '127.0.0.1', resolve));
+    },
+    stop: () => new Promise((resolve) => smtp.close(resolve)),
+    lastCode: () => mailbox.received.at(-1).raw.match(/Your code is (\d{6})/)[1],
+  };
+  await mailbox.start();
+  return mailbox;
+}

@@ -1,0 +1,38 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+import { SETTINGS } from '../config.js';
+import { withMembers } from './client.js';
+
+const MAIN = fileURLToPath(new URL('../main.js', import.meta.url));
+const NO_SETTINGS = Object.fromEntries(Object.keys(SETTINGS).map((name) => [name, '']));
+
+/** The server as its own process, which can be killed and started again with the same settings. */
+export function serverProcess(env, command = [process.execPath, MAIN]) {
+  const server = withMembers({ output: [] });
+
+  /** Resolves once it listens, or rejects with its exit code and output. */
+  server.start = () =>
+    new Promise((resolve, reject) => {
+      const child = spawn(command[0], command.slice(1), {
+        env: { ...process.env, ...NO_SETTINGS, ...env },
+      });
+      const exited = once(child, 'close').then(([code]) => code);
+      server.pid = child.pid;
+      server.kill = (signal = 'SIGKILL') => {
+        child.kill(signal);
+        return exited;
+      };
+      for (const input of [child.stdout, child.stderr]) {
+        createInterface({ input }).on('line', (line) => {
+          server.output.push(line);
+          const url = line.match(/is running at (\S+)/)?.[1];
+          if (url) resolve(Object.assign(server, { url }));
+        });
+      }
+      exited.then((code) => reject(new Error(`Exit code ${code}\n${server.output.join('\n')}`)));
+    });
+
+  return server;
+}
