@@ -1,7 +1,7 @@
 import { buildApp } from './app.js';
 import { StartupError, codeOf } from './errors.js';
 import { startHousekeeping } from './housekeeping.js';
-import { loadCities } from './services/cities/cities.js';
+import { loadCities } from './services/cities/cityIndex.js';
 import { openServices } from './services/services.js';
 
 /** @import { Config } from './config.js' */

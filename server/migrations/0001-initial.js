@@ -95,7 +95,7 @@ const STATEMENTS = [
       primary key (from_id, to_id),
       check (from_id <> to_id)
     )`,
-    `create index on ${table} (to_id)`,
+    `create index on ${table} (to_id, from_id)`,
   ]),
 
   // A like outlives its match's creation, because it is what lets a match see an incognito member.

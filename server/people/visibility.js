@@ -9,6 +9,7 @@ export const THEM = sql.ref('profiles.userId');
 
 /**
  * Whether one member likes another now. "Not for me" suspends a like until it is answered.
+ * "offset 0" keeps this one index look-up, where the planner might read all of a member's likes.
  * @param {Who} from
  * @param {Who} to
  * @returns {RawBuilder<boolean>}
@@ -19,6 +20,7 @@ export const isLiking = (from, to) => sql`exists (
     and (given.answered or not exists (
       select from passes where passes.from_id = given.from_id and passes.to_id = given.to_id
     ))
+  offset 0
 )`;
 
 /**

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import { codeOf, notFound } from '../../errors.js';
 import { UNIQUE_VIOLATION } from '../../services/database/database.js';
 import { activeMatchesOf } from './matches.js';
@@ -10,9 +10,25 @@ import { activeMatchesOf } from './matches.js';
 
 const HISTORY_PAGE = 50;
 
+// Locking the match's row gives the message the next number, and keeps it from landing after an
+// unmatch. It is plain text because it runs for every message. $1 is the sender.
+const STORE_MESSAGE = `
+  with numbered as (
+    update matches set
+      last_seq = last_seq + 1,
+      active_at = $5,
+      unread_a = unread_a + (user_a <> $1)::int,
+      unread_b = unread_b + (user_b <> $1)::int
+    where id = $2 and ended_at is null and $1::uuid in (user_a, user_b)
+    returning id, last_seq, case user_a when $1 then user_b else user_a end as recipient_id
+  ), stored as (
+    insert into messages (match_id, seq, sender_id, id, text, sent_at)
+    select id, last_seq, $1, $3, $4, $5 from numbered
+  )
+  select last_seq as seq, recipient_id from numbered`;
+
 /**
- * Commits a message in one statement. Locking the match's row gives it the next number, and
- * keeps it from landing after an unmatch.
+ * Commits a message in one statement.
  * @param {Services} services
  * @param {string} senderId
  * @param {OutgoingMessage} message
@@ -22,20 +38,9 @@ const HISTORY_PAGE = 50;
 export async function storeMessage({ db, clock }, senderId, { id, matchId, text }) {
   const sentAt = clock();
   try {
-    const { rows } = await sql`
-      with numbered as (
-        update matches set
-          last_seq = last_seq + 1,
-          active_at = ${sentAt},
-          unread_a = unread_a + (user_a <> ${senderId})::int,
-          unread_b = unread_b + (user_b <> ${senderId})::int
-        where id = ${matchId} and ended_at is null and ${senderId}::uuid in (user_a, user_b)
-        returning id, last_seq, case user_a when ${senderId} then user_b else user_a end as recipient_id
-      ), stored as (
-        insert into messages (match_id, seq, sender_id, id, text, sent_at)
-        select id, last_seq, ${senderId}, ${id}, ${text}, ${sentAt} from numbered
-      )
-      select last_seq as seq, recipient_id from numbered`.execute(db);
+    const { rows } = await db.executeQuery(
+      CompiledQuery.raw(STORE_MESSAGE, [senderId, matchId, id, text, sentAt]),
+    );
     const [stored] = /** @type {{seq: number, recipientId: string}[]} */ (rows);
     if (stored) return { ...stored, sentAt };
   } catch (error) {

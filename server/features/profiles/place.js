@@ -1,7 +1,8 @@
 import { cityLabel } from '../../../src/utils/rules/cityLabel.js';
 import { snapToGrid } from '../../../src/utils/rules/grid.js';
 import { invalid } from '../../errors.js';
-import { cityById, resolveCity } from '../../services/cities/cities.js';
+import { resolveCity } from '../../services/cities/cities.js';
+import { cityById } from '../../services/cities/cityIndex.js';
 
 /** @import { CityRecord } from '../../services/cities/cityData.js' */
 

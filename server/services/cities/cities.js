@@ -1,4 +1,5 @@
-import { foldName, readCities } from './cityData.js';
+import { foldName } from './cityData.js';
+import { cityAt, namesStarting } from './cityIndex.js';
 
 /** @import { CityRecord } from './cityData.js' */
 
@@ -12,32 +13,6 @@ const COUNTRY_NICKNAMES = {
   CZ: ['czech republic'],
   TR: ['turkey'],
 };
-
-/** How well a query fits a city, best first. */
-const FIT = { name: 0, alias: 1, nameStart: 2, aliasStart: 3 };
-
-/** @typedef {{name: string, isAlias: boolean, city: CityRecord}} Entry */
-
-/** @type {ReturnType<typeof buildIndex> | undefined} */
-let loaded;
-const index = () => (loaded ??= buildIndex());
-
-function buildIndex() {
-  const cities = readCities();
-  /** @type {Map<string, Entry[]>} */
-  const byStart = new Map();
-  for (const city of cities) {
-    [foldName(city.name), ...city.aliases].forEach((name, position) => {
-      const start = name.slice(0, 2);
-      if (!byStart.has(start)) byStart.set(start, []);
-      byStart.get(start)?.push({ name, isAlias: position > 0, city });
-    });
-  }
-  return { byId: new Map(cities.map((city) => [city.id, city])), byStart };
-}
-
-/** Reads the list now, so that no member's first search waits for it. */
-export const loadCities = () => void index();
 
 /** @type {Map<string, string[]>} */
 const areaCache = new Map();
@@ -58,28 +33,26 @@ function areaNames({ region, regionCode, country, countryCode }) {
 }
 
 /**
+ * A whole name ranks the same in any language: "Roma" is Rome before it is Roma, Queensland.
+ * @param {{isWhole: boolean, isAlias: boolean}} name
+ */
+const rank = ({ isWhole, isAlias }) => (isWhole ? 0 : 1 + Number(isAlias));
+
+/**
  * @param {string} name
  * @param {string[]} areas Each must begin a name of the city's region or country.
  */
 function findFits(name, areas) {
-  /** @type {Map<CityRecord, number>} */
+  /** @type {Map<number, {city: CityRecord, isWhole: boolean}>} */
   const fits = new Map();
-  for (const { name: known, isAlias, city } of index().byStart.get(name.slice(0, 2)) ?? []) {
-    if (!known.startsWith(name)) continue;
-    if (!areas.every((area) => areaNames(city).some((full) => full.startsWith(area)))) continue;
-    const fit = (known === name ? FIT.name : FIT.nameStart) + Number(isAlias);
-    fits.set(city, Math.min(fit, fits.get(city) ?? fit));
+  for (const { offset, isWhole } of namesStarting(name).sort((a, b) => rank(a) - rank(b))) {
+    if (fits.size === MOST_RESULTS) break;
+    const city = cityAt(offset);
+    const isInArea = areas.every((area) => areaNames(city).some((full) => full.startsWith(area)));
+    if (isInArea && !fits.has(offset)) fits.set(offset, { city, isWhole });
   }
-  return [...fits]
-    .map(([city, fit]) => ({ city, fit }))
-    .sort((a, b) => rank(a) - rank(b) || b.city.population - a.city.population);
+  return [...fits.values()];
 }
-
-/**
- * A whole name ranks the same in any language: "Roma" is Rome before it is Roma, Queensland.
- * @param {{fit: number}} found
- */
-const rank = ({ fit }) => Math.max(fit, FIT.alias);
 
 /** @param {string} query "city", or "city, region or country"; the comma may be left out. */
 function interpret(query) {
@@ -96,14 +69,11 @@ function interpret(query) {
   return [];
 }
 
-/** @param {{city: CityRecord}[]} fits */
-const best = (fits) => fits.slice(0, MOST_RESULTS).map(({ city }) => city);
-
 /**
  * Best match first, then largest.
  * @param {string} query
  */
-export const searchCities = (query) => best(interpret(query));
+export const searchCities = (query) => interpret(query).map(({ city }) => city);
 
 /**
  * The city that typed text names, if it names exactly one.
@@ -111,9 +81,9 @@ export const searchCities = (query) => best(interpret(query));
  */
 export function resolveCity(query) {
   const fits = interpret(query);
-  const named = fits.filter(({ fit }) => fit <= FIT.alias);
-  return { city: named.length === 1 ? named[0].city : undefined, candidates: best(fits) };
+  const named = fits.filter(({ isWhole }) => isWhole);
+  return {
+    city: named.length === 1 ? named[0].city : undefined,
+    candidates: fits.map(({ city }) => city),
+  };
 }
-
-/** @param {string} id */
-export const cityById = (id) => index().byId.get(id);

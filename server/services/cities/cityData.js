@@ -34,30 +34,31 @@ export const foldName = (name) =>
     .replace(/\bsaint /g, 'st ')
     .trim();
 
-/** Every city, largest first. */
-export function readCities() {
-  const countries = new Intl.DisplayNames('en', { type: 'region' });
-  /** @type {Record<string, string>} */
-  const countryNames = {};
-  return gunzipSync(readFileSync(CITIES_FILE))
-    .toString()
-    .split('\n')
-    .map((line) => {
-      const [id, name, region, regionCode, countryCode, lat, lng, population, aliases] =
-        line.split('\t');
-      return {
-        id,
-        name,
-        region,
-        regionCode,
-        country: (countryNames[countryCode] ??= countries.of(countryCode) ?? countryCode),
-        countryCode,
-        lat: Number(lat),
-        lng: Number(lng),
-        population: Number(population),
-        aliases: aliases ? aliases.split(',') : [],
-      };
-    });
+const countries = new Intl.DisplayNames('en', { type: 'region' });
+/** @type {Record<string, string>} */
+const countryNames = {};
+
+/** @param {string} line */
+export function parseCity(line) {
+  const [id, name, region, regionCode, countryCode, lat, lng, population, aliases] =
+    line.split('\t');
+  return {
+    id,
+    name,
+    region,
+    regionCode,
+    country: (countryNames[countryCode] ??= countries.of(countryCode) ?? countryCode),
+    countryCode,
+    lat: Number(lat),
+    lng: Number(lng),
+    population: Number(population),
+    aliases: aliases ? aliases.split(',') : [],
+  };
 }
 
-/** @typedef {ReturnType<typeof readCities>[number]} CityRecord */
+/** A line for each city, largest first. */
+export const readCityText = () => gunzipSync(readFileSync(CITIES_FILE)).toString();
+
+export const readCities = () => readCityText().split('\n').map(parseCity);
+
+/** @typedef {ReturnType<typeof parseCity>} CityRecord */

@@ -27,7 +27,8 @@ export function openPostgresPool(url) {
   const pool = new pg.Pool({
     connectionString: url,
     types,
-    min: 2,
+    // A new connection has no prepared statements, and would be opened just when the server is busy.
+    idleTimeoutMillis: 10 * 60_000,
     connectionTimeoutMillis: 5_000,
     query_timeout: 10_000,
     // Compiling a query takes far longer than any of ours runs.

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { plainDigits } from '../digits.js';
 import { LIMITS } from '../limits.js';
 
 const EMAIL_MESSAGE = 'Enter an email address, like name@example.com.';
@@ -11,10 +12,9 @@ const email = z
   .max(254, { error: EMAIL_MESSAGE, abort: true })
   .regex(z.regexes.email, EMAIL_MESSAGE);
 
-// People paste codes with spaces, and East Asian keyboards type full-width digits.
 const code = z
   .string(CODE_MESSAGE)
-  .overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
+  .overwrite((typed) => plainDigits(typed).replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${LIMITS.codeDigits}}$`), CODE_MESSAGE);
 
 export const codeRequest = z.object({ email });

@@ -1,0 +1,4 @@
+import './prepare.js';
+
+// Loaded only now, since its dependencies may have just been installed.
+await import('./demo/serveDemo.js');

@@ -1,0 +1,21 @@
+import { readConfig } from '../../server/config.js';
+import { serve } from '../../server/serve.js';
+import { addSamples, welcome } from './samples.js';
+
+// No other setting is read, so samples cannot reach a real database, mail server or network.
+function demoConfig() {
+  const config = readConfig({ PORT: process.env.PORT, DATA_DIR: process.env.DATA_DIR });
+  return { ...config, dataDir: `${config.dataDir}-demo` };
+}
+
+await serve(demoConfig, {
+  async extend(app, services) {
+    await addSamples(services);
+    app.addHook('onSend', async ({ method, routeOptions, member }, reply) => {
+      const hasJoined =
+        method === 'POST' && routeOptions.url === '/profile' && reply.statusCode === 201;
+      if (hasJoined) await welcome(services, member.userId);
+    });
+  },
+});
+console.log('This is the demo. Sign in with any email address.');

@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+import { radius, space } from '../utils/theme/tokens';
+import { themedStyles } from '../utils/theme/useTheme';
+import { Badge } from './Badge';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/**
+ * @param {import('@react-navigation/bottom-tabs').BottomTabBarProps & {tabs: Record<string, {icon: import('./icons').Glyph, count?: number, note?: string}>}} props
+ *   A tab's `note` is added to its accessible name.
+ */
+export function TabBar({ state, navigation, insets, tabs }) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ key, name }, index) => {
+        const { icon, count = 0, note } = tabs[name];
+        const isOn = index === state.index;
+        const select = () => {
+          // Pressing the current tab again scrolls its list to the top.
+          navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+          navigation.navigate(name);
+        };
+        return (
+          <Touchable
+            key={key}
+            role="tab"
+            label={note ? `${name}, ${note}` : name}
+            isOn={isOn}
+            onPress={select}
+            style={styles.tab}
+          >
+            <View style={[styles.pill, isOn && styles.current]}>
+              <Icon glyph={icon} color={isOn ? 'ace' : 'muted'} />
+              <Badge count={count} isOnCorner />
+            </View>
+            <Text
+              variant="caption"
+              color={isOn ? 'text' : 'muted'}
+              maxScale={1.4}
+              style={isOn && styles.currentLabel}
+            >
+              {name}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: space.sm, paddingBottom: space.xs + 2 },
+  pill: { width: 60, alignItems: 'center', paddingVertical: space.xs, borderRadius: radius.pill },
+  current: { backgroundColor: colors.aceFill },
+  currentLabel: { fontWeight: '600' },
+}));

@@ -1,0 +1,105 @@
+import { StyleSheet } from 'react-native';
+import { Header } from '../../components/Header';
+import { Heading } from '../../components/Heading';
+import { MessageCircle, UserRoundX } from '../../components/icons';
+import { Photo } from '../../components/Photo';
+import { SafetyMenu } from '../../components/SafetyMenu';
+import { Screen } from '../../components/Screen';
+import { Pending, StateView } from '../../components/StateView';
+import { Touchable } from '../../components/Touchable';
+import { block, unmatch, useMatchQuery } from '../../utils/api/matches';
+import { useRecovery } from '../../utils/api/queryHooks';
+import { useMemberActions } from '../../utils/api/useMemberActions';
+import { useConversation } from '../../utils/chat/useConversation';
+import { nameOf } from '../../utils/format/profile';
+import { useAppDispatch } from '../../utils/state/hooks';
+import { TOUCH_TARGET, radius, space } from '../../utils/theme/tokens';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+
+/** @param {{match: import('../../utils/rules/schemas/replies').Match}} props */
+function Partner({ match: { id, profile } }) {
+  const { onOpen } = useMemberActions();
+  return (
+    <Touchable
+      label={`${nameOf(profile)}: view profile`}
+      onPress={() => onOpen(profile, id)}
+      style={styles.partner}
+    >
+      <Photo path={profile.photos[0].thumbUrl} style={styles.photo} />
+      <Heading level={1} maxScale={1.5} numberOfLines={1} style={styles.name}>
+        {nameOf(profile)}
+      </Heading>
+    </Touchable>
+  );
+}
+
+/** @param {import('../Navigator').PageProps<'Chat'>} props */
+export function Chat({ route, navigation }) {
+  const { matchId } = route.params;
+  const dispatch = useAppDispatch();
+  const query = useMatchQuery(matchId);
+  useRecovery(query);
+  const match = query.currentData;
+  const name = match ? nameOf(match.profile) : 'Your match';
+  const conversation = useConversation(matchId);
+  const { messages, unsent, draft, hasEnded, isLoaded, failure, retry } = conversation;
+  const leave = () => navigation.popTo('Tabs', { screen: 'Chats' });
+
+  function body() {
+    if (hasEnded) {
+      return (
+        <StateView
+          icon={UserRoundX}
+          title="This chat has ended"
+          body="It is no longer available."
+          action={{ title: 'Back to Chats', onPress: leave }}
+        />
+      );
+    }
+    // What waits to be sent is shown even if the history cannot be fetched.
+    if (!isLoaded && !(failure && unsent.length > 0))
+      return <Pending failure={failure} retry={retry} />;
+    if (messages.length + unsent.length === 0) {
+      return (
+        <StateView
+          icon={MessageCircle}
+          title={`You matched with ${name}`}
+          body="Say hello, or ask about something on their profile."
+        />
+      );
+    }
+    // The list starts at its end, so it starts again once the history is in.
+    return <MessageList key={String(isLoaded)} conversation={conversation} name={name} />;
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={match && !hasEnded ? <Partner match={match} /> : 'Chat'}
+          onBack={() => navigation.goBack()}
+        >
+          {match && (
+            <SafetyMenu
+              name={name}
+              isAvailable={!hasEnded}
+              onUnmatch={() => dispatch(unmatch(match))}
+              onBlock={() => dispatch(block(match.profile))}
+              onDone={leave}
+            />
+          )}
+        </Header>
+      }
+      footer={!hasEnded && <Composer key={matchId} matchId={matchId} draft={draft} />}
+    >
+      {body()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  partner: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  photo: { width: 36, borderRadius: radius.pill },
+  name: { flex: 1 },
+});

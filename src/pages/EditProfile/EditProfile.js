@@ -1,0 +1,23 @@
+import { useCallback } from 'react';
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { Pending } from '../../components/StateView';
+import { useMeQuery } from '../../utils/api/profile';
+import { useRecovery } from '../../utils/api/queryHooks';
+import { EditForm } from './EditForm';
+
+/** @param {import('../Navigator').PageProps<'EditProfile'>} props */
+export function EditProfile({ navigation }) {
+  const query = useMeQuery();
+  const recovery = useRecovery(query);
+  const profile = query.data?.profile;
+  const goBack = useCallback(() => navigation.goBack(), [navigation]);
+  const header = <Header title="Edit profile" onBack={goBack} />;
+
+  if (profile) return <EditForm profile={profile} header={header} onSaved={goBack} />;
+  return (
+    <Screen header={header}>
+      <Pending {...recovery} />
+    </Screen>
+  );
+}

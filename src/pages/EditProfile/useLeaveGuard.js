@@ -1,0 +1,28 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useWarningOnClose } from '../../utils/device/tabs';
+
+/**
+ * Holds back any way of leaving the page while it has unsaved changes.
+ * @param {boolean} isUnsaved
+ * @returns Props for the sheet that asks.
+ */
+export function useLeaveGuard(isUnsaved) {
+  const navigation = useNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const heldBack = useRef(
+    /** @type {import('@react-navigation/native').NavigationAction | null} */ (null),
+  );
+
+  useWarningOnClose(isUnsaved);
+  usePreventRemove(isUnsaved, ({ data }) => {
+    heldBack.current = data.action;
+    setIsOpen(true);
+  });
+
+  return {
+    isOpen,
+    onClose: () => setIsOpen(false),
+    onDone: () => heldBack.current && navigation.dispatch(heldBack.current),
+  };
+}

@@ -1,0 +1,81 @@
+import { useCallback, useState } from 'react';
+import { Header } from '../../components/Header';
+import { Icon } from '../../components/Icon';
+import { ChevronRight, Heart } from '../../components/icons';
+import { PagedList } from '../../components/PagedList';
+import { PersonRow } from '../../components/PersonRow';
+import { ProfileCard } from '../../components/ProfileCard';
+import { Screen } from '../../components/Screen';
+import { useLikesInfiniteQuery } from '../../utils/api/likes';
+import { usePaging, useRefetchOnReturn, useUndecidedMembers } from '../../utils/api/queryHooks';
+import { useMemberActions } from '../../utils/api/useMemberActions';
+import { distanceAndIntent, nameAndAge } from '../../utils/format/profile';
+import { Segments } from './Segments';
+
+/** @typedef {'received' | 'sent'} Direction */
+
+const SEGMENTS = /** @type {const} */ ([
+  { key: 'received', label: 'Received' },
+  { key: 'sent', label: 'Sent' },
+]);
+
+const EMPTY = {
+  received: {
+    title: 'No likes waiting',
+    body: 'When someone likes you, they appear here. Like them back to match.',
+  },
+  sent: { title: 'No likes sent', body: 'People you like stay here until they like you back.' },
+};
+
+/** @param {{direction: Direction, onDiscover: () => void}} props */
+function LikeList({ direction, onDiscover }) {
+  const query = useLikesInfiniteQuery(direction, { refetchOnMountOrArgChange: true });
+  useRefetchOnReturn(query.refetch);
+  const actions = useMemberActions();
+
+  const renderItem = useCallback(
+    /** @param {{item: import('../../utils/rules/schemas/replies').PublicProfile}} row */
+    ({ item }) =>
+      direction === 'received' ? (
+        <ProfileCard profile={item} {...actions} />
+      ) : (
+        <PersonRow
+          profile={item}
+          title={nameAndAge(item)}
+          detail={distanceAndIntent(item)}
+          onPress={() => actions.onOpen(item)}
+        >
+          <Icon glyph={ChevronRight} color="muted" />
+        </PersonRow>
+      ),
+    [actions, direction],
+  );
+
+  return (
+    <PagedList
+      items={useUndecidedMembers(query.data)}
+      paging={usePaging(query)}
+      renderItem={renderItem}
+      empty={{
+        icon: Heart,
+        ...EMPTY[direction],
+        action: { title: 'Discover people', onPress: onDiscover },
+      }}
+    />
+  );
+}
+
+/** @param {{navigation: import('../Navigator').Navigation}} props */
+export function Likes({ navigation }) {
+  const [direction, setDirection] = useState(/** @type {Direction} */ ('received'));
+  return (
+    <Screen header={<Header title="Likes" />}>
+      <Segments options={SEGMENTS} current={direction} onChange={setDirection} />
+      <LikeList
+        key={direction}
+        direction={direction}
+        onDiscover={() => navigation.navigate('Tabs', { screen: 'Discover' })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,189 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { Compass, EyeOff, Heart, MessageCircle, UserRound } from '../components/icons';
+import { keepPlace, useStackOptions } from '../components/navigationOptions';
+import { NoticeStack } from '../components/NoticeStack';
+import { TabBar } from '../components/TabBar';
+import { undoPass } from '../utils/api/likes';
+import { useMatchesInfiniteQuery } from '../utils/api/matches';
+import { refreshLocation, useMeQuery } from '../utils/api/profile';
+import { selectHasProfile, selectUserId } from '../utils/state/account';
+import { useAppDispatch, useAppSelector } from '../utils/state/hooks';
+import { selectIsForeground } from '../utils/state/network';
+import { noticeDismissed, selectNotices } from '../utils/state/notices';
+import { useTheme } from '../utils/theme/useTheme';
+import { Chat } from './Chat/Chat';
+import { Chats } from './Chats/Chats';
+import { Discover } from './Discover/Discover';
+import { EditProfile } from './EditProfile/EditProfile';
+import { Likes } from './Likes/Likes';
+import { Onboarding } from './Onboarding/Onboarding';
+import { Preview } from './Preview/Preview';
+import { Profile } from './Profile/Profile';
+import { ProfileDetail } from './ProfileDetail/ProfileDetail';
+import { Settings } from './Settings/Settings';
+import { Welcome } from './Welcome/Welcome';
+
+/**
+ * @typedef {object} Routes
+ * @property {undefined} Welcome
+ * @property {undefined} Onboarding
+ * @property {{screen: 'Discover' | 'Likes' | 'Chats' | 'Profile'} | undefined} Tabs
+ * @property {{userId: string, matchId?: string}} ProfileDetail
+ * @property {{matchId: string}} Chat
+ * @property {undefined} Preview
+ * @property {undefined} EditProfile
+ * @property {undefined} Settings
+ */
+/** @typedef {import('@react-navigation/stack').StackNavigationProp<Routes>} Navigation */
+/**
+ * @template {keyof Routes} [Name='Tabs']
+ * @typedef {import('@react-navigation/stack').StackScreenProps<Routes, Name>} PageProps
+ */
+
+/** @type {ReturnType<typeof createStackNavigator<Routes>>} */
+const Stack = createStackNavigator();
+const Tab = createBottomTabNavigator();
+
+/**
+ * Addresses make the browser's Back and Reload work. Phones take no links.
+ * @type {import('@react-navigation/native').LinkingOptions<any>}
+ */
+const linking = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  config: {
+    path: 'app',
+    initialRouteName: 'Tabs',
+    screens: {
+      Welcome: 'welcome',
+      Onboarding: { path: 'join', screens: { Step: ':number' } },
+      Tabs: {
+        screens: { Discover: 'discover', Likes: 'likes', Chats: 'chats', Profile: 'profile' },
+      },
+      ProfileDetail: 'people/:userId',
+      Chat: 'chats/:matchId',
+      Preview: 'profile/preview',
+      EditProfile: 'profile/edit',
+      Settings: 'settings',
+    },
+  },
+};
+
+// A browser's history keeps titles, so they name neither the app nor anyone in it.
+/** @type {import('@react-navigation/native').DocumentTitleOptions} */
+const documentTitle = { formatter: (options, route) => options?.title ?? route?.name ?? 'Welcome' };
+
+function Tabs() {
+  const dispatch = useAppDispatch();
+  const isForeground = useAppSelector(selectIsForeground);
+  const { unread } = useMatchesInfiniteQuery(undefined, {
+    selectFromResult: ({ data }) => ({ unread: data?.pages[0].unreadTotal ?? 0 }),
+  });
+  const isIncognito = useMeQuery().data?.profile?.incognito;
+
+  useEffect(() => {
+    if (isForeground) dispatch(refreshLocation());
+  }, [dispatch, isForeground]);
+
+  const tabs = {
+    Discover: { icon: Compass },
+    Likes: { icon: Heart },
+    Chats: {
+      icon: MessageCircle,
+      count: unread,
+      note: unread > 0 ? `${unread} unread` : undefined,
+    },
+    Profile: isIncognito ? { icon: EyeOff, note: 'incognito is on' } : { icon: UserRound },
+  };
+  return (
+    <Tab.Navigator
+      {...keepPlace}
+      screenOptions={{ headerShown: false }}
+      tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}
+    >
+      <Tab.Screen name="Discover" component={Discover} />
+      <Tab.Screen name="Likes" component={Likes} />
+      <Tab.Screen name="Chats" component={Chats} />
+      <Tab.Screen name="Profile" component={Profile} />
+    </Tab.Navigator>
+  );
+}
+
+/** @param {{openChat: (matchId: string) => void}} props */
+function Notices({ openChat }) {
+  const dispatch = useAppDispatch();
+
+  /** @param {import('../utils/state/notices').Notice} notice */
+  function actionFor(notice) {
+    if (notice.kind === 'passed')
+      return { title: 'Undo', onPress: () => dispatch(undoPass(notice.userId)) };
+    if (notice.kind === 'match')
+      return { title: 'Say hi', onPress: () => openChat(notice.matchId) };
+    return undefined;
+  }
+
+  return (
+    <NoticeStack
+      notices={useAppSelector(selectNotices)}
+      actionFor={actionFor}
+      onDismiss={(id) => dispatch(noticeDismissed(id))}
+    />
+  );
+}
+
+export function Navigator() {
+  const userId = useAppSelector(selectUserId);
+  const hasProfile = useAppSelector(selectHasProfile);
+  const { colors, isDark } = useTheme();
+  const base = isDark ? DarkTheme : DefaultTheme;
+  const theme = { ...base, colors: { ...base.colors, background: colors.bg } };
+  /** @type {import('@react-navigation/native').NavigationContainerRefWithCurrent<Routes>} */
+  const navigation = useNavigationContainerRef();
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={linking}
+      documentTitle={documentTitle}
+    >
+      <Stack.Navigator {...keepPlace} screenOptions={useStackOptions()}>
+        {!userId && <Stack.Screen name="Welcome" component={Welcome} />}
+        {userId && !hasProfile && (
+          <Stack.Screen name="Onboarding" navigationKey={userId} component={Onboarding} />
+        )}
+        {hasProfile && (
+          <Stack.Group navigationKey={userId}>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen
+              name="ProfileDetail"
+              component={ProfileDetail}
+              options={{ title: 'Profile' }}
+            />
+            <Stack.Screen name="Chat" component={Chat} />
+            <Stack.Screen name="Preview" component={Preview} />
+            <Stack.Screen
+              name="EditProfile"
+              component={EditProfile}
+              options={{ title: 'Edit profile' }}
+            />
+            <Stack.Screen name="Settings" component={Settings} />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+      <Notices
+        openChat={(matchId) => navigation.dispatch(StackActions.push('Chat', { matchId }))}
+      />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,32 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { Banner } from '../../components/Banner';
+import { Header } from '../../components/Header';
+import { Eye } from '../../components/icons';
+import { ProfileView } from '../../components/ProfileView/ProfileView';
+import { Screen } from '../../components/Screen';
+import { Pending } from '../../components/StateView';
+import { useProfileQuery } from '../../utils/api/profile';
+import { useRecovery } from '../../utils/api/queryHooks';
+import { selectUserId } from '../../utils/state/account';
+import { useAppSelector } from '../../utils/state/hooks';
+
+/** @param {import('../Navigator').PageProps<'Preview'>} props */
+export function Preview({ navigation }) {
+  const query = useProfileQuery(useAppSelector(selectUserId) ?? skipToken, {
+    refetchOnMountOrArgChange: true,
+  });
+  const recovery = useRecovery(query);
+  return (
+    <Screen
+      scrolls
+      header={
+        <>
+          <Header title="Preview" onBack={() => navigation.goBack()} />
+          <Banner tone="ace" icon={Eye} text="This is what others see, with a rough distance." />
+        </>
+      }
+    >
+      {query.data ? <ProfileView profile={query.data} /> : <Pending {...recovery} />}
+    </Screen>
+  );
+}

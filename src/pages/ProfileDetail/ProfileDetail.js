@@ -1,0 +1,89 @@
+import { useEffect } from 'react';
+import { DecisionButtons } from '../../components/DecisionButtons';
+import { Header } from '../../components/Header';
+import { UserRoundX } from '../../components/icons';
+import { ProfileView } from '../../components/ProfileView/ProfileView';
+import { SafetyMenu } from '../../components/SafetyMenu';
+import { Screen } from '../../components/Screen';
+import { Pending, StateView } from '../../components/StateView';
+import { asFailure } from '../../utils/api/http';
+import { block, unmatch } from '../../utils/api/matches';
+import { useProfileQuery } from '../../utils/api/profile';
+import { useRecovery } from '../../utils/api/queryHooks';
+import { useMemberActions } from '../../utils/api/useMemberActions';
+import { nameOf } from '../../utils/format/profile';
+import { memberGone } from '../../utils/state/decisions';
+import { useAppDispatch } from '../../utils/state/hooks';
+
+/** @param {import('../Navigator').PageProps<'ProfileDetail'>} props */
+export function ProfileDetail({ route, navigation }) {
+  const { userId, matchId } = route.params;
+  const dispatch = useAppDispatch();
+  const query = useProfileQuery(userId, { refetchOnMountOrArgChange: true });
+  const recovery = useRecovery(query);
+  const { onLike, onPass } = useMemberActions();
+  const profile = query.currentData;
+  const isGone = asFailure(query.error)?.status === 404;
+  const goBack = () => navigation.goBack();
+
+  useEffect(() => {
+    if (isGone) dispatch(memberGone(userId));
+  }, [dispatch, isGone, userId]);
+
+  const header = (
+    <Header title={profile && !isGone ? nameOf(profile) : 'Profile'} onBack={goBack}>
+      {profile && profile.relation !== 'self' && (
+        <SafetyMenu
+          name={nameOf(profile)}
+          isAvailable={!isGone}
+          onBlock={() => dispatch(block(profile))}
+          onUnmatch={matchId ? () => dispatch(unmatch({ id: matchId, profile })) : undefined}
+          onDone={() => navigation.popToTop()}
+        />
+      )}
+    </Header>
+  );
+
+  if (!profile || isGone) {
+    return (
+      <Screen header={header}>
+        {isGone ? (
+          <StateView
+            icon={UserRoundX}
+            title="This profile is no longer available"
+            body="There are more people to meet."
+            action={{ title: 'Go back', onPress: () => navigation.popToTop() }}
+          />
+        ) : (
+          <Pending {...recovery} />
+        )}
+      </Screen>
+    );
+  }
+
+  /** @param {typeof onLike} decide */
+  const decideAndLeave = (decide) => () => {
+    if (!navigation.isFocused()) return;
+    decide(profile);
+    goBack();
+  };
+  const isUndecided = profile.relation !== 'matched' && profile.relation !== 'self';
+
+  return (
+    <Screen
+      scrolls
+      header={header}
+      footer={
+        isUndecided && (
+          <DecisionButtons
+            profile={profile}
+            onLike={decideAndLeave(onLike)}
+            onPass={decideAndLeave(onPass)}
+          />
+        )
+      }
+    >
+      <ProfileView profile={profile} />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { useOnline } from '../../components/contexts';
+import { Header } from '../../components/Header';
+import { Problem } from '../../components/Problem';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { askForCode, signIn } from '../../utils/api/auth';
+import { checked } from '../../utils/forms/checked';
+import { useAction } from '../../utils/forms/useAction';
+import { codeAnswer } from '../../utils/rules/schemas/account';
+import { useAppDispatch } from '../../utils/state/hooks';
+import { noticeShown } from '../../utils/state/notices';
+
+/** @param {{email: string, onBack: () => void}} props */
+export function CodeStep({ email, onBack }) {
+  const dispatch = useAppDispatch();
+  const isOnline = useOnline();
+  const [code, setCode] = useState('');
+  const verify = useAction(async () => dispatch(signIn(checked(codeAnswer, { email, code }))));
+  const resend = useAction(async () => {
+    await dispatch(askForCode(email));
+    verify.clearFailure();
+    setCode('');
+    dispatch(noticeShown('A new code is on its way. Earlier ones no longer work.'));
+  });
+
+  return (
+    <Screen scrolls header={<Header title="Check your email" onBack={onBack} />}>
+      <Text color="muted">
+        We sent six digits to <Text>{email}</Text>. They work for 10 minutes.
+      </Text>
+      <TextField
+        label="Code"
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        enterKeyHint="done"
+        value={code}
+        onChangeText={(text) => {
+          verify.clearFailure();
+          setCode(text);
+        }}
+        onSubmitEditing={() => verify.run()}
+        error={verify.failure?.message}
+      />
+      <Button title="Continue" isBusy={verify.isBusy} disabled={!isOnline} onPress={verify.run} />
+      <Button
+        kind="plain"
+        title="Send a new code"
+        isBusy={resend.isBusy}
+        disabled={!isOnline}
+        onPress={resend.run}
+      />
+      <Problem message={resend.failure?.message} />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+import { asFailure } from './http';
+import { request } from './request';
+
+/** @import { AxiosRequestConfig } from 'axios' */
+/** @import { Failure } from './http' */
+
+/** @type {import('@reduxjs/toolkit/query').BaseQueryFn<AxiosRequestConfig, unknown, Failure, {}, {requestedAt: number}>} */
+async function baseQuery(config, { dispatch }) {
+  const meta = { requestedAt: Date.now() };
+  try {
+    return { data: await dispatch(request(config)), meta };
+  } catch (error) {
+    return { error: asFailure(error), meta };
+  }
+}
+
+/** The cache of server data. Each feature's file adds its endpoints. */
+export const api = createApi({
+  baseQuery,
+  tagTypes: ['Me', 'Profile', 'Discover', 'Likes', 'Matches', 'Match'],
+  endpoints: () => ({}),
+});
+
+/** Paging for a list that the server returns by cursor. */
+export const BY_CURSOR = {
+  initialPageParam: '',
+  /** @param {{nextCursor: string | null}} page */
+  getNextPageParam: (page) => page.nextCursor,
+};
+
+/**
+ * @param {string} url
+ * @param {string} cursor
+ */
+export const pageRequest = (url, cursor) => ({ url, params: { cursor: cursor || undefined } });
+
+/**
+ * Notes when a page of members was asked for, so that later decisions can be laid over it.
+ * @param {import('../rules/schemas/replies').ProfilePage} page
+ * @param {{requestedAt: number} | undefined} meta
+ */
+export const stampPage = (page, meta) => ({ ...page, requestedAt: meta?.requestedAt ?? 0 });
+
+/**
+ * Tags to invalidate only if the request succeeded.
+ * @template {string} Tag
+ * @param {...Tag} tags
+ * @returns {(result: unknown, error: unknown) => Tag[]}
+ */
+export const onSuccess =
+  (...tags) =>
+  (_result, error) =>
+    error ? [] : tags;

@@ -1,0 +1,81 @@
+import { readStored, removeStored, writeStored } from '../device/storage';
+import { withAccountLock } from '../device/tabs';
+import { accountChanged } from '../state/account';
+import { noticeShown } from '../state/notices';
+import { ACCOUNT_KEY } from '../state/storageKeys';
+import { asFailure, send } from './http';
+
+/** @import { Tokens } from '../rules/schemas/replies' */
+/** @import { Account } from '../state/account' */
+/** @import { Thunk } from '../store' */
+
+// Photos are fetched outside axios and cannot retry a 401, so tokens are renewed early.
+const RENEW_AFTER = 0.8;
+
+/** @returns {Promise<Account | null>} */
+const readAccount = () => readStored(ACCOUNT_KEY);
+
+/**
+ * @param {Tokens} tokens
+ * @returns {Account}
+ */
+export const toAccount = ({ user, hasProfile, accessToken, refreshToken, expiresIn }) => ({
+  userId: user.id,
+  hasProfile,
+  accessToken,
+  refreshToken,
+  renewAt: Date.now() + expiresIn * 1000 * RENEW_AFTER,
+});
+
+/**
+ * @param {Account | null} account
+ * @returns {Thunk<Promise<void>>}
+ */
+export const saveAccount = (account) => async (dispatch) => {
+  await (account ? writeStored(ACCOUNT_KEY, account) : removeStored([ACCOUNT_KEY]));
+  dispatch(accountChanged(account));
+};
+
+/**
+ * Takes up whatever is stored: at launch, or after another tab changed it.
+ * @returns {Thunk<Promise<void>>}
+ */
+export const restoreAccount = () => async (dispatch) => {
+  dispatch(accountChanged(await readAccount()));
+};
+
+/**
+ * @param {string} userId
+ * @returns {Thunk<Promise<void>>}
+ */
+export const noteProfileCreated = (userId) => (dispatch) =>
+  withAccountLock(async () => {
+    const stored = await readAccount();
+    if (stored?.userId === userId) await dispatch(saveAccount({ ...stored, hasProfile: true }));
+  });
+
+/**
+ * Replaces an access token, unless another request or tab already has. Only a 401 here signs the
+ * member out, and that leaves their outbox for when they sign in again.
+ * @param {string} staleToken
+ * @returns {Thunk<Promise<void>>}
+ */
+export const renewTokens = (staleToken) => (dispatch) =>
+  withAccountLock(async () => {
+    const stored = await readAccount();
+    if (!stored || (stored.accessToken !== staleToken && Date.now() < stored.renewAt)) {
+      dispatch(accountChanged(stored));
+      return;
+    }
+
+    const { refreshToken } = stored;
+    /** @type {Tokens | null} */
+    const tokens = await dispatch(
+      send({ method: 'POST', url: '/auth/refresh', data: { refreshToken } }),
+    ).catch((error) => (asFailure(error).status === 401 ? null : Promise.reject(error)));
+
+    // Sign-out does not wait for the lock, and must not be undone by this reply.
+    if ((await readAccount())?.refreshToken !== refreshToken) return;
+    await dispatch(saveAccount(tokens && toAccount(tokens)));
+    if (!tokens) dispatch(noticeShown('You have been signed out. Sign in again to carry on.'));
+  });

@@ -1,0 +1,63 @@
+import { AppState } from 'react-native';
+import { watchConnectivity } from '../device/connectivity';
+import { watchOtherTabs } from '../device/tabs';
+import { selectAccount } from '../state/account';
+import { foregroundChanged, onlineChanged, selectIsOnline } from '../state/network';
+import { ACCOUNT_KEY } from '../state/storageKeys';
+import { revokeSignIns } from './auth';
+import { send } from './http';
+import { renewTokens, restoreAccount } from './tokens';
+
+const EVERY_MS = 2_000;
+
+/**
+ * Finds out whether we are online. `send` records the answer.
+ * @returns {import('../store').Thunk<Promise<unknown>>}
+ */
+export const checkServer = () => (dispatch) =>
+  dispatch(send({ url: '/health', timeout: 5_000 })).catch(() => {});
+
+/**
+ * Keeps the account and the online state true to the world for as long as the app runs.
+ * @param {import('../store').Store} store
+ * @returns {() => void} Stops.
+ */
+export function startUpkeep({ dispatch, getState }) {
+  let isBusy = false;
+
+  // It looks at the clock each time, because a long timer stalls while the device sleeps.
+  async function tend() {
+    if (isBusy) return;
+    isBusy = true;
+    try {
+      if (!selectIsOnline(getState())) await dispatch(checkServer());
+      if (!selectIsOnline(getState())) return;
+      await dispatch(revokeSignIns());
+      const account = selectAccount(getState());
+      if (account && Date.now() >= account.renewAt)
+        await dispatch(renewTokens(account.accessToken));
+    } catch {
+      // Tried again next time.
+    } finally {
+      isBusy = false;
+    }
+  }
+
+  dispatch(restoreAccount()).then(tend);
+  const timer = setInterval(tend, EVERY_MS);
+  const stopTabs = watchOtherTabs(ACCOUNT_KEY, () => dispatch(restoreAccount()));
+  const stopConnectivity = watchConnectivity((isConnected) =>
+    isConnected ? tend() : dispatch(onlineChanged(false)),
+  );
+  const appState = AppState.addEventListener('change', (state) => {
+    dispatch(foregroundChanged(state !== 'background'));
+    tend();
+  });
+
+  return () => {
+    clearInterval(timer);
+    stopTabs();
+    stopConnectivity();
+    appState.remove();
+  };
+}

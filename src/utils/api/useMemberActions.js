@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useAppDispatch } from '../state/hooks';
+import { like, pass } from './likes';
+import { cacheProfile } from './profile';
+
+/** @import { PublicProfile } from '../rules/schemas/replies' */
+
+/** What can be done with a member in a list. The handlers keep their identity, so rows stay memoised. */
+export function useMemberActions() {
+  const dispatch = useAppDispatch();
+  /** @type {import('../../pages/Navigator').Navigation} */
+  const navigation = useNavigation();
+
+  return useMemo(
+    () => ({
+      /**
+       * @param {PublicProfile} profile
+       * @param {string} [matchId]
+       */
+      onOpen(profile, matchId) {
+        dispatch(cacheProfile(profile));
+        navigation.navigate('ProfileDetail', { userId: profile.id, ...(matchId && { matchId }) });
+      },
+      /** @param {PublicProfile} profile */
+      onLike: (profile) => void dispatch(like(profile)),
+      /** @param {PublicProfile} profile */
+      onPass: (profile) => void dispatch(pass(profile)),
+    }),
+    [dispatch, navigation],
+  );
+}

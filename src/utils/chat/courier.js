@@ -1,0 +1,103 @@
+import { noteRead } from '../api/matches';
+import { readMarkSent, selectReadMarks } from './conversations';
+import { receiveMessage } from './history';
+import { gaveUp, selectOutbox } from './outbox';
+
+/** @import { Socket } from 'socket.io-client' */
+/** @import { SendAck } from '../rules/schemas/chat' */
+/** @import { Store } from '../store' */
+/** @import { Unsent } from './outbox' */
+
+const ACK_TIMEOUT_MS = 8_000;
+const PAUSE_MS = 2_000;
+
+/**
+ * Carries the outbox and read marks over the socket, one at a time and in order. It emits only
+ * while connected, so that Socket.IO never holds a second queue.
+ * @param {Store} store
+ * @param {Socket} socket
+ * @param {{userId: string, signal: AbortSignal}} owner
+ */
+export function startCourier({ dispatch, getState, subscribe }, socket, { userId, signal }) {
+  let isBusy = false;
+  /** @type {ReturnType<typeof setTimeout> | undefined} */
+  let deadline;
+  /** @type {Unsent[] | undefined} */
+  let watched;
+
+  const sending = () => selectOutbox(getState()).filter(({ status }) => status === 'sending');
+
+  /**
+   * @param {string} event
+   * @param {object} payload
+   */
+  async function ask(event, payload) {
+    const { id: connectionId } = socket;
+    const ack = await socket
+      .timeout(ACK_TIMEOUT_MS)
+      .emitWithAck(event, payload)
+      .catch(() => null);
+    // Silence means a dead link, long before the heartbeat would notice.
+    if (!ack && socket.id === connectionId) socket.io.engine.close();
+    if (ack?.error === 'rate_limited' || ack?.error === 'unavailable') {
+      await new Promise((resume) => setTimeout(resume, PAUSE_MS));
+      return null;
+    }
+    return signal.aborted ? null : ack;
+  }
+
+  /** @param {Unsent} message */
+  async function deliver({ id, matchId, text }) {
+    /** @type {SendAck | null} */
+    const ack = await ask('message:send', { id, matchId, text });
+    if (!ack) return;
+    dispatch(
+      'error' in ack
+        ? gaveUp({ id, status: 'refused' })
+        : receiveMessage({ ...ack, matchId, text, senderId: userId }),
+    );
+  }
+
+  /** @param {{matchId: string, upTo: number}} mark */
+  async function markRead(mark) {
+    const ack = await ask('message:read', mark);
+    if (!ack) return;
+    dispatch(readMarkSent(mark));
+    if (!ack.error) dispatch(noteRead(mark, ack.unreadTotal));
+  }
+
+  async function work() {
+    if (isBusy) return;
+    isBusy = true;
+    while (socket.connected && !signal.aborted) {
+      const message = sending().find(({ giveUpAt }) => giveUpAt > Date.now());
+      const [mark] = Object.entries(selectReadMarks(getState()));
+      if (message) await deliver(message);
+      else if (mark) await markRead({ matchId: mark[0], upTo: mark[1] });
+      else break;
+    }
+    isBusy = false;
+  }
+
+  /** A message fails when its time is up, online or not. */
+  function watchDeadline() {
+    if (watched === selectOutbox(getState())) return;
+    watched = selectOutbox(getState());
+    clearTimeout(deadline);
+    const [next] = sending().sort((a, b) => a.giveUpAt - b.giveUpAt);
+    if (next)
+      deadline = setTimeout(
+        () => dispatch(gaveUp({ id: next.id, status: 'failed' })),
+        next.giveUpAt - Date.now(),
+      );
+  }
+
+  const unsubscribe = subscribe(() => {
+    watchDeadline();
+    work();
+  });
+  signal.addEventListener('abort', () => {
+    unsubscribe();
+    clearTimeout(deadline);
+  });
+}

@@ -1,0 +1,33 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useState } from 'react';
+import { useCitiesQuery } from '../api/profile';
+import { useRecovery } from '../api/queryHooks';
+
+const TYPING_PAUSE_MS = 150;
+const SHORTEST_QUERY = 2;
+
+export function useCitySearch() {
+  const [text, setText] = useState('');
+  const [settled, setSettled] = useState('');
+  const wanted = text.trim().length >= SHORTEST_QUERY ? text.trim() : '';
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(wanted), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [wanted]);
+
+  const query = useCitiesQuery(settled || skipToken);
+  const { failure } = useRecovery(query);
+  const isActive = Boolean(wanted && settled);
+  const foundNone =
+    query.currentData?.length === 0
+      ? 'We could not find that city. Try the nearest larger one.'
+      : undefined;
+
+  return {
+    text,
+    setText,
+    results: (isActive && query.data) || [],
+    problem: isActive ? (failure?.message ?? foundNone) : undefined,
+  };
+}

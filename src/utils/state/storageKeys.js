@@ -1,0 +1,23 @@
+// Everything that the app keeps on the device.
+import { removeStored, storedKeys } from '../device/storage';
+
+export const ACCOUNT_KEY = 'account';
+/** Followed by an id. Each holds the refresh token of a sign-out that the server has yet to hear of. */
+export const REVOKE_PREFIX = 'revoke/';
+
+const MEMBER_PREFIX = 'member/';
+
+/**
+ * One key per message, so that two tabs never overwrite each other's.
+ * @param {string} userId
+ */
+export const outboxPrefix = (userId) => `${MEMBER_PREFIX}${userId}/outbox/`;
+
+/** @param {string} userId */
+export const onboardingKey = (userId) => `${MEMBER_PREFIX}${userId}/onboarding`;
+
+/** @param {string} [keptUserId] */
+export async function eraseMemberData(keptUserId) {
+  const keys = await storedKeys(MEMBER_PREFIX);
+  await removeStored(keys.filter((key) => !key.startsWith(`${MEMBER_PREFIX}${keptUserId}/`)));
+}

@@ -1,0 +1,64 @@
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 };
+export const radius = { input: 12, card: 20, pill: 999 };
+
+export const TOUCH_TARGET = 48;
+export const MOTION_MS = 200;
+/** On a wider window the app is a centred column. */
+export const COLUMN_WIDTH = 480;
+
+export const typeScale = /** @type {const} */ ({
+  display: { size: 32, line: 38, weight: '700' },
+  title: { size: 24, line: 30, weight: '700' },
+  heading: { size: 18, line: 24, weight: '600' },
+  body: { size: 16, line: 24, weight: '400' },
+  label: { size: 14, line: 20, weight: '500' },
+  caption: { size: 12, line: 16, weight: '400' },
+});
+
+const light = {
+  bg: '#FAF8FB',
+  surface: '#FFFFFF',
+  sunken: '#F0ECF2',
+  divider: '#E6E0E9',
+  text: '#1D1A20',
+  muted: '#625B68',
+  primary: '#800080',
+  onPrimary: '#FFFFFF',
+  danger: '#B3261E',
+  outline: '#857D8C',
+  ace: '#6B0F6B',
+  aceFill: '#F5E6F5',
+  romantic: '#22622A',
+  romanticFill: '#E4F3E3',
+  notice: '#694A00',
+  noticeFill: '#FCF0D4',
+  /** An action's label on a background of `text`. */
+  inversePrimary: '#DDA0E0',
+};
+
+/** @type {typeof light} */
+const dark = {
+  bg: '#131115',
+  surface: '#1E1B21',
+  sunken: '#2A262E',
+  divider: '#332E38',
+  text: '#F3F0F5',
+  muted: '#B0A8B6',
+  primary: '#DDA0E0',
+  onPrimary: '#2E0630',
+  danger: '#FFA39A',
+  outline: '#827A89',
+  ace: '#EFC6F1',
+  aceFill: '#3A2140',
+  romantic: '#A7D379',
+  romanticFill: '#1C3320',
+  notice: '#F2D58A',
+  noticeFill: '#3A2F12',
+  inversePrimary: '#800080',
+};
+
+export const palettes = { light, dark };
+export const ACE_FLAG = ['#000000', '#A3A3A3', '#FFFFFF', '#800080'];
+
+/** @typedef {typeof light} Colors */
+/** @typedef {keyof Colors} ColorName */

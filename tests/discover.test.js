@@ -1,0 +1,233 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { becomes, cardNames, gone, picturesLoad, scrollTo, seen } from './support/steps.js';
+import { startSuite } from './support/suite.js';
+
+const { server, open, joinInOrder } = await startSuite();
+
+const firstNames = (page, count) => async () => (await cardNames(page)).slice(0, count);
+
+async function applyFilters(page, ...choices) {
+  await page.getByRole('button', { name: /^Filters/ }).click();
+  for (const choice of choices) await page.choice(choice).click();
+  await page.press('Apply');
+  await gone(page.getByRole('dialog'));
+}
+
+test('check 3: a filter of romance leaves out someone who wants friendship', async () => {
+  await joinInOrder(3, (number) => ({ intent: ['friendship', 'romance', 'both'][number - 1] }));
+  for (const intent of ['romance', 'both']) {
+    const me = await server.join({ intent, incognito: true });
+    const page = await open({ member: me });
+    await applyFilters(page, 'Romance');
+    await becomes(() => cardNames(page), ['Member 2', 'Member 3']);
+  }
+});
+
+test('check 4: with a filter of demisexual, every card has that chip', async () => {
+  await joinInOrder(4, (number) => ({
+    aceIdentities: number % 2 ? ['asexual'] : ['graysexual', 'fraysexual', 'demisexual'],
+  }));
+  const page = await open({ member: await server.join() });
+  await applyFilters(page, 'Demisexual');
+  await page.reload();
+  await seen(page.button('Filters, 1 on'));
+  await becomes(() => cardNames(page), ['Member 2', 'Member 4']);
+  assert.equal(await page.getByRole('group', { name: 'Ace identity: Demisexual' }).count(), 2);
+});
+
+test('filters that match nobody offer to be widened, and a reversed age range is explained', async () => {
+  await joinInOrder(1);
+  const me = await server.join();
+  const page = await open({ member: me });
+  await applyFilters(page, 'Myrsexual', '25 km');
+  await seen(page.button('Filters, 2 on'));
+  await page.press('Widen filters');
+
+  await page.field('Youngest').fill('40');
+  await page.field('Oldest').fill('30');
+  await page.press('Apply');
+  await seen(page.words('This is above the oldest age.'));
+  assert.equal((await me.get('/filters')).ageMin, 18);
+
+  await page.press('Reset');
+  await seen(page.card('Member 1'));
+  await seen(page.button('Filters'));
+});
+
+test('check 7: "Not for me" removes the card, and it stays away', async () => {
+  await joinInOrder(2);
+  const me = await server.join();
+  const page = await open({ member: me });
+  await page.press('Not for me: Member 1');
+  await becomes(() => cardNames(page), ['Member 2']);
+  await gone(page.button('Undo'));
+  await page.reload();
+  await becomes(() => cardNames(page), ['Member 2']);
+});
+
+test('Undo puts the card back where it was, even before the pass has been answered', async () => {
+  await joinInOrder(3);
+  const me = await server.join();
+  const page = await open({ member: me, viewport: { width: 390, height: 1900 } });
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.route('**/passes', (route) => held.then(() => route.continue()));
+
+  await page.row('Member 2').click();
+  await page.press('Not for me: Member 2');
+  await becomes(() => cardNames(page), ['Member 1', 'Member 3']);
+  await page.press('Undo');
+  await becomes(() => cardNames(page), ['Member 1', 'Member 2', 'Member 3']);
+
+  const undone = page.waitForResponse((response) => response.request().method() === 'DELETE');
+  release();
+  await undone;
+  assert.equal((await me.all('/discover')).length, 3);
+});
+
+test('if a pass or a like fails, the card returns with a message', async () => {
+  await joinInOrder(2);
+  const page = await open({ member: await server.join() });
+  await page.route(/\/(passes|likes)$/, (route) =>
+    route.fulfill({
+      status: 503,
+      json: { error: 'unavailable', message: 'Try again in a moment.' },
+    }),
+  );
+  await page.press('Not for me: Member 1');
+  await seen(page.words('Member 1 was not hidden. Try again in a moment.'));
+  await becomes(() => cardNames(page), ['Member 1', 'Member 2']);
+  await page.press('Like: Member 1');
+  await seen(page.words('Your like was not sent.'));
+  await becomes(() => cardNames(page), ['Member 1', 'Member 2']);
+});
+
+test('a double tap likes one member, not the next as well', async () => {
+  const [first] = await joinInOrder(2);
+  const me = await server.join();
+  const page = await open({ member: me });
+  await page.button('Like: Member 1').dblclick();
+  await becomes(() => cardNames(page), ['Member 2']);
+  await becomes(() => me.ids('/likes/sent'), [first.id]);
+});
+
+test('check 8: going back from the 15th card keeps the place, and the next page follows', async () => {
+  await joinInOrder(24);
+  const page = await open({ member: await server.join() });
+  await seen(page.card('Member 1'));
+  const card = page.card('Member 15');
+  await scrollTo(page, card);
+  const place = await card.boundingBox();
+
+  const visits = [
+    () =>
+      page
+        .row('Member 15')
+        .click({ position: { x: 100, y: 200 } })
+        .then(() => page.press('Back')),
+    () =>
+      page
+        .row('Member 15')
+        .click({ position: { x: 100, y: 200 } })
+        .then(() => seen(page.button('Back')))
+        .then(() => page.goBack()),
+    () =>
+      page
+        .tab('Chats')
+        .click()
+        .then(() => page.tab('Discover').click()),
+  ];
+  for (const visit of visits) {
+    await visit();
+    await seen(card);
+    assert.deepEqual(await card.boundingBox(), place);
+  }
+  await scrollTo(page, page.card('Member 23'));
+  await picturesLoad(page.card('Member 23'));
+});
+
+test('pulling down refreshes the list', async () => {
+  await joinInOrder(2);
+  const page = await open({ member: await server.join() });
+  await seen(page.card('Member 1'));
+  await server.join({ displayName: 'Newest' });
+
+  const touch = await page.context().newCDPSession(page);
+  await touch.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: 200, y: 150 }],
+  });
+  for (const y of [190, 240, 300, 340])
+    await touch.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ x: 200, y }],
+    });
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await becomes(firstNames(page, 2), ['Newest', 'Member 1']);
+});
+
+test('offline, what is loaded stays under a banner and writes are disabled', async () => {
+  await joinInOrder(1);
+  const page = await open({ member: await server.join() });
+  await picturesLoad(page.card('Member 1'));
+  await page.context().setOffline(true);
+  await seen(page.words('You are offline.'));
+  assert.ok(await page.button('Like: Member 1').isDisabled());
+  await page.row('Member 1').click();
+  await seen(page.words('Feels little or no sexual attraction.'));
+  await page.press('Back');
+  await page.tab('Likes').click();
+  await seen(page.heading('This did not load'));
+
+  await page.context().setOffline(false);
+  await seen(page.heading('No likes waiting'));
+  await gone(page.words('You are offline.'));
+});
+
+test('a request that takes over 15 seconds counts as offline, and is tried again', async () => {
+  await joinInOrder(1);
+  const page = await open({
+    member: await server.join(),
+    prepare: (fresh) =>
+      fresh.route(
+        '**/discover*',
+        (route) => (route.request().isNavigationRequest() ? route.continue() : undefined),
+        { times: 1 },
+      ),
+  });
+  await seen(page.words('You are offline.'));
+  await seen(page.card('Member 1'));
+});
+
+test('the carousel shows each photo', async () => {
+  const [them] = await joinInOrder(1);
+  await them.edit({ photoIds: [them.photo.id, (await them.upload()).body.id] });
+  const page = await open({ member: await server.join() });
+  await page.row('Member 1').click();
+  await page.press('Next photo');
+  await becomes(
+    async () =>
+      Math.round((await page.getByRole('img', { name: 'Member 1, photo 2 of 2' }).boundingBox()).x),
+    16,
+  );
+  await picturesLoad(page.getByRole('group', { name: 'Photos' }));
+});
+
+test('Tab moves through the cards in the order they are shown, after one has left', async () => {
+  await joinInOrder(6);
+  const page = await open({ member: await server.join() });
+  await page.press('Not for me: Member 1');
+  await becomes(firstNames(page, 1), ['Member 2']);
+  await page.row('Member 2').focus();
+  const visited = [];
+  while (visited.length < 11) {
+    await page.keyboard.press('Tab', { delay: 120 });
+    visited.push(
+      await page.evaluate(
+        () => document.activeElement.getAttribute('aria-label')?.match(/Member (\d)/)?.[1],
+      ),
+    );
+  }
+  assert.equal(visited.join(''), '22333444555');
+});

@@ -1,0 +1,179 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  becomes,
+  bubbles,
+  cardNames,
+  gone,
+  picturesLoad,
+  say,
+  scrollBy,
+  seen,
+} from './support/steps.js';
+import { startSuite } from './support/suite.js';
+
+const { server, open, joinInOrder } = await startSuite();
+
+const ASH = { displayName: 'Ash' };
+const BAY = { displayName: 'Bay' };
+
+test('check 6: liking back makes a match that both see live, and they chat', async () => {
+  const [ash, bay] = [await server.join(ASH), await server.join(BAY)];
+  const [ashPage, bayPage] = [await open({ member: ash }), await open({ member: bay })];
+  await ashPage.press('Like: Bay');
+  await ashPage.tab('Chats').click();
+  await becomes(() => bay.ids('/likes/received'), [ash.id]);
+  await bayPage.tab('Likes').click();
+  await bayPage.press('Like back: Ash');
+
+  await seen(ashPage.row('Bay'));
+  await bayPage.press('Say hi');
+  await say(bayPage, '<b>Hello</b> 🍰');
+  await say(bayPage, 'How are you?');
+  await seen(ashPage.button('Bay, 2 unread. How are you?'));
+  await seen(ashPage.getByRole('tab', { name: 'Chats, 2 unread' }));
+
+  await ashPage.row('Bay').click();
+  await say(ashPage, 'Well!');
+  await becomes(
+    () => bubbles(bayPage),
+    ['You: <b>Hello</b> 🍰 · Sent', 'You: How are you? · Sent', 'Ash: Well!'],
+  );
+  await ashPage.press('Back');
+  await seen(ashPage.button('Bay. You: Well!'));
+  await seen(ashPage.getByRole('tab', { name: 'Chats', exact: true }));
+  await bayPage.press('Back');
+  await bayPage.tab('Chats').click();
+  await seen(bayPage.button('Ash. Well!'));
+});
+
+test('check 5: an incognito member is seen only after liking', async () => {
+  const [ash, bay] = [await server.join(ASH), await server.join(BAY)];
+  const ashPage = await open({ member: ash, path: '/app/profile' });
+  await ashPage.getByRole('switch', { name: /^Incognito/ }).click();
+  await seen(ashPage.words('you will get far fewer likes'));
+  await ashPage.press('Turn on');
+  await seen(ashPage.getByRole('tab', { name: 'Profile, incognito is on' }));
+
+  const bayPage = await open({ member: bay });
+  await seen(bayPage.heading('No one matches your filters yet'));
+  await ashPage.tab('Discover').click();
+  await seen(ashPage.words('Incognito: only people you like can see you.'));
+  await ashPage.press('Like: Bay');
+  await becomes(() => ash.ids('/likes/sent'), [bay.id]);
+
+  await bayPage.press('Refresh');
+  await seen(bayPage.card('Ash'));
+  await bayPage.tab('Likes').click();
+  await seen(bayPage.heading('Likes'));
+  await becomes(() => cardNames(bayPage), ['Ash']);
+
+  await ashPage.tab('Profile').click();
+  await ashPage.getByRole('switch', { name: /^Incognito/ }).click();
+  await becomes(async () => (await ash.get('/me')).profile.incognito, false);
+});
+
+for (const action of ['Block', 'Unmatch']) {
+  test(`${action === 'Block' ? 'check 11: ' : ''}${action} is confirmed, one sheet at a time, and ends the chat live for both`, async () => {
+    const { a, b, matchId } = await server.matchedPair(ASH, BAY);
+    const [ashPage, bayPage] = await Promise.all(
+      [a, b].map((member) => open({ member, path: `/app/chats/${matchId}` })),
+    );
+    await say(bayPage, 'hello');
+    await becomes(() => bubbles(ashPage), ['Bay: hello']);
+
+    await ashPage.evaluate(() => {
+      window.mostModals = 0;
+      const count = () =>
+        (window.mostModals = Math.max(
+          window.mostModals,
+          document.querySelectorAll('[aria-modal]').length,
+        ));
+      new MutationObserver(count).observe(document.body, { childList: true, subtree: true });
+    });
+    await ashPage.press('More options');
+    await ashPage.press(action);
+    await seen(ashPage.heading(`${action} Bay?`));
+    assert.equal((await a.all('/matches')).length, 1);
+    await ashPage.press(action);
+
+    await seen(ashPage.heading('No matches yet'));
+    assert.equal(await ashPage.evaluate(() => window.mostModals), 1);
+    await seen(bayPage.heading('This chat has ended'));
+    assert.deepEqual(await bubbles(bayPage), []);
+    await bayPage.press('Back to Chats');
+    await seen(bayPage.heading('No matches yet'));
+    for (const page of [ashPage, bayPage]) {
+      await page.goto('/app/discover');
+      await seen(page.heading('No one matches your filters yet'));
+    }
+  });
+}
+
+test('blocking from a profile removes them from Discover', async () => {
+  await joinInOrder(2);
+  const page = await open({ member: await server.join() });
+  await page.row('Member 1').click();
+  await page.press('More options');
+  await page.press('Block');
+  await seen(page.heading('Block Member 1?'));
+  await page.press('Block');
+  await seen(page.heading('Discover'));
+  await becomes(() => cardNames(page), ['Member 2']);
+});
+
+test('someone who has hidden since the list loaded is gone when opened', async () => {
+  const [them] = await joinInOrder(2);
+  const page = await open({ member: await server.join() });
+  await seen(page.card('Member 1'));
+  await them.edit({ incognito: true });
+  await page.row('Member 1').click();
+  await page.press('Go back');
+  await becomes(() => cardNames(page), ['Member 2']);
+
+  await them.edit({ incognito: false });
+  await page.press('Refresh');
+  await page.row('Member 1').click();
+  await seen(page.button('Like: Member 1'));
+  await seen(page.button('Back'));
+});
+
+test("an incognito match's profile opens from the chat", async () => {
+  const { a, b, matchId } = await server.matchedPair(ASH, { ...BAY, bio: 'Still here.' });
+  await b.edit({ incognito: true });
+  const page = await open({ member: a, path: `/app/chats/${matchId}` });
+  await page.press('Bay: view profile');
+  await page.reload();
+  await seen(page.words('Still here.'));
+  await picturesLoad(page.getByRole('group', { name: 'Photos' }));
+});
+
+test('I can like someone whose own filters exclude me', async () => {
+  const [picky] = await joinInOrder(1);
+  await picky.ok('PUT', '/filters', { ageMin: 90 });
+  const me = await server.join();
+  const page = await open({ member: me });
+  await page.press('Like: Member 1');
+  await becomes(() => picky.ids('/likes/received'), [me.id]);
+  await gone(page.card('Member 1'));
+});
+
+test('going back from a sent like returns to the same list, at the same place', async () => {
+  const me = await server.join();
+  for (const other of (await joinInOrder(16)).reverse()) await me.like(other);
+  const page = await open({ member: me, path: '/app/likes' });
+  await page.tab('Sent').click();
+  await seen(page.row('Member 1'));
+  await scrollBy(page, 400);
+  const row = page.row('Member 12');
+  await becomes(async () => (await row.boundingBox()).y < 600, true);
+  const place = await row.boundingBox();
+
+  await row.click();
+  assert.ok(await page.button('Liked: Member 12').isDisabled());
+  const refetched = page.waitForResponse('**/likes/sent');
+  await page.press('Back');
+  await refetched;
+  assert.equal(await page.tab('Sent').getAttribute('aria-selected'), 'true');
+  assert.deepEqual(await row.boundingBox(), place);
+});

@@ -1,0 +1,128 @@
+// Things that members do, and ways to read the screen.
+import assert from 'node:assert/strict';
+import { eventually } from '../../server/testing/eventually.js';
+import { smallJpeg } from '../../server/testing/pictures.js';
+
+export const seen = (locator, options) => locator.waitFor({ state: 'visible', ...options });
+export const gone = (locator, options) => locator.waitFor({ state: 'hidden', ...options });
+export const becomes = (read, expected, timeoutMs) =>
+  eventually(async () => assert.deepEqual(await read(), expected), timeoutMs);
+
+export async function signIn(page, server, email) {
+  await page.field('Email').fill(email);
+  await page.press('Send me a code');
+  await seen(page.field('Code'));
+  await page.field('Code').fill(server.codesFor(email).at(-1));
+  await page.press('Continue');
+}
+
+export async function enterBirthDate(page, date) {
+  const [year, month, day] = date.split('-');
+  await page.field('Day').fill(day);
+  await page.field('Month').fill(month);
+  await page.field('Year').fill(year);
+}
+
+export async function addPhoto(page, buffer = smallJpeg, origin = 'library') {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.press(`Add photo from ${origin}`),
+  ]);
+  await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+export async function chooseCity(page, typed, label) {
+  await page.field('Or search for your city').fill(typed);
+  await page.press(label);
+}
+
+/** Onboarding's first four steps. `onStep` runs on each before it is left. */
+export async function reachLastStep(page, name, onStep = () => {}) {
+  const steps = [
+    () =>
+      page
+        .field('Display name')
+        .fill(name)
+        .then(() => enterBirthDate(page, '1998-3-7')),
+    () => page.choice('Friendship').click(),
+    () => page.choice('Demisexual').click(),
+    () =>
+      page
+        .choice('Aroflux')
+        .click()
+        .then(() => page.choice('Sex-averse').click()),
+  ];
+  for (const [index, fillIn] of steps.entries()) {
+    await fillIn();
+    await onStep(index + 1);
+    await page.press('Next');
+  }
+  await seen(page.heading('Step 5 of 5'));
+}
+
+export async function say(page, text) {
+  await page.field('Message').fill(text);
+  await page.press('Send');
+}
+
+/** The names of the cards or bubbles that are drawn, from top to bottom. */
+export const articles = (page) =>
+  page
+    .getByRole('article')
+    .evaluateAll((nodes) =>
+      nodes
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((node) => node.getAttribute('aria-label')),
+    );
+
+export const cardNames = async (page) => (await articles(page)).map((name) => name.split(',')[0]);
+
+/** Bubbles without their times, as "You: hi · Sent". */
+export const bubbles = async (page) =>
+  (await articles(page)).map((name) => name.replace(/\. \d+:\d\d [AP]M/, ''));
+
+export async function scrollBy(page, pixels) {
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width / 2, height / 2);
+  await page.mouse.wheel(0, pixels);
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 60))),
+  );
+}
+
+/** Scrolls until the element's top is in the upper part of the screen. */
+export async function scrollTo(page, locator, step = 300) {
+  await eventually(async () => {
+    await scrollBy(page, step);
+    const box = (await locator.count()) > 0 ? await locator.boundingBox() : null;
+    assert.ok(box && (step > 0 ? box.y < 500 : box.y > 60), 'not reached yet');
+  }, 90_000);
+  await scrollBy(page, 0);
+}
+
+/** Waits until the pictures inside have been drawn, and there is at least one. */
+export const picturesLoad = (locator) =>
+  becomes(
+    () =>
+      locator
+        .locator('img')
+        .evaluateAll(
+          (images) => images.length > 0 && images.every((image) => image.naturalWidth > 0),
+        ),
+    true,
+  );
+
+/** Sits between the page and the chat socket. `rules.drop(frame)` loses frames from the server. */
+export async function tapSocket(page) {
+  const tap = { sent: [], connections: 0, drop: () => false };
+  await page.routeWebSocket(/socket\.io/, (client) => {
+    const upstream = client.connectToServer();
+    tap.connections++;
+    client.onMessage((frame) => {
+      tap.sent.push(frame);
+      upstream.send(frame);
+    });
+    upstream.onMessage((frame) => tap.drop(frame) || client.send(frame));
+  });
+  return tap;
+}

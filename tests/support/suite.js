@@ -1,0 +1,41 @@
+import assert from 'node:assert/strict';
+import { after, afterEach } from 'node:test';
+import { startTestServer } from '../../server/testing/testServer.js';
+import { launchBrowser, openPhone } from './browser.js';
+
+/** A real server and a browser for one test file. Each test starts with no members. */
+export async function startSuite(options) {
+  const [server, browser] = await Promise.all([startTestServer(options), launchBrowser()]);
+  const pages = [];
+
+  afterEach(async () => {
+    const opened = pages.splice(0);
+    await Promise.all(opened.map((page) => page.context().close()));
+    await server.query('truncate users cascade');
+    assert.deepEqual(
+      opened.flatMap(({ faults }) => faults),
+      [],
+    );
+  });
+  after(() => Promise.all([browser.close(), server.close()]));
+
+  /** `prepare` runs before the app loads. */
+  async function open({ path = '/', prepare, on = server, ...phone } = {}) {
+    const page = await openPhone(browser, on, phone);
+    pages.push(page);
+    await prepare?.(page);
+    await page.goto(path);
+    return page;
+  }
+
+  /** Members in the order that Discover lists them, named "Member 1" and so on. */
+  async function joinInOrder(count, fieldsOf = () => ({})) {
+    const members = [];
+    for (let number = count; number >= 1; number--) {
+      members.unshift(await server.join({ displayName: `Member ${number}`, ...fieldsOf(number) }));
+    }
+    return members;
+  }
+
+  return { server, open, joinInOrder };
+}
