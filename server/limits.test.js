@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { assertRefused, newEmail } from './testing/client.js';
 import { plainPicture, smallJpeg } from './testing/pictures.js';
 import { startTestServer } from './testing/testServer.js';

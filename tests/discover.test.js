@@ -187,16 +187,15 @@ test('offline, what is loaded stays under a banner and writes are disabled', asy
 
 test('a request that takes over 15 seconds counts as offline, and is tried again', async () => {
   await joinInOrder(1);
+  let requests = 0;
   const page = await open({
     member: await server.join(),
     prepare: (fresh) =>
-      fresh.route(
-        '**/discover*',
-        (route) => (route.request().isNavigationRequest() ? route.continue() : undefined),
-        { times: 1 },
-      ),
+      fresh.route(`${server.url}/discover`, (route) => requests++ > 0 && route.continue()),
   });
+  await page.route('**/health', (route) => route.abort());
   await seen(page.words('You are offline.'));
+  await page.unroute('**/health');
   await seen(page.card('Member 1'));
 });
 
@@ -217,12 +216,14 @@ test('the carousel shows each photo', async () => {
 test('Tab moves through the cards in the order they are shown, after one has left', async () => {
   await joinInOrder(6);
   const page = await open({ member: await server.join() });
-  await page.press('Not for me: Member 1');
-  await becomes(firstNames(page, 1), ['Member 2']);
-  await page.row('Member 2').focus();
+  await page.button('Not for me: Member 1').press('Enter');
+  await becomes(
+    () => page.row('Member 2').evaluate((node) => node === document.activeElement),
+    true,
+  );
   const visited = [];
   while (visited.length < 11) {
-    await page.keyboard.press('Tab', { delay: 120 });
+    await page.keyboard.press('Tab', { delay: 300 });
     visited.push(
       await page.evaluate(
         () => document.activeElement.getAttribute('aria-label')?.match(/Member (\d)/)?.[1],

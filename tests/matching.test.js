@@ -30,7 +30,7 @@ test('check 6: liking back makes a match that both see live, and they chat', asy
   await bayPage.press('Say hi');
   await say(bayPage, '<b>Hello</b> 🍰');
   await say(bayPage, 'How are you?');
-  await seen(ashPage.button('Bay, 2 unread. How are you?'));
+  await seen(ashPage.button(/^Bay\. How are you\? .*, 2 unread$/));
   await seen(ashPage.getByRole('tab', { name: 'Chats, 2 unread' }));
 
   await ashPage.row('Bay').click();
@@ -40,11 +40,11 @@ test('check 6: liking back makes a match that both see live, and they chat', asy
     ['You: <b>Hello</b> 🍰 · Sent', 'You: How are you? · Sent', 'Ash: Well!'],
   );
   await ashPage.press('Back');
-  await seen(ashPage.button('Bay. You: Well!'));
+  await seen(ashPage.button(/^Bay\. You: Well! .*M$/));
   await seen(ashPage.getByRole('tab', { name: 'Chats', exact: true }));
   await bayPage.press('Back');
   await bayPage.tab('Chats').click();
-  await seen(bayPage.button('Ash. Well!'));
+  await seen(bayPage.button(/^Ash\. Well! .*M$/));
 });
 
 test('check 5: an incognito member is seen only after liking', async () => {

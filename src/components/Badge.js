@@ -3,6 +3,9 @@ import { radius, space } from '../utils/theme/tokens';
 import { themedStyles } from '../utils/theme/useTheme';
 import { Text } from './Text';
 
+/** @param {number} count */
+export const briefCount = (count) => (count > 99 ? '99+' : String(count));
+
 /**
  * A count. The control that holds it says the count in its own label.
  * @param {{count: number, isOnCorner?: boolean}} props
@@ -13,7 +16,7 @@ export function Badge({ count, isOnCorner }) {
   return (
     <View aria-hidden style={[styles.badge, isOnCorner && styles.corner]}>
       <Text variant="caption" color="onPrimary" maxScale={1.3} style={styles.count}>
-        {count > 99 ? '99+' : count}
+        {briefCount(count)}
       </Text>
     </View>
   );

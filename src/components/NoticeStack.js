@@ -31,7 +31,7 @@ function NoticeBar({ notice, action, onDismiss }) {
   return (
     <View style={styles.notice}>
       <View style={styles.words}>
-        <Text variant="label" color="bg" maxScale={1.5}>
+        <Text variant="label" color="bg" maxScale={1.5} numberOfLines={4}>
           {notice.text}
         </Text>
       </View>

@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ListCell } from '../utils/device/ListCell';
 import { usePullToRefresh } from '../utils/device/usePullToRefresh';
 import { space } from '../utils/theme/tokens';
 import { Banner } from './Banner';
@@ -67,6 +68,7 @@ export function PagedList({ items, paging, renderItem, empty, edition }) {
         data={items}
         renderItem={renderItem}
         keyExtractor={idOf}
+        CellRendererComponent={ListCell}
         onEndReached={loadMore}
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={NO_ANCHOR}

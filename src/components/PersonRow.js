@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../utils/theme/tokens';
 import { Photo } from './Photo';
-import { Text } from './Text';
+import { Line } from './Text';
 import { Touchable } from './Touchable';
 
 /**
@@ -21,17 +21,17 @@ export function PersonRow({
     <Touchable label={label} onPress={onPress} style={styles.row}>
       <Photo path={profile.photos[0].thumbUrl} style={styles.photo} />
       <View style={styles.words}>
-        <Text numberOfLines={1} style={styles.title}>
+        <Line numberOfLines={1} style={styles.title}>
           {title}
-        </Text>
-        <Text
+        </Line>
+        <Line
           variant="label"
           color={isStrong ? 'text' : 'muted'}
           numberOfLines={2}
           style={!isStrong && styles.quiet}
         >
           {detail}
-        </Text>
+        </Line>
       </View>
       {children}
     </Touchable>

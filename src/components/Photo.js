@@ -28,6 +28,7 @@ export function Photo({ path, label = '', style }) {
           source={source}
           recyclingKey={path}
           cachePolicy="memory"
+          draggable={false}
           accessible={Boolean(label)}
           accessibilityLabel={label}
           onError={onError}

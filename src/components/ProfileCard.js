@@ -6,7 +6,7 @@ import { themedStyles, useTheme } from '../utils/theme/useTheme';
 import { DecisionButtons } from './DecisionButtons';
 import { IdentityChips } from './IdentityChips';
 import { Photo } from './Photo';
-import { Text } from './Text';
+import { Line } from './Text';
 import { Touchable } from './Touchable';
 
 /** @import { PublicProfile } from '../utils/rules/schemas/replies' */
@@ -52,10 +52,10 @@ function Card({ profile, onOpen, onLike, onPass }) {
       <Touchable label={`${nameAndAge(profile)}. ${summary}`} onPress={() => onOpen(profile)}>
         <Photo path={profile.photos[0].thumbUrl} />
         <View style={styles.words}>
-          <Text variant="title">{nameAndAge(profile)}</Text>
-          <Text variant="label" color="muted">
+          <Line variant="title">{nameAndAge(profile)}</Line>
+          <Line variant="label" color="muted">
             {summary}
-          </Text>
+          </Line>
         </View>
       </Touchable>
       <View style={styles.rest}>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET, space } from '../utils/theme/tokens';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Line } from './Text';
 import { Touchable } from './Touchable';
 
 /**
@@ -17,13 +17,13 @@ export function Row({ title, detail, icon, isDanger, style, children, ...control
     >
       {icon && <Icon glyph={icon} color={isDanger ? 'danger' : 'muted'} />}
       <View style={styles.words}>
-        <Text color={isDanger ? 'danger' : 'text'} style={styles.title}>
+        <Line color={isDanger ? 'danger' : 'text'} style={styles.title}>
           {title}
-        </Text>
+        </Line>
         {detail ? (
-          <Text variant="label" color="muted" style={styles.detail}>
+          <Line variant="label" color="muted" style={styles.detail}>
             {detail}
-          </Text>
+          </Line>
         ) : null}
       </View>
       {children}

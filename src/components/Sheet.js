@@ -27,6 +27,7 @@ export function Sheet({ title, isOpen, onClose, onClosed, footer, children }) {
 
   return (
     <Modal
+      aria-label={title}
       isVisible={isOpen}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}

@@ -3,7 +3,7 @@ import { radius, space } from '../utils/theme/tokens';
 import { themedStyles } from '../utils/theme/useTheme';
 import { Badge } from './Badge';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Line } from './Text';
 import { Touchable } from './Touchable';
 
 /**
@@ -31,18 +31,18 @@ export function TabBar({ state, navigation, insets, tabs }) {
             onPress={select}
             style={styles.tab}
           >
-            <View style={[styles.pill, isOn && styles.current]}>
-              <Icon glyph={icon} color={isOn ? 'ace' : 'muted'} />
-              <Badge count={count} isOnCorner />
-            </View>
-            <Text
+            <Line
               variant="caption"
               color={isOn ? 'text' : 'muted'}
               maxScale={1.4}
               style={isOn && styles.currentLabel}
             >
               {name}
-            </Text>
+            </Line>
+            <View style={[styles.pill, isOn && styles.current]}>
+              <Icon glyph={icon} color={isOn ? 'ace' : 'muted'} />
+              <Badge count={count} isOnCorner />
+            </View>
           </Touchable>
         );
       })}
@@ -57,7 +57,15 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: space.sm, paddingBottom: space.xs + 2 },
+  // The name is read before the count, and drawn below it.
+  tab: {
+    flexDirection: 'column-reverse',
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: space.sm,
+    paddingBottom: space.xs + 2,
+  },
   pill: { width: 60, alignItems: 'center', paddingVertical: space.xs, borderRadius: radius.pill },
   current: { backgroundColor: colors.aceFill },
   currentLabel: { fontWeight: '600' },

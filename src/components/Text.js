@@ -41,7 +41,14 @@ export function Text({ variant = 'body', color = 'text', maxScale, style, ...pro
   );
 }
 
-const styles = StyleSheet.create({ text: { maxWidth: '100%' } });
+/**
+ * One of several lines inside a control. It ends in a space, so that tools which read the
+ * control's text do not run its lines together.
+ * @param {Parameters<typeof Text>[0] & {children: string}} props
+ */
+export const Line = ({ children, ...props }) => <Text {...props}>{`${children} `}</Text>;
+
+const styles = StyleSheet.create({ text: { minWidth: 0, maxWidth: '100%' } });
 
 const variants = StyleSheet.create(
   Object.fromEntries(

@@ -9,6 +9,7 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
+import { briefCount } from '../components/Badge';
 import { Compass, EyeOff, Heart, MessageCircle, UserRound } from '../components/icons';
 import { keepPlace, useStackOptions } from '../components/navigationOptions';
 import { NoticeStack } from '../components/NoticeStack';
@@ -101,7 +102,7 @@ function Tabs() {
     Chats: {
       icon: MessageCircle,
       count: unread,
-      note: unread > 0 ? `${unread} unread` : undefined,
+      note: unread > 0 ? `${briefCount(unread)} unread` : undefined,
     },
     Profile: isIncognito ? { icon: EyeOff, note: 'incognito is on' } : { icon: UserRound },
   };

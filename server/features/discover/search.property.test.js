@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sql } from 'kysely';
 import { distanceKm } from '../../../src/utils/rules/distance.js';
 import { snapToGrid } from '../../../src/utils/rules/grid.js';

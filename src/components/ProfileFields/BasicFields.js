@@ -8,9 +8,9 @@ import { TextField } from '../TextField';
 /** @import { ProfileForm } from '../../utils/forms/useProfileForm' */
 
 const DATE_PARTS = /** @type {const} */ ([
-  { part: 'day', label: 'Day', placeholder: 'DD', autoComplete: 'birthdate-day' },
-  { part: 'month', label: 'Month', placeholder: 'MM', autoComplete: 'birthdate-month' },
-  { part: 'year', label: 'Year', placeholder: 'YYYY', autoComplete: 'birthdate-year' },
+  { part: 'day', label: 'Day', placeholder: 'DD' },
+  { part: 'month', label: 'Month', placeholder: 'MM' },
+  { part: 'year', label: 'Year', placeholder: 'YYYY' },
 ]);
 
 /** @param {{form: ProfileForm}} props */
@@ -49,6 +49,7 @@ export function BirthDateField({ form }) {
             key={part}
             {...input}
             inputMode="numeric"
+            autoComplete="off"
             value={date[part]}
             onChangeText={(text) => change({ ...date, [part]: text })}
             onBlur={() => (date.year || part === 'year') && form.touch('birthDate')}

@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Spinner } from '../../components/Spinner';
 import { queueMessage, removeFromOutbox } from '../../utils/chat/outbox';
+import { ListCell } from '../../utils/device/ListCell';
 import { isSameDay } from '../../utils/format/time';
 import { selectUserId } from '../../utils/state/account';
 import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
@@ -65,6 +66,7 @@ export function MessageList({
       ref={list}
       data={rows}
       keyExtractor={keyOf}
+      CellRendererComponent={ListCell}
       renderItem={({ item, index }) => (
         <Bubble
           message={item}

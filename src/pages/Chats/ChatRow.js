@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../components/Badge';
+import { Badge, briefCount } from '../../components/Badge';
 import { PersonRow } from '../../components/PersonRow';
-import { Text } from '../../components/Text';
+import { Line } from '../../components/Text';
 import { nameOf } from '../../utils/format/profile';
 import { briefTime } from '../../utils/format/time';
 import { space } from '../../utils/theme/tokens';
@@ -22,20 +22,21 @@ function preview({ lastMessage, profile }) {
 function Row({ match, hasFailed, onOpen }) {
   const { profile, lastMessage, unreadCount, createdAt } = match;
   const detail = hasFailed ? 'A message was not sent.' : preview(match);
-  const unread = unreadCount > 0 ? `, ${unreadCount} unread` : '';
+  const time = briefTime(lastMessage?.sentAt ?? createdAt);
+  const unread = unreadCount > 0 ? `, ${briefCount(unreadCount)} unread` : '';
   return (
     <PersonRow
       profile={profile}
       title={nameOf(profile)}
       detail={detail}
-      label={`${nameOf(profile)}${unread}. ${detail}`}
+      label={`${nameOf(profile)}. ${detail} ${time}${unread}`}
       isStrong={hasFailed || unreadCount > 0 || !lastMessage}
       onPress={() => onOpen(match)}
     >
       <View style={styles.end}>
-        <Text variant="caption" color="muted" maxScale={1.3}>
-          {briefTime(lastMessage?.sentAt ?? createdAt)}
-        </Text>
+        <Line variant="caption" color="muted" maxScale={1.3}>
+          {time}
+        </Line>
         <Badge count={unreadCount} />
       </View>
     </PersonRow>

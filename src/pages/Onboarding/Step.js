@@ -37,8 +37,10 @@ export function Step({ route, navigation, form, onFinish }) {
   /** @param {number} step */
   const returnTo = (step) => navigation.popTo('Step', paramsOf(step));
   useEffect(() => {
-    if (index !== asked && navigation.isFocused())
-      navigation.setParams({ number: String(index + 1) });
+    if (index === asked || !navigation.isFocused()) return undefined;
+    // Deferred, because the navigator sets its first state after this effect and would undo it.
+    const timer = setTimeout(() => navigation.setParams({ number: String(index + 1) }));
+    return () => clearTimeout(timer);
   }, [navigation, index, asked]);
 
   const finish = useAction(async () => {

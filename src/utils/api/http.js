@@ -1,4 +1,4 @@
-import axios, { isCancel } from 'axios';
+import { create, isCancel } from 'axios';
 import { SERVER_URL } from '../device/server';
 import { onlineChanged, selectIsOnline } from '../state/network';
 import { noticeShown } from '../state/notices';
@@ -21,7 +21,7 @@ const OFFLINE = {
   message: 'We could not reach the server. Check your connection.',
 };
 
-const client = axios.create({ baseURL: SERVER_URL, timeout: 15_000 });
+const client = create({ baseURL: SERVER_URL, timeout: 15_000 });
 
 /**
  * @param {any} error

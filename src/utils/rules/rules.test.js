@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ageOn, latestBirthDate, utcDate } from './age.js';
 import { boundingBoxes, distanceBand, distanceKm } from './distance.js';
 import { snapToGrid } from './grid.js';

@@ -1,0 +1,26 @@
+const UNCOMPILED = [
+  '.*react-native.*',
+  '.*expo.*',
+  '@react-navigation',
+  '@shopify',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'standard-navigation',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/tests/phone/*.spec.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/phone/nativeModules.js'],
+  transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
+  moduleNameMapper: {
+    // Jest has no phone networking, so Node's stands in and reaches a real server.
+    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+});
+
+export default { projects: ['ios', 'android'].map(project), testTimeout: 180_000 };
