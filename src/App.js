@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { StatusBar, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { OnlineContext, PhotoTokenContext } from './components/contexts';
@@ -48,11 +47,11 @@ function Running({ store }) {
 function Column({ children }) {
   const styles = useStyles();
   return (
-    <GestureHandlerRootView style={styles.window}>
+    <View style={styles.window}>
       <View style={styles.column}>
         <SafeAreaProvider>{children}</SafeAreaProvider>
       </View>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

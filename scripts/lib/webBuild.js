@@ -11,6 +11,7 @@ const INPUT_FILES = [
   'index.js',
   'app.json',
   'babel.config.cjs',
+  'metro.config.cjs',
   'package-lock.json',
   'scripts/lib/webBuild.js',
 ];

@@ -51,10 +51,8 @@ export class Client {
   /** Makes a request that must succeed, and returns its body. */
   async ok(method, path, body) {
     const reply = await this.request(method, path, body);
-    assert.ok(
-      reply.status < 300,
-      `${method} ${path}: ${reply.status} ${JSON.stringify(reply.body)}`,
-    );
+    if (reply.status >= 300)
+      assert.fail(`${method} ${path}: ${reply.status} ${JSON.stringify(reply.body)}`);
     return reply.body;
   }
 
