@@ -6,6 +6,8 @@ const UNCOMPILED = [
   '@reduxjs',
   'react-redux',
   'immer',
+  'p-limit',
+  'yocto-queue',
   'standard-navigation',
 ];
 

@@ -1,6 +1,7 @@
 // Brings a checkout to where it can serve. npm also runs this when packing or installing from git.
-import { ensureInstalled } from './lib/install.js';
+import { checkNodeVersion, ensureInstalled } from './lib/install.js';
 import { ensureWebBuild } from './lib/webBuild.js';
 
+checkNodeVersion();
 ensureInstalled();
 ensureWebBuild();

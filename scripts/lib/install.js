@@ -25,3 +25,14 @@ export function ensureInstalled() {
     stdio: ['ignore', 2, 2],
   });
 }
+
+/** React Native's tools fail obscurely on anything older than package.json asks for. */
+export function checkNodeVersion() {
+  const oldest = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8')).engines.node.replace(
+    '>=',
+    '',
+  );
+  if (process.versions.node.localeCompare(oldest, 'en', { numeric: true }) >= 0) return;
+  console.error(`Node ${oldest} or later is needed. This is ${process.versions.node}.`);
+  process.exit(1);
+}

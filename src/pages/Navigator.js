@@ -8,7 +8,6 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
 import { briefCount } from '../components/Badge';
 import { Compass, EyeOff, Heart, MessageCircle, UserRound } from '../components/icons';
 import { keepPlace, useStackOptions } from '../components/navigationOptions';
@@ -17,6 +16,7 @@ import { TabBar } from '../components/TabBar';
 import { undoPass } from '../utils/api/likes';
 import { useMatchesInfiniteQuery } from '../utils/api/matches';
 import { refreshLocation, useMeQuery } from '../utils/api/profile';
+import { documentTitle, linking } from '../utils/navigation/routes';
 import { selectHasProfile, selectUserId } from '../utils/state/account';
 import { useAppDispatch, useAppSelector } from '../utils/state/hooks';
 import { selectIsForeground } from '../utils/state/network';
@@ -34,55 +34,11 @@ import { ProfileDetail } from './ProfileDetail/ProfileDetail';
 import { Settings } from './Settings/Settings';
 import { Welcome } from './Welcome/Welcome';
 
-/**
- * @typedef {object} Routes
- * @property {undefined} Welcome
- * @property {undefined} Onboarding
- * @property {{screen: 'Discover' | 'Likes' | 'Chats' | 'Profile'} | undefined} Tabs
- * @property {{userId: string, matchId?: string}} ProfileDetail
- * @property {{matchId: string}} Chat
- * @property {undefined} Preview
- * @property {undefined} EditProfile
- * @property {undefined} Settings
- */
-/** @typedef {import('@react-navigation/stack').StackNavigationProp<Routes>} Navigation */
-/**
- * @template {keyof Routes} [Name='Tabs']
- * @typedef {import('@react-navigation/stack').StackScreenProps<Routes, Name>} PageProps
- */
+/** @import { Routes } from '../utils/navigation/routes' */
 
 /** @type {ReturnType<typeof createStackNavigator<Routes>>} */
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
-
-/**
- * Addresses make the browser's Back and Reload work. Phones take no links.
- * @type {import('@react-navigation/native').LinkingOptions<any>}
- */
-const linking = {
-  enabled: Platform.OS === 'web',
-  prefixes: [],
-  config: {
-    path: 'app',
-    initialRouteName: 'Tabs',
-    screens: {
-      Welcome: 'welcome',
-      Onboarding: { path: 'join', screens: { Step: ':number' } },
-      Tabs: {
-        screens: { Discover: 'discover', Likes: 'likes', Chats: 'chats', Profile: 'profile' },
-      },
-      ProfileDetail: 'people/:userId',
-      Chat: 'chats/:matchId',
-      Preview: 'profile/preview',
-      EditProfile: 'profile/edit',
-      Settings: 'settings',
-    },
-  },
-};
-
-// A browser's history keeps titles, so they name neither the app nor anyone in it.
-/** @type {import('@react-navigation/native').DocumentTitleOptions} */
-const documentTitle = { formatter: (options, route) => options?.title ?? route?.name ?? 'Welcome' };
 
 function Tabs() {
   const dispatch = useAppDispatch();

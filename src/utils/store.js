@@ -1,10 +1,10 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import pLimit from 'p-limit';
 import { api } from './api/api';
 import { CANCELLED } from './api/http';
 import { conversationsSlice } from './chat/conversations';
 import { outboxSlice } from './chat/outbox';
 import { clearPhotoCache } from './device/photoCache';
-import { takeTurns } from './device/takeTurns';
 import { accountChanged, accountSlice, selectUserId } from './state/account';
 import { decisionsSlice } from './state/decisions';
 import { networkSlice } from './state/network';
@@ -36,7 +36,7 @@ function reducer(state, action) {
 /** Work in flight for one account. Closing it cancels that work. */
 function openScope() {
   const controller = new AbortController();
-  const queue = takeTurns();
+  const queue = pLimit(1);
   return {
     signal: controller.signal,
     close: () => controller.abort(),

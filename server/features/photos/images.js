@@ -1,4 +1,5 @@
 import { fileTypeFromBuffer } from 'file-type';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { LIMITS } from '../../../src/utils/rules/limits.js';
 import { invalid, tooLarge } from '../../errors.js';
@@ -7,6 +8,9 @@ const ACCEPTED = ['jpg', 'png', 'apng'];
 const THUMB_PIXELS = 640;
 // Only a picture of pure noise needs more than the first.
 const QUALITIES = [82, 60, 30];
+
+// Node has four worker threads, which token checks and file reads need too.
+const twoAtATime = pLimit(2);
 
 // libvips would otherwise keep recent uploads in memory.
 sharp.cache(false);
@@ -32,22 +36,8 @@ function refuseDamaged() {
   throw invalid({ photo: 'This photo is damaged or incomplete. Choose another.' });
 }
 
-/**
- * Makes the stored renditions from an upload: upright, in sRGB, and with no metadata, since they
- * are encoded from bare pixels. The type comes from the bytes, never from a name or header.
- * @param {Buffer} bytes
- */
-export async function renderPhoto(bytes) {
-  await checkFormat(bytes);
-
-  // Some cameras write harmless flaws that the default, 'warning', would refuse.
-  const upload = sharp(bytes, { failOn: 'error', limitInputPixels: false });
-  const { width, height } = await upload.metadata().catch(refuseDamaged);
-  const { megapixels } = LIMITS.upload;
-  if (width * height > megapixels * 1e6) {
-    throw tooLarge('photo', `This photo is over ${megapixels} megapixels. Choose a smaller one.`);
-  }
-
+/** @param {ReturnType<typeof sharp>} upload */
+async function encode(upload) {
   const { pixels, bytes: maxBytes } = LIMITS.storedPhoto;
   const { data, info } = await upload
     .autoOrient()
@@ -71,6 +61,24 @@ export async function renderPhoto(bytes) {
   const thumbnail = picture()
     .resize(THUMB_PIXELS, THUMB_PIXELS, { fit: 'outside', withoutEnlargement: true })
     .jpeg({ quality: 72 });
-  const [full, thumb] = await Promise.all([encodeFull(), thumbnail.toBuffer()]);
-  return { full, thumb };
+  return { full: await encodeFull(), thumb: await thumbnail.toBuffer() };
+}
+
+/**
+ * Makes the stored renditions from an upload: upright, in sRGB, and with no metadata, since they
+ * are encoded from bare pixels. The type comes from the bytes, never from a name or header.
+ * @param {Buffer} bytes
+ */
+export async function renderPhoto(bytes) {
+  await checkFormat(bytes);
+
+  // Some cameras write harmless flaws that the default, 'warning', would refuse.
+  const upload = sharp(bytes, { failOn: 'error', limitInputPixels: false });
+  const { width, height } = await upload.metadata().catch(refuseDamaged);
+  const { megapixels } = LIMITS.upload;
+  if (width * height > megapixels * 1e6) {
+    throw tooLarge('photo', `This photo is over ${megapixels} megapixels. Choose a smaller one.`);
+  }
+
+  return twoAtATime(() => encode(upload));
 }

@@ -9,9 +9,9 @@ import { Pending, StateView } from '../../components/StateView';
 import { Touchable } from '../../components/Touchable';
 import { block, unmatch, useMatchQuery } from '../../utils/api/matches';
 import { useRecovery } from '../../utils/api/queryHooks';
-import { useMemberActions } from '../../utils/api/useMemberActions';
 import { useConversation } from '../../utils/chat/useConversation';
 import { nameOf } from '../../utils/format/profile';
+import { useMemberActions } from '../../utils/navigation/useMemberActions';
 import { useAppDispatch } from '../../utils/state/hooks';
 import { TOUCH_TARGET, radius, space } from '../../utils/theme/tokens';
 import { Composer } from './Composer';
@@ -34,7 +34,7 @@ function Partner({ match: { id, profile } }) {
   );
 }
 
-/** @param {import('../Navigator').PageProps<'Chat'>} props */
+/** @param {import('../../utils/navigation/routes').PageProps<'Chat'>} props */
 export function Chat({ route, navigation }) {
   const { matchId } = route.params;
   const dispatch = useAppDispatch();

@@ -11,7 +11,7 @@ import { ChatRow } from './ChatRow';
 
 /** @import { Match } from '../../utils/rules/schemas/replies' */
 
-/** @param {{navigation: import('../Navigator').Navigation}} props */
+/** @param {{navigation: import('../../utils/navigation/routes').Navigation}} props */
 export function Chats({ navigation }) {
   const dispatch = useAppDispatch();
   const query = useMatchesInfiniteQuery();

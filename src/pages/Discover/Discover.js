@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import { useDiscoverInfiniteQuery, useFiltersQuery } from '../../utils/api/discover';
 import { useMeQuery } from '../../utils/api/profile';
 import { usePaging, useRecovery, useUndecidedMembers } from '../../utils/api/queryHooks';
-import { useMemberActions } from '../../utils/api/useMemberActions';
+import { useMemberActions } from '../../utils/navigation/useMemberActions';
 import { countActiveFilters } from '../../utils/rules/schemas/filters';
 import { FiltersSheet } from './FiltersSheet';
 

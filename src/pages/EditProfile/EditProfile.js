@@ -6,7 +6,7 @@ import { useMeQuery } from '../../utils/api/profile';
 import { useRecovery } from '../../utils/api/queryHooks';
 import { EditForm } from './EditForm';
 
-/** @param {import('../Navigator').PageProps<'EditProfile'>} props */
+/** @param {import('../../utils/navigation/routes').PageProps<'EditProfile'>} props */
 export function EditProfile({ navigation }) {
   const query = useMeQuery();
   const recovery = useRecovery(query);

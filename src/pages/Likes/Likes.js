@@ -8,8 +8,8 @@ import { ProfileCard } from '../../components/ProfileCard';
 import { Screen } from '../../components/Screen';
 import { useLikesInfiniteQuery } from '../../utils/api/likes';
 import { usePaging, useRefetchOnReturn, useUndecidedMembers } from '../../utils/api/queryHooks';
-import { useMemberActions } from '../../utils/api/useMemberActions';
 import { distanceAndIntent, nameAndAge } from '../../utils/format/profile';
+import { useMemberActions } from '../../utils/navigation/useMemberActions';
 import { Segments } from './Segments';
 
 /** @typedef {'received' | 'sent'} Direction */
@@ -65,7 +65,7 @@ function LikeList({ direction, onDiscover }) {
   );
 }
 
-/** @param {{navigation: import('../Navigator').Navigation}} props */
+/** @param {{navigation: import('../../utils/navigation/routes').Navigation}} props */
 export function Likes({ navigation }) {
   const [direction, setDirection] = useState(/** @type {Direction} */ ('received'));
   return (

@@ -10,7 +10,7 @@ import { useRecovery } from '../../utils/api/queryHooks';
 import { selectUserId } from '../../utils/state/account';
 import { useAppSelector } from '../../utils/state/hooks';
 
-/** @param {import('../Navigator').PageProps<'Preview'>} props */
+/** @param {import('../../utils/navigation/routes').PageProps<'Preview'>} props */
 export function Preview({ navigation }) {
   const query = useProfileQuery(useAppSelector(selectUserId) ?? skipToken, {
     refetchOnMountOrArgChange: true,

@@ -17,7 +17,7 @@ import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
 import { IncognitoControl } from './IncognitoControl';
 import { Summary } from './Summary';
 
-/** @param {{navigation: import('../Navigator').Navigation}} props */
+/** @param {{navigation: import('../../utils/navigation/routes').Navigation}} props */
 export function Profile({ navigation }) {
   const dispatch = useAppDispatch();
   const isOnline = useOnline();

@@ -10,12 +10,12 @@ import { asFailure } from '../../utils/api/http';
 import { block, unmatch } from '../../utils/api/matches';
 import { useProfileQuery } from '../../utils/api/profile';
 import { useRecovery } from '../../utils/api/queryHooks';
-import { useMemberActions } from '../../utils/api/useMemberActions';
 import { nameOf } from '../../utils/format/profile';
+import { useMemberActions } from '../../utils/navigation/useMemberActions';
 import { memberGone } from '../../utils/state/decisions';
 import { useAppDispatch } from '../../utils/state/hooks';
 
-/** @param {import('../Navigator').PageProps<'ProfileDetail'>} props */
+/** @param {import('../../utils/navigation/routes').PageProps<'ProfileDetail'>} props */
 export function ProfileDetail({ route, navigation }) {
   const { userId, matchId } = route.params;
   const dispatch = useAppDispatch();

@@ -13,7 +13,7 @@ import { useAction } from '../../utils/forms/useAction';
 import { deleteConfirmation } from '../../utils/rules/schemas/account';
 import { useAppDispatch } from '../../utils/state/hooks';
 
-/** @param {import('../Navigator').PageProps<'Settings'>} props */
+/** @param {import('../../utils/navigation/routes').PageProps<'Settings'>} props */
 export function Settings({ navigation }) {
   const dispatch = useAppDispatch();
   const isOnline = useOnline();

@@ -58,7 +58,7 @@ const profileApi = api.injectEndpoints({
     setLocation: build.mutation({
       /** @param {LocationInput} data */
       query: (data) => ({ method: 'PUT', url: '/location', data }),
-      invalidatesTags: onSuccess('Me'),
+      invalidatesTags: onSuccess('Me', 'Discover'),
     }),
   }),
 });

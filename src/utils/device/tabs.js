@@ -1,7 +1,8 @@
 // A phone runs one copy of the app. The web twin deals with several tabs.
-import { takeTurns } from './takeTurns';
+import pLimit from 'p-limit';
 
-export const withAccountLock = takeTurns();
+/** @type {<T>(task: () => Promise<T>) => Promise<T>} */
+export const withAccountLock = pLimit(1);
 
 /** @type {(key: string, onChange: () => void) => () => void} */
 export const watchOtherTabs = () => () => {};

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { like, pass } from '../api/likes';
+import { cacheProfile } from '../api/profile';
 import { useAppDispatch } from '../state/hooks';
-import { like, pass } from './likes';
-import { cacheProfile } from './profile';
 
 /** @import { PublicProfile } from '../rules/schemas/replies' */
 
 /** What can be done with a member in a list. The handlers keep their identity, so rows stay memoised. */
 export function useMemberActions() {
   const dispatch = useAppDispatch();
-  /** @type {import('../../pages/Navigator').Navigation} */
+  /** @type {import('./routes').Navigation} */
   const navigation = useNavigation();
 
   return useMemo(

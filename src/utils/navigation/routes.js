@@ -1,0 +1,49 @@
+import { Platform } from 'react-native';
+
+/**
+ * @typedef {object} Routes
+ * @property {undefined} Welcome
+ * @property {undefined} Onboarding
+ * @property {{screen: 'Discover' | 'Likes' | 'Chats' | 'Profile'} | undefined} Tabs
+ * @property {{userId: string, matchId?: string}} ProfileDetail
+ * @property {{matchId: string}} Chat
+ * @property {undefined} Preview
+ * @property {undefined} EditProfile
+ * @property {undefined} Settings
+ */
+/** @typedef {import('@react-navigation/stack').StackNavigationProp<Routes>} Navigation */
+/**
+ * @template {keyof Routes} [Name='Tabs']
+ * @typedef {import('@react-navigation/stack').StackScreenProps<Routes, Name>} PageProps
+ */
+
+/**
+ * Addresses make the browser's Back and Reload work. Phones take no links.
+ * @type {import('@react-navigation/native').LinkingOptions<any>}
+ */
+export const linking = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  config: {
+    path: 'app',
+    initialRouteName: 'Tabs',
+    screens: {
+      Welcome: 'welcome',
+      Onboarding: { path: 'join', screens: { Step: ':number' } },
+      Tabs: {
+        screens: { Discover: 'discover', Likes: 'likes', Chats: 'chats', Profile: 'profile' },
+      },
+      ProfileDetail: 'people/:userId',
+      Chat: 'chats/:matchId',
+      Preview: 'profile/preview',
+      EditProfile: 'profile/edit',
+      Settings: 'settings',
+    },
+  },
+};
+
+// A browser's history keeps titles, so they name neither the app nor anyone in it.
+/** @type {import('@react-navigation/native').DocumentTitleOptions} */
+export const documentTitle = {
+  formatter: (options, route) => options?.title ?? route?.name ?? 'Welcome',
+};
