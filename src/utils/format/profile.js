@@ -13,12 +13,12 @@ const BAND_LABELS = {
 };
 
 /**
- * Keeps a right-to-left name from reordering the words around it.
+ * Keeps a right-to-left name from reordering or realigning the line around it.
  * @param {{displayName: string}} profile
  */
 export const nameOf = ({ displayName }) =>
   /[\u0590-\u08ff\u200f\u202a-\u202e\ufb1d-\ufefc]/.test(displayName)
-    ? `\u2068${displayName}\u2069`
+    ? `\u200e\u2068${displayName}\u2069`
     : displayName;
 
 /** @param {{displayName: string, age: number}} profile */
