@@ -187,16 +187,17 @@ test('offline, what is loaded stays under a banner and writes are disabled', asy
 
 test('a request that takes over 15 seconds counts as offline, and is tried again', async () => {
   await joinInOrder(1);
-  let requests = 0;
-  const page = await open({
-    member: await server.join(),
-    prepare: (fresh) =>
-      fresh.route(`${server.url}/discover`, (route) => requests++ > 0 && route.continue()),
-  });
-  await page.route('**/health', (route) => route.abort());
-  await seen(page.words('You are offline.'));
-  await page.unroute('**/health');
+  const page = await open({ member: await server.join() });
   await seen(page.card('Member 1'));
+  await server.join({ displayName: 'Newest' });
+
+  let isSilent = true;
+  await page.route('**/*', (route) => isSilent || route.continue());
+  await page.press('Refresh');
+  await seen(page.words('You are offline.'), { timeout: 40_000 });
+  assert.deepEqual(await cardNames(page), ['Member 1']);
+  isSilent = false;
+  await seen(page.card('Newest'));
 });
 
 test('the carousel shows each photo', async () => {

@@ -96,7 +96,12 @@ test('check 12: with location denied, a chosen city gives distance bands', async
   await addPhoto(page);
   await page.press('Use my location');
   await seen(page.words('Enter your city instead.'));
-  await chooseCity(page, 'münchen', 'Munich, Bavaria, Germany');
+  await page.field('Or search for your city').fill('münchen');
+  const munich = page.button('Munich, Bavaria, Germany');
+  const isAboveFooter = async () =>
+    (await munich.boundingBox()).y + 100 < (await page.button('Finish').boundingBox()).y;
+  await becomes(isAboveFooter, true);
+  await munich.click();
   await page.press('Finish');
   await seen(page.card('Near').getByText('Under 5 km'));
   await seen(page.card('Far').getByText('50+ km'));

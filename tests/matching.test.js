@@ -177,3 +177,20 @@ test('going back from a sent like returns to the same list, at the same place', 
   assert.equal(await page.tab('Sent').getAttribute('aria-selected'), 'true');
   assert.deepEqual(await row.boundingBox(), place);
 });
+
+test('taking back a like and undoing that leaves it sent, and out of Discover', async () => {
+  const [them] = await joinInOrder(2);
+  const me = await server.join();
+  const page = await open({ member: me });
+  await page.press('Like: Member 1');
+  await page.tab('Likes').click();
+  await page.tab('Sent').click();
+  await page.row('Member 1').click();
+  await page.press('Not for me: Member 1');
+  await becomes(() => me.ids('/likes/sent'), []);
+  await page.press('Undo');
+  await becomes(() => me.ids('/likes/sent'), [them.id]);
+  await seen(page.row('Member 1'));
+  await page.tab('Discover').click();
+  await becomes(() => cardNames(page), ['Member 2']);
+});

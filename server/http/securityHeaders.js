@@ -9,7 +9,8 @@ export async function securityHeaders(app) {
       directives: {
         defaultSrc: ["'none'"],
         scriptSrc: ["'self'"],
-        connectSrc: ["'self'"],
+        // Chromium counts a photo that is still loading as the page closes as a connection.
+        connectSrc: ["'self'", 'blob:'],
         imgSrc: ["'self'", 'blob:', 'data:'],
         // React Native Web writes its style sheet at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],

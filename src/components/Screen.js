@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../utils/theme/tokens';
 import { themedStyles } from '../utils/theme/useTheme';
 import { Banner } from './Banner';
 import { useOnline } from './contexts';
+import { FormScroll } from './FormScroll';
 import { WifiOff } from './icons';
 
 /** @import { ReactNode } from 'react' */
@@ -40,13 +41,7 @@ export function Screen({ header, footer, scrolls, children }) {
         {header}
         {!isOnline && <Banner icon={WifiOff} text="You are offline. Reconnecting…" />}
         {scrolls ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <FormScroll contentStyle={styles.content}>{children}</FormScroll>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

@@ -1,8 +1,9 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, radius, space } from '../utils/theme/tokens';
 import { themedStyles, useTheme } from '../utils/theme/useTheme';
+import { FormScroll } from './FormScroll';
 import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { X } from './icons';
@@ -47,13 +48,7 @@ export function Sheet({ title, isOpen, onClose, onClosed, footer, children }) {
           </Heading>
           <IconButton icon={X} label="Close" onPress={onClose} />
         </View>
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        <FormScroll contentStyle={styles.content}>{children}</FormScroll>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </Modal>

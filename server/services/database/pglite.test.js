@@ -2,14 +2,21 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import { syncBuiltinESMExports } from 'node:module';
 import { join } from 'node:path';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 import { tempFolder } from '../../testing/storage.js';
 import { openPglitePool } from './pglite.js';
 
+const folder = join(tempFolder(), 'database');
+const pool = await openPglitePool(folder);
+after(pool.end);
+
+test('the storage format is the released one; another needs a migration first', () => {
+  assert.equal(fs.readFileSync(join(folder, 'PG_VERSION'), 'utf8').trim(), '19');
+});
+
 test('a commit syncs the write-ahead log before it returns', async (t) => {
-  const folder = join(tempFolder(), 'database');
-  const pool = await openPglitePool(folder);
   const client = await pool.connect();
+  t.after(client.release);
   await client.query('create table notes (text text)', []);
 
   const synced = [];
@@ -24,6 +31,4 @@ test('a commit syncs the write-ahead log before it returns', async (t) => {
   const log = join(folder, 'pg_wal');
   const logFiles = fs.readdirSync(log).map((name) => fs.statSync(join(log, name)).ino);
   assert.ok(synced.some((file) => logFiles.includes(file)));
-  client.release();
-  await pool.end();
 });

@@ -6,6 +6,7 @@ import { radius, space } from '../../utils/theme/tokens';
 import { themedStyles } from '../../utils/theme/useTheme';
 import { Button } from '../Button';
 import { FieldGroup } from '../FieldGroup';
+import { useReveal } from '../FormScroll';
 import { Icon } from '../Icon';
 import { LocateFixed, MapPin } from '../icons';
 import { Problem } from '../Problem';
@@ -30,6 +31,13 @@ export function LocationField({ form }) {
   // A position that arrives after a city was chosen must not replace it.
   const isAwaited = useRef(false);
   useEffect(() => () => void (isAwaited.current = false), []);
+
+  const reveal = useReveal();
+  const cityBox = useRef(/** @type {View | null} */ (null));
+  const hasResults = citySearch.results.length > 0;
+  useEffect(() => {
+    if (hasResults) reveal(cityBox.current);
+  }, [hasResults, reveal]);
 
   /** @param {NonNullable<typeof draft.location>} location */
   function choose(location) {
@@ -73,17 +81,19 @@ export function LocationField({ form }) {
       <Problem
         message={device === 'denied' || device === 'failed' ? PROBLEMS[device] : undefined}
       />
-      <TextField
-        ref={cityInput}
-        label="Or search for your city"
-        autoComplete="off"
-        autoCorrect={false}
-        value={citySearch.text}
-        onChangeText={citySearch.setText}
-        hint={citySearch.results.length > 0 ? 'Choose yours from the list.' : undefined}
-        error={citySearch.problem}
-      />
-      {citySearch.results.length > 0 && (
+      <View ref={cityBox} collapsable={false}>
+        <TextField
+          ref={cityInput}
+          label="Or search for your city"
+          autoComplete="off"
+          autoCorrect={false}
+          value={citySearch.text}
+          onChangeText={citySearch.setText}
+          hint={hasResults ? 'Choose yours from the list.' : undefined}
+          error={citySearch.problem}
+        />
+      </View>
+      {hasResults && (
         <RowGroup>
           {citySearch.results.map((city) => (
             <Row

@@ -5,7 +5,8 @@ import { createSlice } from '@reduxjs/toolkit';
 /** @import { PublicProfile } from '../rules/schemas/replies' */
 
 /** @typedef {'liked' | 'passed' | 'gone'} Verdict */
-/** @typedef {Record<string, {verdict: Verdict, confirmedAt: number | null}>} Decisions */
+/** @typedef {{verdict: Verdict, confirmedAt: number | null, earlier?: Decision}} Decision */
+/** @typedef {Record<string, Decision>} Decisions */
 
 const initialState = /** @type {Decisions} */ ({});
 
@@ -20,7 +21,7 @@ export const decisionsSlice = createSlice({
   reducers: {
     /** @type {Reducer<{userId: string, verdict: Verdict, confirmedAt?: number}>} */
     decided(decisions, { payload: { userId, verdict, confirmedAt } }) {
-      decisions[userId] = { verdict, confirmedAt: confirmedAt ?? null };
+      decisions[userId] = { verdict, confirmedAt: confirmedAt ?? null, earlier: decisions[userId] };
     },
     /** @type {Reducer<{userId: string, verdict: Verdict, at: number}>} */
     decisionConfirmed(decisions, { payload: { userId, verdict, at } }) {
@@ -28,7 +29,9 @@ export const decisionsSlice = createSlice({
     },
     /** @type {Reducer<string>} */
     decisionWithdrawn(decisions, { payload: userId }) {
-      delete decisions[userId];
+      const earlier = decisions[userId]?.earlier;
+      if (earlier) decisions[userId] = earlier;
+      else delete decisions[userId];
     },
   },
   selectors: { selectDecisions: (decisions) => decisions },
