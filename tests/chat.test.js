@@ -134,6 +134,18 @@ test('the outbox survives a restart, in order', async () => {
   await becomes(() => page.evaluate(() => Object.keys(localStorage)), ['account']);
 });
 
+test('an unsent message leaves the device if its match ended meanwhile', async () => {
+  const { page, a } = await openChat();
+  await page.context().setOffline(true);
+  await seen(page.words('You are offline.'));
+  await say(page, 'too late');
+  await becomes(() => bubbles(page), ['You: too late · Sending…']);
+  await page.press('Back');
+  await a.ok('DELETE', `/matches/${await a.ids('/matches')}`);
+  await page.context().setOffline(false);
+  await becomes(() => page.evaluate(() => Object.keys(localStorage)), ['account']);
+});
+
 test('60 messages that arrive while offline all appear, in order, with no gap', async () => {
   const { page, a, baySays } = await openChat({ earlier: numbered(1, 3) });
   await page.context().setOffline(true);

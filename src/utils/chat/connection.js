@@ -9,7 +9,7 @@ import { selectAccessToken, selectUserId } from '../state/account';
 import { selectIsForeground, selectIsOnline } from '../state/network';
 import { connected } from './conversations';
 import { startCourier } from './courier';
-import { endConversation, receiveMessage } from './history';
+import { endConversation, receiveMessage, settleOutbox } from './history';
 import { restoreOutbox } from './outbox';
 
 const FIRST_RETRY_MS = 250;
@@ -25,6 +25,7 @@ const LONGEST_RETRY_MS = 5_000;
 export function startChat(store, userId) {
   const { dispatch, getState } = store;
   const stopper = new AbortController();
+  const outboxRestored = dispatch(restoreOutbox(userId));
   let offeredToken = '';
   let retryMs = FIRST_RETRY_MS;
   let isWanted = false;
@@ -67,6 +68,7 @@ export function startChat(store, userId) {
     // Events are not kept for us while we are away, so the first connect and every later one catch up.
     dispatch(connected());
     dispatch(api.util.invalidateTags(['Matches', 'Match', 'Likes', 'Profile']));
+    outboxRestored.then(() => dispatch(settleOutbox()));
   });
   socket.on('connect_error', async ({ message }) => {
     await dispatch(message === 'unauthorized' ? renewTokens(offeredToken) : checkServer()).catch(
@@ -81,7 +83,6 @@ export function startChat(store, userId) {
 
   const unsubscribe = store.subscribe(follow);
   startCourier(store, socket, { userId, signal: stopper.signal });
-  dispatch(restoreOutbox(userId));
   follow();
 
   return () => {

@@ -8,7 +8,7 @@ import {
   messagesArrived,
   selectConversation,
 } from './conversations';
-import { removeFromOutbox } from './outbox';
+import { removeFromOutbox, selectOutbox } from './outbox';
 
 /** @import { Message, MessagePage } from '../rules/schemas/replies' */
 /** @import { Thunk } from '../store' */
@@ -80,6 +80,16 @@ export const catchUp = (matchId) => async (dispatch, getState) => {
     const { completeTo, hasEnded } = selectConversation(getState(), matchId);
     hasMore = !hasEnded && (await dispatch(fetchPage(matchId, { after: completeTo ?? undefined })));
   }
+};
+
+/**
+ * Catches up on chats with unsent messages, open or not. A message may have arrived after all, or
+ * its match may have ended, which leaves no chat to delete it from.
+ * @returns {Thunk<Promise<unknown>>}
+ */
+export const settleOutbox = () => (dispatch, getState) => {
+  const matchIds = new Set(selectOutbox(getState()).map(({ matchId }) => matchId));
+  return Promise.allSettled([...matchIds].map((matchId) => dispatch(catchUp(matchId))));
 };
 
 /**
