@@ -23,7 +23,17 @@ beforeAll(async () => {
   world = await reply();
   process.env.EXPO_PUBLIC_SERVER_URL = world.url;
 });
-afterAll(() => backstage.disconnect());
+
+// An app never expects to end, and its cache's timers would fire after Jest has torn down.
+const timers = [];
+const { setTimeout: startTimer } = global;
+global.setTimeout = (...args) => timers[timers.push(startTimer(...args)) - 1];
+afterAll(async () => {
+  backstage.disconnect();
+  await once(backstage, 'exit');
+  global.setTimeout = () => {};
+  timers.forEach((timer) => clearTimeout(timer));
+});
 
 const press = async (name, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
