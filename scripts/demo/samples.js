@@ -9,7 +9,7 @@ import { drawLandscape } from './landscapes.js';
 const SAMPLES = 300;
 const PICTURES = 40;
 const NEIGHBOURS = 30;
-const ADMIRERS = 6;
+const ADMIRER_EVERY = 5;
 
 const NAMES =
   'Alder Ash Aspen Bay Birch Briar Brook Cedar Clover Cove Dune Ember Fen Fern Flint Glen Hazel Heath Indigo Ivy Juniper Lark Linden Maple Moss Olive Pike Rain Reed River Robin Rowan Sage Sky Sorrel Tansy Vale Willow Wren Yarrow'.split(
@@ -67,13 +67,13 @@ export async function addSamples(services) {
 }
 
 /**
- * Wherever a newcomer is, moves some samples nearby and has a few of them like the newcomer.
+ * Moves some samples near a newcomer and to the top of Discover, and has a few like them.
  * @param {Services} services
  * @param {string} userId
  */
 export async function welcome(services, userId) {
   const { db, clock } = services;
-  const { near, random } = memberMaker(Math.random());
+  const { near } = memberMaker(Math.random());
   const home = await db
     .selectFrom('profiles')
     .select(['lat', 'lng'])
@@ -85,13 +85,12 @@ export async function welcome(services, userId) {
     .execute();
 
   for (const [index, { id }] of neighbours.entries()) {
-    const lastActiveAt = new Date(clock().getTime() - random() * 60_000);
     await db
       .updateTable('profiles')
-      .set({ ...near(home), lastActiveAt })
+      .set({ ...near(home), lastActiveAt: clock() })
       .where('userId', '=', id)
       .execute();
-    if (index >= ADMIRERS) continue;
+    if (index % ADMIRER_EVERY !== 0) continue;
     // Written directly, because a sample could not see, and so not like, an incognito newcomer.
     await db
       .insertInto('likes')
