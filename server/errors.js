@@ -41,6 +41,8 @@ export const notFound = () =>
 export const invalid = (fields, extra) =>
   new ApiError({ error: 'invalid', message: Object.values(fields)[0], fields, ...extra });
 
+export const aimedAtSelf = () => invalid({ userId: 'This is your own profile.' });
+
 /**
  * @param {string} field
  * @param {string} message

@@ -1,7 +1,7 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 import { invalid } from '../errors.js';
 
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 
 const CIPHER = 'aes-256-gcm';
 const NONCE_BYTES = 12;

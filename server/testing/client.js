@@ -17,7 +17,7 @@ export const PROFILE = {
 export const newEmail = () => `${randomUUID()}@example.com`;
 
 // Only a header value, from the range kept for documentation, so that callers do not share a limit.
-export const newAddress = () =>
+const newAddress = () =>
   `2001:db8:${randomInt(0xffff).toString(16)}:${randomInt(0xffff).toString(16)}::1`;
 
 /** One caller of the API, over real HTTP and sockets. */

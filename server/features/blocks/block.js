@@ -1,6 +1,6 @@
-import { invalid } from '../../errors.js';
+import { aimedAtSelf } from '../../errors.js';
 import { withPairLock } from '../../people/pairLock.js';
-import { endMatchesOf } from '../chat/matches.js';
+import { endMatchesOf, involves } from '../chat/matches.js';
 
 /**
  * Hides two members from each other and ends their match. It works on a member the blocker cannot
@@ -9,7 +9,7 @@ import { endMatchesOf } from '../chat/matches.js';
  * @param {{fromId: string, toId: string}} pair
  */
 export async function block(services, { fromId, toId }) {
-  if (fromId === toId) throw invalid({ userId: 'This is your own profile.' });
+  if (fromId === toId) throw aimedAtSelf();
 
   const ended = await withPairLock(services.db, [fromId, toId], async (trx, bothExist) => {
     if (!bothExist) return [];
@@ -19,7 +19,7 @@ export async function block(services, { fromId, toId }) {
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     return endMatchesOf({ ...services, db: trx }, fromId)
-      .where((eb) => eb.or([eb('userA', '=', toId), eb('userB', '=', toId)]))
+      .where(involves(toId))
       .execute();
   });
   services.live.matchesEnded(ended);

@@ -109,6 +109,13 @@ export async function readMatchPage(services, userId, cursor) {
 }
 
 /**
+ * True of a `matches` row that has this member on either side.
+ * @param {string} userId
+ * @returns {import('kysely').RawBuilder<boolean>}
+ */
+export const involves = (userId) => sql`(user_a = ${userId} or user_b = ${userId})`;
+
+/**
  * An update that ends all of a member's matches, unless narrowed.
  * @param {Services} services
  * @param {string} userId
@@ -117,7 +124,7 @@ export const endMatchesOf = ({ db, clock }, userId) =>
   db
     .updateTable('matches')
     .set({ endedAt: clock() })
-    .where((eb) => eb.or([eb('userA', '=', userId), eb('userB', '=', userId)]))
+    .where(involves(userId))
     .where('endedAt', 'is', null)
     .returning(['id', 'userA', 'userB']);
 

@@ -1,7 +1,7 @@
 import { CompiledQuery, sql } from 'kysely';
 import { codeOf, notFound } from '../../errors.js';
 import { UNIQUE_VIOLATION } from '../../services/database/database.js';
-import { activeMatchesOf } from './matches.js';
+import { activeMatchesOf, involves } from './matches.js';
 
 /** @import { OutgoingMessage } from '../../../src/utils/rules/schemas/chat.js' */
 /** @import { MessagePage } from '../../../src/utils/rules/schemas/replies.js' */
@@ -101,7 +101,7 @@ export const markRead = (db, userId, { matchId, upTo }) =>
       .selectFrom('matches')
       .select('userA')
       .where('id', '=', matchId)
-      .where((eb) => eb.or([eb('userA', '=', userId), eb('userB', '=', userId)]))
+      .where(involves(userId))
       .forNoKeyUpdate()
       .executeTakeFirst();
     if (!match) return;

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { invalid, notFound } from '../../errors.js';
+import { aimedAtSelf, notFound } from '../../errors.js';
 import { withPairLock } from '../../people/pairLock.js';
 import { THEM, isLiking, visibleTo } from '../../people/visibility.js';
 import { readMatch } from '../chat/matches.js';
@@ -23,7 +23,7 @@ const selectVisible = (db, { fromId, toId }) =>
  * @param {Date} createdAt
  */
 async function record(trx, table, pair, createdAt) {
-  if (pair.fromId === pair.toId) throw invalid({ userId: 'This is your own profile.' });
+  if (pair.fromId === pair.toId) throw aimedAtSelf();
   if (!(await selectVisible(trx, pair).executeTakeFirst())) throw notFound();
   await trx
     .insertInto(table)

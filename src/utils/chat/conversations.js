@@ -12,7 +12,7 @@ import { createSlice, original } from '@reduxjs/toolkit';
  */
 
 /** @type {Conversation} */
-export const UNOPENED = { messages: [], completeTo: null, hasEnded: false, draft: '' };
+const UNOPENED = { messages: [], completeTo: null, hasEnded: false, draft: '' };
 
 /**
  * @param {Conversation} conversation

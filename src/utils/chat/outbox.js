@@ -6,7 +6,7 @@ import { outboxPrefix } from '../state/storageKeys';
 
 /** @import { Thunk } from '../store' */
 
-export const GIVE_UP_MS = 30_000;
+const GIVE_UP_MS = 30_000;
 
 /**
  * @typedef {object} Unsent
