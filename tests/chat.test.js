@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { becomes, bubbles, gone, say, scrollBy, seen, tapSocket } from './support/steps.js';
+import { becomes, bubbles, gone, say, seen, tapSocket } from './support/steps.js';
 import { startSuite } from './support/suite.js';
 
 const { server, open } = await startSuite();
@@ -24,20 +24,34 @@ async function openChat({ earlier = [], ...options } = {}) {
   return { page, a, baySays, stored };
 }
 
-/** Scrolls to the top, and returns every bubble met on the way, oldest first. */
-async function readUpwards(page, oldest) {
-  let read = [];
+/**
+ * Runs in the page. Returns the bubbles drawn without a break above `text`, from the top down, and
+ * scrolls to the first. The list also keeps spare cells far off screen, which are no part of a run.
+ */
+function climbFrom(text) {
+  const drawn = [...document.querySelectorAll('[role=article]')]
+    .map((node) => ({ node, text: node.firstChild.textContent, box: node.getBoundingClientRect() }))
+    .sort((a, b) => a.box.top - b.box.top);
+  const start = drawn.findIndex((bubble) => bubble.text === text);
+  const touches = (above, below) => below.box.top - above.box.bottom < above.box.height;
+  let top = start;
+  while (top > 0 && touches(drawn[top - 1], drawn[top])) top--;
+  drawn[top].node.scrollIntoView({ block: 'center' });
+  return drawn.slice(top, start).map((bubble) => bubble.text);
+}
+
+/** Scrolls from one message up to another, and returns every one met on the way, oldest first. */
+async function readUpwards(page, newest, oldest) {
+  const read = [newest];
   await becomes(
     async () => {
-      const drawn = await bubbles(page);
-      read = [...drawn.filter((bubble) => !read.includes(bubble)), ...read];
-      await scrollBy(page, -400);
+      read.unshift(...(await page.evaluate(climbFrom, read[0])));
       return read[0];
     },
-    `Bay: ${oldest}`,
+    oldest,
     60_000,
   );
-  return read.map((bubble) => bubble.replace('Bay: ', ''));
+  return read;
 }
 
 async function isOnScreen(page, text) {
@@ -153,7 +167,7 @@ test('60 messages that arrive while offline all appear, in order, with no gap', 
   await baySays(numbered(4, 63));
   await page.context().setOffline(false);
   await becomes(() => isOnScreen(page, 'message 63'), true);
-  assert.deepEqual(await readUpwards(page, 'message 1'), numbered(1, 63));
+  assert.deepEqual(await readUpwards(page, 'message 63', 'message 1'), numbered(1, 63));
   assert.equal((await a.get('/matches')).unreadTotal, 0);
 });
 
@@ -172,7 +186,7 @@ test('a live message that was missed is fetched when the next one shows the gap'
 test('older messages load on scroll, and sending returns to the newest', async () => {
   const { page } = await openChat({ earlier: numbered(1, 130) });
   await becomes(() => isOnScreen(page, 'message 130'), true);
-  assert.deepEqual(await readUpwards(page, 'message 1'), numbered(1, 130));
+  assert.deepEqual(await readUpwards(page, 'message 130', 'message 1'), numbered(1, 130));
   await say(page, 'back down');
   await becomes(() => isOnScreen(page, 'back down'), true);
 });
