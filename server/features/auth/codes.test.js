@@ -37,6 +37,29 @@ test('case and spaces in the email and the code make no difference', async () =>
   assert.deepEqual([body.user.id, body.hasProfile], [member.id, true]);
 });
 
+test('every way of typing one address reaches one inbox and one account', async (t) => {
+  const mailbox = await startMailbox();
+  const mailing = await startTestServer({ env: mailbox.env });
+  t.after(() => Promise.all([mailing.close(), mailbox.stop()]));
+  const spellings = {
+    "tom&jo.o'neil+x@example.com": ["Tom&Jo.O'Neil+x@Example.com"],
+    'sam@example.com': ['sam@example.com', 'ｓａｍ＠example．com', '\u202asam@example.com\u202c'],
+    'sam@münchen.example': ['sam@MÜNCHEN.example', 'sam@xn--mnchen-3ya.example'],
+    'zoë@example.com': ['Zoë@example.com', 'zoe\u0308@example.com'],
+  };
+
+  for (const [inbox, typed] of Object.entries(spellings)) {
+    const [guest, accounts] = [mailing.guest(), new Set()];
+    for (const email of typed) {
+      await guest.ok('POST', '/auth/email/start', { email });
+      assert.deepEqual(mailbox.received.at(-1).to, [inbox]);
+      const code = mailbox.lastCode();
+      accounts.add((await guest.ok('POST', '/auth/email/verify', { email, code })).user.id);
+    }
+    assert.equal(accounts.size, 1, inbox);
+  }
+});
+
 test('the fifth try works and the sixth does not, even when guesses are simultaneous', async () => {
   for (const [misses, status] of [
     [4, 200],
@@ -80,6 +103,12 @@ test('text that is not one address is refused', async () => {
     'sam',
     'a@example.com\r\nBcc: b@example.com',
     'a@example.com, b@example.com',
+    'a，b@example.com',
+    'Sam <a@example.com>',
+    'a..b@example.com',
+    'a@example',
+    'a@example.123',
+    'a@xn--a.example',
     7,
   ]) {
     assertRefused(await server.guest().request('POST', '/auth/email/start', { email }), 'email');

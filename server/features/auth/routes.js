@@ -1,8 +1,10 @@
+import { domainToASCII } from 'node:url';
 import * as z from 'zod';
 import {
   codeAnswer,
   codeRequest,
   deleteConfirmation,
+  email as typedEmail,
 } from '../../../src/utils/rules/schemas/account.js';
 import * as replies from '../../../src/utils/rules/schemas/replies.js';
 import { noContent } from '../../http/schemas.js';
@@ -12,6 +14,11 @@ import { deleteAccount } from './deleteAccount.js';
 import { bearerToken } from './requireSignIn.js';
 import { endSession, findSessionId, renewSession, startSession } from './sessions.js';
 
+// Some browsers send "münchen.de" and others "xn--mnchen-3ya.de". Both must reach one account.
+const email = typedEmail
+  .overwrite((address) => address.replace(/[^@]*$/, domainToASCII))
+  .refine((address) => !address.endsWith('@'), 'Check the part after the @.');
+
 const refresh = z.object({ refreshToken: z.string('Send the refresh token.') });
 
 /** @type {import('../../http/types.js').Routes} */
@@ -20,7 +27,14 @@ export function authRoutes(app, services) {
 
   app.post(
     '/auth/email/start',
-    { config, schema: { summary: 'Email a sign-in code', body: codeRequest, response: noContent } },
+    {
+      config,
+      schema: {
+        summary: 'Email a sign-in code',
+        body: codeRequest.extend({ email }),
+        response: noContent,
+      },
+    },
     async ({ body, ip }, reply) => {
       await issueCode(services, body.email, ip);
       return reply.code(204).send();
@@ -33,7 +47,7 @@ export function authRoutes(app, services) {
       config,
       schema: {
         summary: 'Sign in with a code',
-        body: codeAnswer,
+        body: codeAnswer.extend({ email }),
         response: { 200: replies.tokens },
       },
     },

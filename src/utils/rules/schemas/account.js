@@ -5,12 +5,28 @@ import { LIMITS } from '../limits.js';
 const EMAIL_MESSAGE = 'Enter an email address, like name@example.com.';
 const CODE_MESSAGE = `Enter the ${LIMITS.codeDigits} digits from the email.`;
 
-const email = z
+// One mailbox, in any script. Zod's own patterns refuse real addresses, or let in lists of them.
+const WORD = /^[\p{L}\p{M}\d!#$%&'*+/=?^_`{|}~-]+$/u;
+const DOMAIN = /^([\p{L}\p{M}\d-]+\.)+\p{L}[\p{L}\p{M}\d-]+$/u;
+
+/** @param {string} address */
+function isMailbox(address) {
+  const [name, domain = '', ...more] = address.split('@');
+  return (
+    more.length === 0 && name.split('.').every((word) => WORD.test(word)) && DOMAIN.test(domain)
+  );
+}
+
+export const email = z
   .string(EMAIL_MESSAGE)
+  // Copying from a phone's contacts brings invisible direction marks along.
+  .overwrite((typed) => typed.replace(/\p{Cf}/gu, ''))
+  .normalize('NFKC')
   .trim()
   .toLowerCase()
   .max(254, { error: EMAIL_MESSAGE, abort: true })
-  .regex(z.regexes.email, EMAIL_MESSAGE);
+  .refine(isMailbox, { error: EMAIL_MESSAGE, abort: true })
+  .meta({ format: 'idn-email' });
 
 const code = z
   .string(CODE_MESSAGE)
