@@ -28,12 +28,12 @@ test('an upload may be 20 MB and no more', async () => {
   }
 });
 
-test('a picture may be 64 megapixels and no more', async () => {
+test('a picture may be 64 megapixels, as cameras count them, and no more', async () => {
   const member = await server.signIn();
   const upload = async (width, height) =>
     member.upload(await plainPicture({ width, height }).jpeg().toBuffer());
-  assert.equal((await upload(8000, 8000)).status, 201);
-  assertRefused(await upload(8000, 8001), 'photo', /64 megapixels/, 413);
+  assert.equal((await upload(9280, 6944)).status, 201);
+  assertRefused(await upload(10_000, 6450), 'photo', /64 megapixels/, 413);
 });
 
 test('a JSON body may be 64 KB and no more', async () => {

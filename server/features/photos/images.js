@@ -76,7 +76,8 @@ export async function renderPhoto(bytes) {
   const upload = sharp(bytes, { failOn: 'error', limitInputPixels: false });
   const { width, height } = await upload.metadata().catch(refuseDamaged);
   const { megapixels } = LIMITS.upload;
-  if (width * height > megapixels * 1e6) {
+  // Counted as cameras do: a "64 MP" sensor has a little over 64 million pixels.
+  if (Math.round((width * height) / 1e6) > megapixels) {
     throw tooLarge('photo', `This photo is over ${megapixels} megapixels. Choose a smaller one.`);
   }
 
