@@ -47,6 +47,20 @@ test('check 6: liking back makes a match that both see live, and they chat', asy
   await seen(bayPage.button(/^Ash\. Well! .*M$/));
 });
 
+test('"Say hi" in the chat it leads to opens no second copy', async () => {
+  const [ash, bay] = [await server.join(ASH), await server.join(BAY)];
+  await bay.like(ash);
+  const page = await open({ member: ash });
+  await page.press('Like back: Bay');
+  await seen(page.button('Say hi'));
+  await page.tab('Chats').click();
+  await page.row('Bay').click();
+  await page.press('Say hi');
+  await gone(page.button('Say hi'));
+  await page.press('Back');
+  await seen(page.heading('Chats'));
+});
+
 test('check 5: an incognito member is seen only after liking', async () => {
   const [ash, bay] = [await server.join(ASH), await server.join(BAY)];
   const ashPage = await open({ member: ash, path: '/app/profile' });

@@ -127,7 +127,7 @@ export function Navigator() {
               component={ProfileDetail}
               options={{ title: 'Profile' }}
             />
-            <Stack.Screen name="Chat" component={Chat} />
+            <Stack.Screen name="Chat" component={Chat} getId={({ params }) => params.matchId} />
             <Stack.Screen name="Preview" component={Preview} />
             <Stack.Screen
               name="EditProfile"
