@@ -56,6 +56,19 @@ test("A signs out with an unsent message and B signs in: nothing of A's is shown
   );
 });
 
+test('a sign-out that the server could not take is repeated until it does', async () => {
+  const member = await server.join();
+  const page = await open({ member, path: '/app/profile' });
+  await page.route(
+    '**/auth/signout',
+    (route) => route.fulfill({ status: 503, json: { error: 'unavailable', message: 'Later.' } }),
+    { times: 2 },
+  );
+  await page.press('Sign out');
+  await becomes(async () => (await member.request('GET', '/me')).status, 401);
+  await becomes(() => storage(page), '{}');
+});
+
 test('a sign-in that ends by itself returns to Welcome, and keeps its outbox for that member only', async () => {
   for (const returning of ['a', 'b']) {
     const scene = await withUnsentMessage();

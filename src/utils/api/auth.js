@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { readStored, removeStored, storedKeys, writeStored } from '../device/storage';
-import { selectAccount } from '../state/account';
+import { revokeDueChanged, selectAccount, selectIsRevokeDue } from '../state/account';
 import { noticeShown } from '../state/notices';
 import { REVOKE_PREFIX, eraseMemberData } from '../state/storageKeys';
 import { send } from './http';
@@ -35,14 +35,22 @@ const clearDevice = () => async (dispatch) => {
  * Tells the server of sign-outs. Any that it cannot be told of now wait for the next call.
  * @returns {Thunk<Promise<void>>}
  */
-export const revokeSignIns = () => async (dispatch) => {
+export const revokeSignIns = () => async (dispatch, getState) => {
+  if (!selectIsRevokeDue(getState())) return;
+  // Cleared first, so that a sign-out made meanwhile is not forgotten.
+  dispatch(revokeDueChanged(false));
+
   const revoke = async (/** @type {string} */ key) => {
     await dispatch(
       send({ method: 'POST', url: '/auth/signout', data: { refreshToken: await readStored(key) } }),
     );
     await removeStored([key]);
   };
-  await Promise.allSettled((await storedKeys(REVOKE_PREFIX)).map(revoke));
+  try {
+    await Promise.all((await storedKeys(REVOKE_PREFIX)).map(revoke));
+  } catch {
+    dispatch(revokeDueChanged(true));
+  }
 };
 
 /**

@@ -9,7 +9,12 @@ import { createSlice } from '@reduxjs/toolkit';
  * @property {number} renewAt By this device's clock, a little before the access token expires.
  */
 
-const initialState = { isRestored: false, current: /** @type {Account | null} */ (null) };
+const initialState = {
+  isRestored: false,
+  current: /** @type {Account | null} */ (null),
+  /** Whether storage may hold a sign-out that the server has yet to hear of. */
+  isRevokeDue: false,
+};
 
 /**
  * @template Payload
@@ -21,10 +26,19 @@ export const accountSlice = createSlice({
   initialState,
   reducers: {
     /** @type {Reducer<Account | null>} */
-    accountChanged: (_state, { payload }) => ({ isRestored: true, current: payload }),
+    accountChanged: (_state, { payload }) => ({
+      isRestored: true,
+      current: payload,
+      isRevokeDue: true,
+    }),
+    /** @type {Reducer<boolean>} */
+    revokeDueChanged(state, { payload }) {
+      state.isRevokeDue = payload;
+    },
   },
   selectors: {
     selectIsRestored: (state) => state.isRestored,
+    selectIsRevokeDue: (state) => state.isRevokeDue,
     selectAccount: (state) => state.current,
     selectUserId: (state) => state.current?.userId,
     selectAccessToken: (state) => state.current?.accessToken,
@@ -32,9 +46,10 @@ export const accountSlice = createSlice({
   },
 });
 
-export const { accountChanged } = accountSlice.actions;
+export const { accountChanged, revokeDueChanged } = accountSlice.actions;
 export const {
   selectIsRestored,
+  selectIsRevokeDue,
   selectAccount,
   selectUserId,
   selectAccessToken,
