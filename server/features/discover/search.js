@@ -10,14 +10,20 @@ import { readFilters } from './savedFilters.js';
 /** @import { Place } from '../../services/cursors.js' */
 /** @import { Services } from '../../services/services.js' */
 
-const RECENT_WINDOW = 1000;
+const RECENT_WINDOW = 500;
+// Gathering one fit through the indexes takes about as long as reading this many recent members.
+const GATHER_COST = 2;
+
+/** @type {RawBuilder<number>} PostgreSQL's own estimate, which costs nothing to read. */
+const memberCount = sql`(select reltuples from pg_class where oid = 'profiles'::regclass)`;
 
 /**
  * The members that Discover shows next, most recently active first.
  *
  * Broad filters are met by the most recent members, and narrow ones by few members at all. The
- * planner cannot tell which it has, so this tries a window of the most recent, and if the page
- * comes up short, gathers every fit through the place, identity and birth-date indexes.
+ * planner cannot tell which it has, so this tries a window of the most recent. If the page comes up
+ * short, the share that fit shows which is quicker: a wider window, or gathering every fit through
+ * the place, identity and birth-date indexes.
  * @param {Pick<Services, 'db' | 'clock'>} services
  * @param {string} viewerId
  * @param {{after?: Place, limit: number, window?: number}} page
@@ -31,7 +37,7 @@ export async function searchMembers(
   const [searcher, filters] = await Promise.all([
     db
       .selectFrom('profiles')
-      .select(['intent', 'lat', 'lng'])
+      .select(['intent', 'lat', 'lng', memberCount.as('members')])
       .where('userId', '=', viewerId)
       .executeTakeFirst(),
     readFilters(db, viewerId),
@@ -59,11 +65,23 @@ export async function searchMembers(
     return /** @type {Place[]} */ (rows);
   }
 
-  const recent = await firstPassing(
-    sql`select * from profiles where ${remaining} and ${undecided} order by ${order} limit ${window}`,
-    wanted,
-  );
+  /** @param {number} size */
+  const amongRecent = (size) =>
+    firstPassing(
+      sql`select * from profiles where ${remaining} and ${undecided} order by ${order} limit ${size}`,
+      wanted,
+    );
+
+  const recent = await amongRecent(window);
   if (recent.length === limit) return recent;
+
+  const share = recent.length / window;
+  const readsNeeded = limit / share;
+  if (readsNeeded < GATHER_COST * share * searcher.members) {
+    // Twice, as the share is only a sample. The query stops at a full page.
+    const wider = await amongRecent(Math.ceil(2 * readsNeeded));
+    if (wider.length === limit) return wider;
+  }
 
   // "offset 0" keeps the planner from walking the activity index to save a sort.
   return firstPassing(

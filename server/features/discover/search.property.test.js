@@ -152,6 +152,8 @@ async function store({ place: [lat, lng], members, ties }) {
     .values(everyone.map(({ userId }) => ({ id: userId, email: userId, createdAt: now })))
     .execute();
   await db.insertInto('profiles').values(everyone).execute();
+  // The search widens its window only once it knows how many members there are.
+  await sql`analyze profiles`.execute(db);
 
   const insert = (table, row) =>
     db
@@ -182,7 +184,7 @@ async function store({ place: [lat, lng], members, ties }) {
   return { everyone, has: (kind, from, to) => facts.has(`${kind} ${from.userId} ${to.userId}`) };
 }
 
-/** Small pages and a small window, so that both ways of searching meet at many edges. */
+/** Small pages and a small window, so that all the ways of searching meet at many edges. */
 async function idsThroughSmallWindow(viewerId) {
   const rows = [];
   for (;;) {

@@ -31,8 +31,8 @@ export function openPostgresPool(url) {
     idleTimeoutMillis: 10 * 60_000,
     connectionTimeoutMillis: 5_000,
     query_timeout: 10_000,
-    // Compiling a query takes far longer than any of ours runs.
-    options: '-c jit=off',
+    // Compiling a query, or starting a worker for it, takes longer than most of ours run.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0',
   });
   // A dropped connection emits an error that would end the process. Its queries report it instead.
   pool.on('error', () => {});
