@@ -108,7 +108,7 @@ test('text that is not one address is refused', async () => {
     'a..b@example.com',
     'a@example',
     'a@example.123',
-    'a@xn--a.example',
+    'a@\u0301a.example',
     7,
   ]) {
     assertRefused(await server.guest().request('POST', '/auth/email/start', { email }), 'email');
