@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 import { StatusBar, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { OnlineContext, PhotoTokenContext } from './components/contexts';
-import { ErrorBoundary } from './components/ErrorBoundary';
-import { Lock } from './components/icons';
-import { StateView } from './components/StateView';
+import { OnlineContext, PhotoTokenContext } from './components/ui/contexts';
+import { ErrorBoundary } from './components/ui/ErrorBoundary';
+import { Lock } from './components/ui/icons';
+import { StateView } from './components/ui/StateView';
 import { Navigator } from './pages/Navigator';
-import { startUpkeep } from './utils/api/upkeep';
+import { startUpkeep } from './utils/session/upkeep';
 import { startChat } from './utils/chat/connection';
 import { setupProblem } from './utils/device/server';
 import {

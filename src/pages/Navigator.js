@@ -8,11 +8,11 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect } from 'react';
-import { briefCount } from '../components/Badge';
-import { Compass, EyeOff, Heart, MessageCircle, UserRound } from '../components/icons';
-import { keepPlace, useStackOptions } from '../components/navigationOptions';
-import { NoticeStack } from '../components/NoticeStack';
-import { TabBar } from '../components/TabBar';
+import { briefCount } from '../components/ui/Badge';
+import { Compass, EyeOff, Heart, MessageCircle, UserRound } from '../components/ui/icons';
+import { keepPlace, useStackOptions } from '../components/navigation/navigationOptions';
+import { NoticeStack } from '../components/ui/NoticeStack';
+import { TabBar } from '../components/navigation/TabBar';
 import { undoPass } from '../utils/api/likes';
 import { useMatchesInfiniteQuery } from '../utils/api/matches';
 import { refreshLocation, useMeQuery } from '../utils/api/profile';

@@ -1,7 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import pLimit from 'p-limit';
 import { api } from './api/api';
-import { CANCELLED } from './api/http';
+import { CANCELLED } from './session/http';
 import { conversationsSlice } from './chat/conversations';
 import { outboxSlice } from './chat/outbox';
 import { clearPhotoCache } from './device/photoCache';

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { ArrowUp } from '../../components/icons';
-import { Problem } from '../../components/Problem';
-import { typeStyle } from '../../components/Text';
+import { IconButton } from '../../components/ui/IconButton';
+import { ArrowUp } from '../../components/ui/icons';
+import { Problem } from '../../components/ui/Problem';
+import { typeStyle } from '../../components/ui/Text';
 import { draftKept } from '../../utils/chat/conversations';
 import { sendMessage } from '../../utils/chat/outbox';
 import { messageText } from '../../utils/rules/schemas/chat';

@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Spinner } from '../../components/Spinner';
+import { Button } from '../../components/ui/Button';
+import { Spinner } from '../../components/ui/Spinner';
 import { queueMessage, removeFromOutbox } from '../../utils/chat/outbox';
 import { ListCell } from '../../utils/device/ListCell';
 import { isSameDay } from '../../utils/format/time';

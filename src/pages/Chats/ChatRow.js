@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, briefCount } from '../../components/Badge';
-import { PersonRow } from '../../components/PersonRow';
-import { Line } from '../../components/Text';
+import { Badge, briefCount } from '../../components/ui/Badge';
+import { PersonRow } from '../../components/member/PersonRow';
+import { Line } from '../../components/ui/Text';
 import { nameOf } from '../../utils/format/profile';
 import { briefTime } from '../../utils/format/time';
 import { space } from '../../utils/theme/tokens';

@@ -1,8 +1,8 @@
 import { useCallback, useMemo } from 'react';
-import { Header } from '../../components/Header';
-import { MessageCircle } from '../../components/icons';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
+import { Header } from '../../components/navigation/Header';
+import { MessageCircle } from '../../components/ui/icons';
+import { PagedList } from '../../components/ui/PagedList';
+import { Screen } from '../../components/ui/Screen';
 import { cacheMatch, useMatchesInfiniteQuery } from '../../utils/api/matches';
 import { usePaging, useRefetchOnReturn } from '../../utils/api/queryHooks';
 import { selectOutbox } from '../../utils/chat/outbox';

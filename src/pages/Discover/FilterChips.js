@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { FieldGroup } from '../../components/FieldGroup';
-import { Icon } from '../../components/Icon';
-import { Check } from '../../components/icons';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { FieldGroup } from '../../components/ui/FieldGroup';
+import { Icon } from '../../components/ui/Icon';
+import { Check } from '../../components/ui/icons';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
 import { TOUCH_TARGET, radius, space } from '../../utils/theme/tokens';
 import { themedStyles } from '../../utils/theme/useTheme';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { FieldGroup } from '../../components/FieldGroup';
-import { TextField } from '../../components/TextField';
+import { FieldGroup } from '../../components/ui/FieldGroup';
+import { TextField } from '../../components/ui/TextField';
 import { GROUP_TERMS, INTENT_TERMS } from '../../utils/format/terms';
 import { toggled } from '../../utils/forms/toggled';
 import { LIMITS } from '../../utils/rules/limits';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { useOnline } from '../../components/contexts';
-import { Problem } from '../../components/Problem';
-import { Sheet } from '../../components/Sheet';
-import { Pending } from '../../components/StateView';
+import { Button } from '../../components/ui/Button';
+import { ButtonRow } from '../../components/ui/ButtonRow';
+import { useOnline } from '../../components/ui/contexts';
+import { Problem } from '../../components/ui/Problem';
+import { Sheet } from '../../components/ui/Sheet';
+import { Pending } from '../../components/ui/StateView';
 import { useSaveFiltersMutation } from '../../utils/api/discover';
 import { checked } from '../../utils/forms/checked';
 import { useAction } from '../../utils/forms/useAction';

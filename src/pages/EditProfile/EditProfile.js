@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
-import { Pending } from '../../components/StateView';
+import { Header } from '../../components/navigation/Header';
+import { Screen } from '../../components/ui/Screen';
+import { Pending } from '../../components/ui/StateView';
 import { useMeQuery } from '../../utils/api/profile';
 import { useRecovery } from '../../utils/api/queryHooks';
 import { EditForm } from './EditForm';

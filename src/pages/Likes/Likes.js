@@ -1,11 +1,11 @@
 import { useCallback, useState } from 'react';
-import { Header } from '../../components/Header';
-import { Icon } from '../../components/Icon';
-import { ChevronRight, Heart } from '../../components/icons';
-import { PagedList } from '../../components/PagedList';
-import { PersonRow } from '../../components/PersonRow';
-import { ProfileCard } from '../../components/ProfileCard';
-import { Screen } from '../../components/Screen';
+import { Header } from '../../components/navigation/Header';
+import { Icon } from '../../components/ui/Icon';
+import { ChevronRight, Heart } from '../../components/ui/icons';
+import { PagedList } from '../../components/ui/PagedList';
+import { PersonRow } from '../../components/member/PersonRow';
+import { ProfileCard } from '../../components/member/ProfileCard';
+import { Screen } from '../../components/ui/Screen';
 import { useLikesInfiniteQuery } from '../../utils/api/likes';
 import { usePaging, useRefetchOnReturn, useUndecidedMembers } from '../../utils/api/queryHooks';
 import { distanceAndIntent, nameAndAge } from '../../utils/format/profile';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
 import { TOUCH_TARGET, radius, space } from '../../utils/theme/tokens';
 import { themedStyles } from '../../utils/theme/useTheme';
 

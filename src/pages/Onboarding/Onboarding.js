@@ -1,8 +1,8 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useState } from 'react';
-import { keepPlace, useStackOptions } from '../../components/navigationOptions';
+import { keepPlace, useStackOptions } from '../../components/navigation/navigationOptions';
 import { useCreateProfileMutation } from '../../utils/api/profile';
-import { noteProfileCreated } from '../../utils/api/tokens';
+import { noteProfileCreated } from '../../utils/session/tokens';
 import { readStored, removeStored, writeStored } from '../../utils/device/storage';
 import { EMPTY_DRAFT, toInput } from '../../utils/forms/profileDraft';
 import { useProfileForm } from '../../utils/forms/useProfileForm';

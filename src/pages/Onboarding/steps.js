@@ -1,8 +1,8 @@
-import { IncognitoSwitch } from '../../components/IncognitoSwitch';
-import { BirthDateField, NameField } from '../../components/ProfileFields/BasicFields';
-import { IdentityField, IntentField } from '../../components/ProfileFields/ChoiceFields';
-import { LocationField } from '../../components/ProfileFields/LocationField';
-import { PhotosField } from '../../components/ProfileFields/PhotosField';
+import { IncognitoSwitch } from '../../components/forms/IncognitoSwitch';
+import { BirthDateField, NameField } from '../../components/forms/BasicFields';
+import { IdentityField, IntentField } from '../../components/forms/ChoiceFields';
+import { LocationField } from '../../components/forms/LocationField';
+import { PhotosField } from '../../components/forms/PhotosField';
 
 /** @import { Field, ProfileForm } from '../../utils/forms/useProfileForm' */
 

@@ -1,10 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { Banner } from '../../components/Banner';
-import { Header } from '../../components/Header';
-import { Eye } from '../../components/icons';
-import { ProfileView } from '../../components/ProfileView/ProfileView';
-import { Screen } from '../../components/Screen';
-import { Pending } from '../../components/StateView';
+import { Banner } from '../../components/ui/Banner';
+import { Header } from '../../components/navigation/Header';
+import { Eye } from '../../components/ui/icons';
+import { ProfileView } from '../../components/member/ProfileView';
+import { Screen } from '../../components/ui/Screen';
+import { Pending } from '../../components/ui/StateView';
 import { useProfileQuery } from '../../utils/api/profile';
 import { useRecovery } from '../../utils/api/queryHooks';
 import { selectUserId } from '../../utils/state/account';

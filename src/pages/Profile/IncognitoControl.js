@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { useOnline } from '../../components/contexts';
-import { INCOGNITO_WARNING, IncognitoSwitch } from '../../components/IncognitoSwitch';
-import { reportFailure } from '../../utils/api/http';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { useOnline } from '../../components/ui/contexts';
+import { INCOGNITO_WARNING, IncognitoSwitch } from '../../components/forms/IncognitoSwitch';
+import { reportFailure } from '../../utils/session/http';
 import { useUpdateProfileMutation } from '../../utils/api/profile';
 import { useAppDispatch } from '../../utils/state/hooks';
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Heading } from '../../components/Heading';
-import { IdentityChips } from '../../components/IdentityChips';
-import { Photo } from '../../components/Photo';
-import { Text } from '../../components/Text';
+import { Heading } from '../../components/ui/Heading';
+import { IdentityChips } from '../../components/member/IdentityChips';
+import { Photo } from '../../components/member/Photo';
+import { Text } from '../../components/ui/Text';
 import { nameAndAge } from '../../utils/format/profile';
 import { INTENT_TERMS } from '../../utils/format/terms';
 import { ageOn } from '../../utils/rules/age';

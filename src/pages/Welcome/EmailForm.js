@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { useOnline } from '../../components/contexts';
-import { TextField } from '../../components/TextField';
-import { askForCode } from '../../utils/api/auth';
+import { Button } from '../../components/ui/Button';
+import { useOnline } from '../../components/ui/contexts';
+import { TextField } from '../../components/ui/TextField';
+import { askForCode } from '../../utils/session/auth';
 import { checked } from '../../utils/forms/checked';
 import { useAction } from '../../utils/forms/useAction';
 import { codeRequest } from '../../utils/rules/schemas/account';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Heading } from '../../components/Heading';
-import { Icon } from '../../components/Icon';
-import { EyeOff, MapPin, UsersRound } from '../../components/icons';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { Heading } from '../../components/ui/Heading';
+import { Icon } from '../../components/ui/Icon';
+import { EyeOff, MapPin, UsersRound } from '../../components/ui/icons';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
 import { ACE_FLAG, radius, space } from '../../utils/theme/tokens';
 import { themedStyles } from '../../utils/theme/useTheme';
 import { CodeStep } from './CodeStep';

@@ -1,9 +1,9 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
-import { asFailure } from './http';
-import { request } from './request';
+import { asFailure } from '../session/http';
+import { request } from '../session/request';
 
 /** @import { AxiosRequestConfig } from 'axios' */
-/** @import { Failure } from './http' */
+/** @import { Failure } from '../session/http' */
 
 /** @type {import('@reduxjs/toolkit/query').BaseQueryFn<AxiosRequestConfig, unknown, Failure, {}, {requestedAt: number}>} */
 async function baseQuery(config, { dispatch }) {

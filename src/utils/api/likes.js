@@ -2,9 +2,9 @@ import { nameOf } from '../format/profile';
 import { decided, decisionConfirmed, decisionWithdrawn, memberGone } from '../state/decisions';
 import { noticeDismissed, noticeShown } from '../state/notices';
 import { BY_CURSOR, api, pageRequest, stampPage } from './api';
-import { asFailure, reportFailure } from './http';
+import { asFailure, reportFailure } from '../session/http';
 import { announceMatch } from './matches';
-import { request } from './request';
+import { request } from '../session/request';
 
 /** @import { PublicProfile } from '../rules/schemas/replies' */
 /** @import { Verdict } from '../state/decisions' */

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { selectDecisions, undecidedMembers } from '../state/decisions';
 import { useAppSelector } from '../state/hooks';
 import { selectIsOnline } from '../state/network';
-import { asFailure } from './http';
+import { asFailure } from '../session/http';
 
 /**
  * @typedef {object} Query The part of an RTK Query result that screens need.

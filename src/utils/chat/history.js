@@ -1,6 +1,6 @@
-import { asFailure } from '../api/http';
+import { asFailure } from '../session/http';
 import { noteLatestMessage, noteMatchEnded } from '../api/matches';
-import { request } from '../api/request';
+import { request } from '../session/request';
 import { selectUserId } from '../state/account';
 import {
   conversationEnded,

@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { asFailure, reportFailure } from '../api/http';
+import { asFailure, reportFailure } from '../session/http';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { selectIsForeground, selectIsOnline } from '../state/network';
 import { markedRead, selectConnections, selectConversation } from './conversations';
 import { catchUp, loadOlder } from './history';
 import { selectOutbox } from './outbox';
 
-/** @import { Failure } from '../api/http' */
+/** @import { Failure } from '../session/http' */
 
 const RETRY_MS = 3_000;
 

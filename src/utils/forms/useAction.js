@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { asFailure } from '../api/http';
+import { asFailure } from '../session/http';
 
 /**
  * Runs something that the member waits for, once at a time, and keeps why it failed.
@@ -10,7 +10,7 @@ export function useAction(task) {
   const isRunning = useRef(false);
   const [isBusy, setIsBusy] = useState(false);
   const [failure, setFailure] = useState(
-    /** @type {import('../api/http').Failure | undefined} */ (undefined),
+    /** @type {import('../session/http').Failure | undefined} */ (undefined),
   );
 
   /**

@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { asFailure } from '../api/http';
+import { asFailure } from '../session/http';
 import { uploadPhoto } from '../api/profile';
 import { pickPhotos } from '../device/photoPicker';
 import { LIMITS, UPLOAD_BYTES, UPLOAD_TOO_LARGE } from '../rules/limits';

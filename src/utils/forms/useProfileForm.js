@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { asFailure } from '../api/http';
+import { asFailure } from '../session/http';
 import { errorsOf } from '../rules/schemas/fields';
 import { profileInput } from '../rules/schemas/profile';
 import { toInput } from './profileDraft';

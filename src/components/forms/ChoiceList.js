@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+import { radius } from '../../utils/theme/tokens';
+import { themedStyles } from '../../utils/theme/useTheme';
+import { Icon } from '../ui/Icon';
+import { Check } from '../ui/icons';
+import { Row } from '../ui/Row';
+import { RowGroup } from '../ui/RowGroup';
+
+/**
+ * Options with their definitions.
+ * @param {{role: 'checkbox' | 'radio', terms: Record<string, import('../../utils/format/terms').Term>, chosen: readonly (string | undefined)[], onPress: (code: any) => void}} props
+ */
+export function ChoiceList({ role, terms, chosen, onPress }) {
+  const styles = useStyles();
+  return (
+    <RowGroup>
+      {Object.entries(terms).map(([code, { label, meaning }]) => {
+        const isOn = chosen.includes(code);
+        return (
+          <Row
+            key={code}
+            role={role}
+            title={label}
+            detail={meaning}
+            isOn={isOn}
+            onPress={() => onPress(code)}
+            style={isOn && styles.chosen}
+          >
+            <View style={[styles.mark, styles[role], isOn && styles.marked]}>
+              {isOn && <Icon glyph={Check} color="onPrimary" size={16} />}
+            </View>
+          </Row>
+        );
+      })}
+    </RowGroup>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  chosen: { backgroundColor: colors.aceFill },
+  mark: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.outline,
+  },
+  checkbox: { borderRadius: 6 },
+  radio: { borderRadius: radius.pill },
+  marked: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

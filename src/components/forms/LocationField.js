@@ -1,0 +1,121 @@
+import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { locateDevice } from '../../utils/device/location';
+import { cityLabel } from '../../utils/rules/cityLabel';
+import { radius, space } from '../../utils/theme/tokens';
+import { themedStyles } from '../../utils/theme/useTheme';
+import { Button } from '../ui/Button';
+import { FieldGroup } from '../ui/FieldGroup';
+import { useReveal } from '../ui/FormScroll';
+import { Icon } from '../ui/Icon';
+import { LocateFixed, MapPin } from '../ui/icons';
+import { Problem } from '../ui/Problem';
+import { Row } from '../ui/Row';
+import { RowGroup } from '../ui/RowGroup';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+
+const PROBLEMS = {
+  denied: 'Location is turned off for this app. Enter your city instead.',
+  failed: 'We could not find your location. Enter your city instead.',
+};
+
+/** @param {{form: import('../../utils/forms/useProfileForm').ProfileForm}} props */
+export function LocationField({ form }) {
+  const styles = useStyles();
+  const { draft, citySearch } = form;
+  const cityInput = useRef(/** @type {import('react-native').TextInput | null} */ (null));
+  const [device, setDevice] = useState(
+    /** @type {'idle' | 'locating' | 'denied' | 'failed'} */ ('idle'),
+  );
+  // A position that arrives after a city was chosen must not replace it.
+  const isAwaited = useRef(false);
+  useEffect(() => () => void (isAwaited.current = false), []);
+
+  const reveal = useReveal();
+  const cityBox = useRef(/** @type {View | null} */ (null));
+  const hasResults = citySearch.results.length > 0;
+  useEffect(() => {
+    if (hasResults) reveal(cityBox.current);
+  }, [hasResults, reveal]);
+
+  /** @param {NonNullable<typeof draft.location>} location */
+  function choose(location) {
+    isAwaited.current = false;
+    setDevice('idle');
+    citySearch.setText('');
+    form.set('location', location);
+  }
+
+  async function locate() {
+    isAwaited.current = true;
+    setDevice('locating');
+    const found = await locateDevice();
+    if (!isAwaited.current) return;
+    if ('position' in found) return choose({ city: null, input: found.position });
+    setDevice(found.problem);
+    cityInput.current?.focus();
+  }
+
+  return (
+    <FieldGroup
+      title="Location"
+      hint="Others see a rough distance, never your city or position."
+      error={form.errorOf('location')}
+    >
+      {draft.location && (
+        <View role="status" aria-live="polite" style={styles.chosen}>
+          <Icon glyph={MapPin} color="ace" />
+          <Text color="ace" style={styles.place}>
+            {draft.location.city ?? 'Your approximate location'}
+          </Text>
+        </View>
+      )}
+      <Button
+        kind="outlined"
+        icon={LocateFixed}
+        title="Use my location"
+        isBusy={device === 'locating'}
+        onPress={locate}
+      />
+      <Problem
+        message={device === 'denied' || device === 'failed' ? PROBLEMS[device] : undefined}
+      />
+      <View ref={cityBox} collapsable={false}>
+        <TextField
+          ref={cityInput}
+          label="Or search for your city"
+          autoComplete="off"
+          autoCorrect={false}
+          value={citySearch.text}
+          onChangeText={citySearch.setText}
+          hint={hasResults ? 'Choose yours from the list.' : undefined}
+          error={citySearch.problem}
+        />
+      </View>
+      {hasResults && (
+        <RowGroup>
+          {citySearch.results.map((city) => (
+            <Row
+              key={city.id}
+              title={cityLabel(city)}
+              onPress={() => choose({ city: cityLabel(city), input: { cityId: city.id } })}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </FieldGroup>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  chosen: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.input,
+    backgroundColor: colors.aceFill,
+  },
+  place: { flex: 1, fontWeight: '500' },
+}));

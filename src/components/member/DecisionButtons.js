@@ -1,0 +1,31 @@
+import { nameOf } from '../../utils/format/profile';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { useOnline } from '../ui/contexts';
+import { Heart } from '../ui/icons';
+
+/** @param {{profile: import('../../utils/rules/schemas/replies').PublicProfile, onLike: () => void, onPass: () => void}} props */
+export function DecisionButtons({ profile, onLike, onPass }) {
+  const isOnline = useOnline();
+  const name = nameOf(profile);
+  const like =
+    { liked: 'Liked', likesMe: 'Like back' }[/** @type {string} */ (profile.relation)] ?? 'Like';
+  return (
+    <ButtonRow>
+      <Button
+        kind="outlined"
+        title="Not for me"
+        label={`Not for me: ${name}`}
+        disabled={!isOnline}
+        onPress={onPass}
+      />
+      <Button
+        icon={Heart}
+        title={like}
+        label={`${like}: ${name}`}
+        disabled={!isOnline || profile.relation === 'liked'}
+        onPress={onLike}
+      />
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { TOUCH_TARGET, space } from '../../utils/theme/tokens';
+import { Heading } from '../ui/Heading';
+import { IconButton } from '../ui/IconButton';
+import { ChevronLeft } from '../ui/icons';
+
+/**
+ * @param {{title: string | import('react').ReactElement, onBack?: () => void, isQuiet?: boolean, children?: import('react').ReactNode}} props
+ *   `children` are its actions. A quiet title is smaller.
+ */
+export function Header({ title, onBack, isQuiet = Boolean(onBack), children }) {
+  return (
+    <View style={[styles.bar, onBack && styles.withBack]}>
+      {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
+      <View style={styles.title}>
+        {typeof title === 'string' ? (
+          <Heading
+            level={1}
+            variant={isQuiet ? 'heading' : 'title'}
+            maxScale={1.5}
+            numberOfLines={1}
+          >
+            {title}
+          </Heading>
+        ) : (
+          title
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: TOUCH_TARGET + space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
+  withBack: { paddingLeft: space.xs },
+  title: { flex: 1 },
+});

@@ -1,0 +1,38 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useTheme } from '../../utils/theme/useTheme';
+
+const isWeb = Platform.OS === 'web';
+
+/**
+ * On the web a covered screen would get `display: none`, which forgets its scroll position.
+ * Made invisible instead, it keeps its place and still leaves the tab order.
+ * @param {{children: import('react').ReactNode}} props
+ */
+function HiddenWhenCovered({ children }) {
+  return <View style={[styles.fill, !useIsFocused() && styles.hidden]}>{children}</View>;
+}
+
+/** Props for any navigator. */
+export const keepPlace = isWeb
+  ? {
+      /** @param {{children: import('react').ReactElement}} props */
+      screenLayout: ({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>,
+    }
+  : {};
+
+/** @returns {import('@react-navigation/stack').StackNavigationOptions} */
+export function useStackOptions() {
+  const isStill = useTheme().motionMs === 0;
+  return {
+    headerShown: false,
+    cardStyle: styles.fill,
+    detachPreviousScreen: !isWeb,
+    animation: isWeb || isStill ? 'none' : 'default',
+  };
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: /** @type {object} */ ({ visibility: 'hidden' }),
+});

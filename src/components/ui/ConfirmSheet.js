@@ -1,0 +1,75 @@
+import { useRef } from 'react';
+import { useAction } from '../../utils/forms/useAction';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { Problem } from './Problem';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+/**
+ * @typedef {object} ConfirmProps
+ * @property {string} title
+ * @property {string} body
+ * @property {string} action
+ * @property {boolean} isOpen
+ * @property {() => void} onClose
+ * @property {() => Promise<unknown>} [perform] The sheet waits for it, and stays open if it fails.
+ * @property {() => void} [onDone] Called once it was confirmed and the sheet has gone.
+ * @property {string} [cancel]
+ * @property {boolean} [isDanger]
+ * @property {boolean} [disabled]
+ * @property {import('react').ReactNode} [children]
+ */
+
+/** @param {ConfirmProps} props */
+export function ConfirmSheet({
+  title,
+  body,
+  action,
+  cancel = 'Cancel',
+  isDanger = true,
+  isOpen,
+  onClose,
+  perform,
+  onDone,
+  disabled,
+  children,
+}) {
+  const wasConfirmed = useRef(false);
+  const { run, isBusy, failure, clearFailure } = useAction(async () => {
+    await perform?.();
+    wasConfirmed.current = true;
+    onClose();
+  });
+
+  function handleClosed() {
+    clearFailure();
+    if (wasConfirmed.current) onDone?.();
+    wasConfirmed.current = false;
+  }
+
+  return (
+    <Sheet
+      title={title}
+      isOpen={isOpen}
+      onClose={() => isBusy || onClose()}
+      onClosed={handleClosed}
+      footer={
+        <ButtonRow>
+          <Button kind="outlined" title={cancel} disabled={isBusy} onPress={onClose} />
+          <Button
+            kind={isDanger ? 'danger' : 'filled'}
+            title={action}
+            isBusy={isBusy}
+            disabled={disabled}
+            onPress={run}
+          />
+        </ButtonRow>
+      }
+    >
+      <Text color="muted">{body}</Text>
+      {children}
+      <Problem message={failure?.message} />
+    </Sheet>
+  );
+}

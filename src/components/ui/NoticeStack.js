@@ -1,0 +1,101 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TOUCH_TARGET, radius, space } from '../../utils/theme/tokens';
+import { themedStyles } from '../../utils/theme/useTheme';
+import { useOnline } from './contexts';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** @import { Notice } from '../../utils/state/notices' */
+
+const SHOWN_MS = { info: 4_000, passed: 5_000, match: 7_000, problem: 7_000 };
+// Clear of the tab bar and of a page's footer.
+const LIFT = 80;
+
+/** @typedef {{title: string, onPress: () => void} | undefined} Action */
+
+/** @param {{notice: Notice, action: Action, onDismiss: () => void}} props */
+function NoticeBar({ notice, action, onDismiss }) {
+  const styles = useStyles();
+  const isOnline = useOnline();
+  const expire = useEffectEvent(onDismiss);
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.text);
+    const timer = setTimeout(() => expire(), SHOWN_MS[notice.kind]);
+    return () => clearTimeout(timer);
+  }, [notice]);
+
+  return (
+    <View style={styles.notice}>
+      <View style={styles.words}>
+        <Text variant="label" color="bg" maxScale={1.5} numberOfLines={4}>
+          {notice.text}
+        </Text>
+      </View>
+      {action && (
+        <Touchable
+          label={action.title}
+          disabled={!isOnline}
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <Text variant="label" color="inversePrimary" maxScale={1.5} style={styles.actionTitle}>
+            {action.title}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+/**
+ * Brief news over any page.
+ * @param {{notices: Notice[], actionFor: (notice: Notice) => Action, onDismiss: (id: string) => void}} props
+ */
+export function NoticeStack({ notices, actionFor, onDismiss }) {
+  const styles = useStyles();
+  return (
+    <View
+      role="log"
+      aria-label="Notices"
+      aria-live="polite"
+      style={[styles.stack, { bottom: useSafeAreaInsets().bottom + LIFT }]}
+    >
+      {notices.map((notice) => (
+        <NoticeBar
+          key={notice.id}
+          notice={notice}
+          action={actionFor(notice)}
+          onDismiss={() => onDismiss(notice.id)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  stack: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+  // It takes taps, so that one cannot fall through to a Like button hidden beneath it.
+  notice: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.input,
+    backgroundColor: colors.text,
+  },
+  words: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
+  action: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: space.lg },
+  actionTitle: { fontWeight: '700' },
+}));

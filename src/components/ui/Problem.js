@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../utils/theme/tokens';
+import { Icon } from './Icon';
+import { CircleAlert } from './icons';
+import { Text } from './Text';
+
+/**
+ * What is wrong with the field or action beside it. Draws nothing if nothing is.
+ * @param {{message?: string, id?: string}} props
+ */
+export function Problem({ message, id }) {
+  if (!message) return null;
+  return (
+    <View role="alert" aria-live="polite" id={id} style={styles.row}>
+      <View style={styles.icon}>
+        <Icon glyph={CircleAlert} color="danger" size={16} />
+      </View>
+      <Text variant="label" color="danger" style={styles.text}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm },
+  icon: { paddingTop: 2 },
+  text: { flex: 1 },
+});

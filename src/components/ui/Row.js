@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { TOUCH_TARGET, space } from '../../utils/theme/tokens';
+import { Icon } from './Icon';
+import { Line } from './Text';
+import { Touchable } from './Touchable';
+
+/**
+ * One line of a menu or a list of choices. `children` go at its end.
+ * @param {Omit<import('./Touchable').TouchableProps, 'label' | 'children'> & {title: string, detail?: string, icon?: import('./icons').Glyph, isDanger?: boolean, children?: import('react').ReactNode}} props
+ */
+export function Row({ title, detail, icon, isDanger, style, children, ...control }) {
+  return (
+    <Touchable
+      label={detail ? `${title}. ${detail}` : title}
+      style={[styles.row, style]}
+      {...control}
+    >
+      {icon && <Icon glyph={icon} color={isDanger ? 'danger' : 'muted'} />}
+      <View style={styles.words}>
+        <Line color={isDanger ? 'danger' : 'text'} style={styles.title}>
+          {title}
+        </Line>
+        {detail ? (
+          <Line variant="label" color="muted" style={styles.detail}>
+            {detail}
+          </Line>
+        ) : null}
+      </View>
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH_TARGET + space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  words: { flex: 1 },
+  title: { fontWeight: '500' },
+  detail: { fontWeight: '400' },
+});

@@ -1,0 +1,71 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '../../utils/theme/tokens';
+import { themedStyles } from '../../utils/theme/useTheme';
+import { Banner } from './Banner';
+import { useOnline } from './contexts';
+import { FormScroll } from './FormScroll';
+import { WifiOff } from './icons';
+
+/** @import { ReactNode } from 'react' */
+
+/**
+ * The frame of every page. It owns the safe area, the keyboard, scrolling and the offline banner.
+ * @param {{header?: ReactNode, footer?: ReactNode, scrolls?: boolean, children: ReactNode}} props
+ */
+export function Screen({ header, footer, scrolls, children }) {
+  const styles = useStyles();
+  const isOnline = useOnline();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+
+  return (
+    <View
+      role="main"
+      style={[
+        styles.screen,
+        {
+          paddingTop: top,
+          paddingBottom: hasTabBar ? 0 : bottom,
+          paddingLeft: left,
+          paddingRight: right,
+        },
+      ]}
+    >
+      <KeyboardAvoidingView
+        behavior={Platform.OS === 'web' ? undefined : 'padding'}
+        style={styles.fill}
+      >
+        {header}
+        {!isOnline && <Banner icon={WifiOff} text="You are offline. Reconnecting…" />}
+        {scrolls ? (
+          <FormScroll contentStyle={styles.content}>{children}</FormScroll>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.bg },
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: space.xl,
+    padding: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.xl,
+  },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
+}));

@@ -1,0 +1,73 @@
+import { ScrollView, View } from 'react-native';
+import { radius, space } from '../../utils/theme/tokens';
+import { themedStyles } from '../../utils/theme/useTheme';
+import { Button } from './Button';
+import { Heading } from './Heading';
+import { Icon } from './Icon';
+import { CircleAlert, WifiOff } from './icons';
+import { Spinner } from './Spinner';
+import { Text } from './Text';
+
+/** @typedef {{icon: import('./icons').Glyph, title: string, body: string, action?: {title: string, onPress: () => void}}} StateProps */
+
+/**
+ * Fills a screen that has nothing to show, and says what to do next.
+ * @param {StateProps} props
+ */
+export function StateView({ icon, title, body, action }) {
+  const styles = useStyles();
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={styles.centre}>
+      <View style={styles.emblem}>
+        <Icon glyph={icon} color="ace" size={30} />
+      </View>
+      <Heading style={styles.words}>{title}</Heading>
+      <Text color="muted" style={styles.words}>
+        {body}
+      </Text>
+      {action && <Button {...action} style={styles.action} />}
+    </ScrollView>
+  );
+}
+
+/**
+ * Stands in for data that has not arrived: a spinner, or why it failed.
+ * @param {{failure?: import('../../utils/session/http').Failure, retry: () => void}} props
+ */
+export function Pending({ failure, retry }) {
+  const styles = useStyles();
+  if (!failure) {
+    return (
+      <View style={styles.centre}>
+        <Spinner size="large" />
+      </View>
+    );
+  }
+  const icon = failure.status === 'offline' ? WifiOff : CircleAlert;
+  return (
+    <StateView
+      icon={icon}
+      title="This did not load"
+      body={failure.message}
+      action={{ title: 'Try again', onPress: retry }}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  centre: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.xl,
+  },
+  emblem: {
+    marginBottom: space.sm,
+    padding: space.lg + space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.aceFill,
+  },
+  words: { textAlign: 'center' },
+  action: { marginTop: space.lg, paddingHorizontal: space.xl },
+}));

@@ -1,0 +1,61 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { textSize } from '../../utils/device/textSize';
+import { typeScale } from '../../utils/theme/tokens';
+import { themedStyles } from '../../utils/theme/useTheme';
+
+/** @import { TextProps } from 'react-native' */
+/** @import { ColorName } from '../../utils/theme/tokens' */
+
+/** @typedef {keyof typeof typeScale} Variant */
+
+/**
+ * @param {Variant} variant
+ * @param {number} [maxScale]
+ */
+export function typeStyle(variant, maxScale) {
+  const { size, line, weight } = typeScale[variant];
+  return {
+    fontSize: textSize(size, maxScale),
+    lineHeight: textSize(line, maxScale),
+    fontWeight: weight,
+  };
+}
+
+/**
+ * @param {TextProps & {variant?: Variant, color?: ColorName, maxScale?: number}} props
+ *   `maxScale` caps enlargement, for bars that have no room to grow.
+ */
+export function Text({ variant = 'body', color = 'text', maxScale, style, ...props }) {
+  const tints = useTints();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxScale}
+      style={[
+        styles.text,
+        maxScale ? typeStyle(variant, maxScale) : variants[variant],
+        tints[color],
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+/**
+ * One of several lines inside a control. It ends in a space, so that tools which read the
+ * control's text do not run its lines together.
+ * @param {Parameters<typeof Text>[0] & {children: string}} props
+ */
+export const Line = ({ children, ...props }) => <Text {...props}>{`${children} `}</Text>;
+
+const styles = StyleSheet.create({ text: { minWidth: 0, maxWidth: '100%' } });
+
+const variants = StyleSheet.create(
+  Object.fromEntries(
+    Object.keys(typeScale).map((variant) => [variant, typeStyle(/** @type {Variant} */ (variant))]),
+  ),
+);
+
+const useTints = themedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

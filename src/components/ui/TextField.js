@@ -1,0 +1,53 @@
+import { useId } from 'react';
+import { TextInput, View } from 'react-native';
+import { TOUCH_TARGET, radius, space } from '../../utils/theme/tokens';
+import { themedStyles, useTheme } from '../../utils/theme/useTheme';
+import { Problem } from './Problem';
+import { Text, typeStyle } from './Text';
+
+/**
+ * @param {Omit<import('react-native').TextInputProps, 'style'> & {style?: import('react-native').ViewStyle, label: string, hint?: string, error?: string, isInvalid?: boolean, ref?: import('react').Ref<TextInput>}} props
+ *   `isInvalid` marks a field whose error is shown for its whole group. `style` is for the outer box.
+ */
+export function TextField({ label, hint, error, isInvalid = Boolean(error), style, ...input }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const noteId = useId();
+  return (
+    <View style={[styles.field, style]}>
+      <Text variant="label">{label}</Text>
+      <TextInput
+        aria-label={label}
+        aria-invalid={isInvalid}
+        aria-describedby={error || hint ? noteId : undefined}
+        placeholderTextColor={colors.muted}
+        style={[styles.input, input.multiline && styles.multiline, isInvalid && styles.invalid]}
+        {...input}
+      />
+      <Problem id={noteId} message={error} />
+      {hint && !error ? (
+        <Text id={noteId} variant="caption" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  field: { gap: space.sm },
+  input: {
+    ...typeStyle('body'),
+    minHeight: TOUCH_TARGET,
+    width: '100%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.md - 1,
+    borderRadius: radius.input,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+    color: colors.text,
+  },
+  multiline: { minHeight: 132, textAlignVertical: 'top' },
+  invalid: { borderColor: colors.danger },
+}));
