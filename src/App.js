@@ -7,9 +7,9 @@ import { ErrorBoundary } from './components/ui/ErrorBoundary';
 import { Lock } from './components/ui/icons';
 import { StateView } from './components/ui/StateView';
 import { Navigator } from './pages/Navigator';
-import { startUpkeep } from './utils/session/upkeep';
 import { startChat } from './utils/chat/connection';
 import { setupProblem } from './utils/device/server';
+import { startUpkeep } from './utils/session/upkeep';
 import {
   selectAccessToken,
   selectHasProfile,

@@ -8,11 +8,11 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect } from 'react';
+import { keepPlace, useStackOptions } from '../components/navigation/navigationOptions';
+import { TabBar } from '../components/navigation/TabBar';
 import { briefCount } from '../components/ui/Badge';
 import { Compass, EyeOff, Heart, MessageCircle, UserRound } from '../components/ui/icons';
-import { keepPlace, useStackOptions } from '../components/navigation/navigationOptions';
 import { NoticeStack } from '../components/ui/NoticeStack';
-import { TabBar } from '../components/navigation/TabBar';
 import { undoPass } from '../utils/api/likes';
 import { useMatchesInfiniteQuery } from '../utils/api/matches';
 import { refreshLocation, useMeQuery } from '../utils/api/profile';
@@ -22,15 +22,23 @@ import { useAppDispatch, useAppSelector } from '../utils/state/hooks';
 import { selectIsForeground } from '../utils/state/network';
 import { noticeDismissed, selectNotices } from '../utils/state/notices';
 import { useTheme } from '../utils/theme/useTheme';
+import { Account } from './Account/Account';
+import { Blocked } from './Blocked/Blocked';
 import { Chat } from './Chat/Chat';
 import { Chats } from './Chats/Chats';
 import { Discover } from './Discover/Discover';
 import { EditProfile } from './EditProfile/EditProfile';
+import { EndedChats } from './EndedChats/EndedChats';
 import { Likes } from './Likes/Likes';
+import { Notifications } from './Notifications/Notifications';
 import { Onboarding } from './Onboarding/Onboarding';
+import { Passed } from './Passed/Passed';
+import { Passkeys } from './Passkeys/Passkeys';
 import { Preview } from './Preview/Preview';
 import { Profile } from './Profile/Profile';
 import { ProfileDetail } from './ProfileDetail/ProfileDetail';
+import { Reading } from './Reading/Reading';
+import { Report } from './Report/Report';
 import { Settings } from './Settings/Settings';
 import { Welcome } from './Welcome/Welcome';
 
@@ -135,8 +143,25 @@ export function Navigator() {
               options={{ title: 'Edit profile' }}
             />
             <Stack.Screen name="Settings" component={Settings} />
+            <Stack.Screen name="Report" component={Report} />
+            <Stack.Screen name="Blocked" component={Blocked} />
+            <Stack.Screen
+              name="EndedChats"
+              component={EndedChats}
+              options={{ title: 'Ended chats' }}
+            />
+            <Stack.Screen name="Passkeys" component={Passkeys} />
+            <Stack.Screen name="Account" component={Account} />
+            <Stack.Screen name="Notifications" component={Notifications} />
+            <Stack.Screen name="Passed" component={Passed} options={{ title: 'Not for me' }} />
           </Stack.Group>
         )}
+        <Stack.Screen
+          name="Reading"
+          navigationKey={userId}
+          component={Reading}
+          options={{ title: 'About' }}
+        />
       </Stack.Navigator>
       <Notices
         openChat={(matchId) => navigation.dispatch(StackActions.push('Chat', { matchId }))}

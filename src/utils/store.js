@@ -1,10 +1,10 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import pLimit from 'p-limit';
 import { api } from './api/api';
-import { CANCELLED } from './session/http';
 import { conversationsSlice } from './chat/conversations';
 import { outboxSlice } from './chat/outbox';
 import { clearPhotoCache } from './device/photoCache';
+import { CANCELLED } from './session/http';
 import { accountChanged, accountSlice, selectUserId } from './state/account';
 import { decisionsSlice } from './state/decisions';
 import { networkSlice } from './state/network';

@@ -1,5 +1,6 @@
-import { GROUP_TERMS, INTENT_TERMS } from '../../utils/format/terms';
 import { toggled } from '../../utils/forms/toggled';
+import { GROUPS } from '../../utils/rules/identities';
+import { INTENT_TERMS } from '../../utils/rules/terms';
 import { FieldGroup } from '../ui/FieldGroup';
 import { TextField } from '../ui/TextField';
 import { ChoiceList } from './ChoiceList';
@@ -20,9 +21,9 @@ export function IntentField({ form }) {
   );
 }
 
-/** @param {{form: ProfileForm, group: import('../../utils/rules/vocabulary').IdentityGroup}} props */
+/** @param {{form: ProfileForm, group: import('../../utils/rules/identities').GroupName}} props */
 export function IdentityField({ form, group }) {
-  const { title, terms } = GROUP_TERMS[group];
+  const { title, terms } = GROUPS[group];
   const chosen = form.draft[group];
   const isAce = group === 'aceIdentities';
   return (

@@ -8,7 +8,7 @@ import { RowGroup } from '../ui/RowGroup';
 
 /**
  * Options with their definitions.
- * @param {{role: 'checkbox' | 'radio', terms: Record<string, import('../../utils/format/terms').Term>, chosen: readonly (string | undefined)[], onPress: (code: any) => void}} props
+ * @param {{role: 'checkbox' | 'radio', terms: Record<string, import('../../utils/rules/terms').Term>, chosen: readonly (string | undefined)[], onPress: (code: any) => void}} props
  */
 export function ChoiceList({ role, terms, chosen, onPress }) {
   const styles = useStyles();

@@ -2,10 +2,10 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET, radius, space } from '../../utils/theme/tokens';
 import { themedStyles } from '../../utils/theme/useTheme';
+import { Photo } from '../member/Photo';
 import { useOnline } from '../ui/contexts';
 import { Icon } from '../ui/Icon';
 import { RotateCw, X } from '../ui/icons';
-import { Photo } from '../member/Photo';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 

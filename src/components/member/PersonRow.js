@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../utils/theme/tokens';
-import { Photo } from './Photo';
 import { Line } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { Photo } from './Photo';
 
 /**
  * A member in a list. `children` go at the row's end.

@@ -3,11 +3,11 @@ import { Animated, Platform, View } from 'react-native';
 import { distanceAndIntent, nameAndAge } from '../../utils/format/profile';
 import { MOTION_MS, radius, space } from '../../utils/theme/tokens';
 import { themedStyles, useTheme } from '../../utils/theme/useTheme';
+import { Line } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { DecisionButtons } from './DecisionButtons';
 import { IdentityChips } from './IdentityChips';
 import { Photo } from './Photo';
-import { Line } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 
 /** @import { PublicProfile } from '../../utils/rules/schemas/replies' */
 

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { distanceAndIntent, identitiesOf, nameAndAge, nameOf } from '../../utils/format/profile';
-import { GROUP_TERMS } from '../../utils/format/terms';
-import { IDENTITY_GROUPS } from '../../utils/rules/vocabulary';
+import { GROUPS, GROUP_NAMES } from '../../utils/rules/identities';
 import { space } from '../../utils/theme/tokens';
 import { Chip } from '../ui/Chip';
 import { Heading } from '../ui/Heading';
@@ -28,9 +27,9 @@ export function ProfileView({ profile }) {
           </Text>
         ) : null}
       </View>
-      {IDENTITY_GROUPS.filter((group) => profile[group].length > 0).map((group) => (
+      {GROUP_NAMES.filter((group) => profile[group].length > 0).map((group) => (
         <View key={group} style={styles.section}>
-          <Heading>{GROUP_TERMS[group].title}</Heading>
+          <Heading>{GROUPS[group].title}</Heading>
           {identities
             .filter((identity) => identity.group === group)
             .map(({ key, label, meaning }) => (

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { GROUP_TERMS } from '../../utils/format/terms';
+import { GROUPS } from '../../utils/rules/identities';
 import { radius, space } from '../../utils/theme/tokens';
 import { themedStyles } from '../../utils/theme/useTheme';
 import { Text } from './Text';
@@ -12,7 +12,7 @@ const INK = /** @type {const} */ ({
 
 /**
  * One identity. Its colour shows its group, and its accessible name says it.
- * @param {{group: import('../../utils/rules/vocabulary').IdentityGroup, label: string}} props
+ * @param {{group: import('../../utils/rules/identities').GroupName, label: string}} props
  */
 export function Chip({ group, label }) {
   const styles = useStyles();
@@ -20,7 +20,7 @@ export function Chip({ group, label }) {
     <View
       accessible
       role="group"
-      aria-label={`${GROUP_TERMS[group].title}: ${label}`}
+      aria-label={`${GROUPS[group].title}: ${label}`}
       style={[styles.chip, styles[group]]}
     >
       <Text variant="label" color={INK[group]}>

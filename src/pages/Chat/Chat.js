@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
+import { Photo } from '../../components/member/Photo';
+import { SafetyMenu } from '../../components/member/SafetyMenu';
 import { Header } from '../../components/navigation/Header';
 import { Heading } from '../../components/ui/Heading';
 import { MessageCircle, UserRoundX } from '../../components/ui/icons';
-import { Photo } from '../../components/member/Photo';
-import { SafetyMenu } from '../../components/member/SafetyMenu';
 import { Screen } from '../../components/ui/Screen';
 import { Pending, StateView } from '../../components/ui/StateView';
 import { Touchable } from '../../components/ui/Touchable';

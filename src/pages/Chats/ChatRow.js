@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, briefCount } from '../../components/ui/Badge';
 import { PersonRow } from '../../components/member/PersonRow';
+import { Badge, briefCount } from '../../components/ui/Badge';
 import { Line } from '../../components/ui/Text';
 import { nameOf } from '../../utils/format/profile';
 import { briefTime } from '../../utils/format/time';

@@ -1,18 +1,18 @@
 import { useCallback, useState } from 'react';
+import { ProfileCard } from '../../components/member/ProfileCard';
+import { Header } from '../../components/navigation/Header';
 import { Badge } from '../../components/ui/Badge';
 import { Banner } from '../../components/ui/Banner';
 import { useOnline } from '../../components/ui/contexts';
-import { Header } from '../../components/navigation/Header';
 import { IconButton } from '../../components/ui/IconButton';
 import { EyeOff, RefreshCw, SearchX, SlidersHorizontal } from '../../components/ui/icons';
 import { PagedList } from '../../components/ui/PagedList';
-import { ProfileCard } from '../../components/member/ProfileCard';
 import { Screen } from '../../components/ui/Screen';
 import { useDiscoverInfiniteQuery, useFiltersQuery } from '../../utils/api/discover';
 import { useMeQuery } from '../../utils/api/profile';
 import { usePaging, useRecovery, useUndecidedMembers } from '../../utils/api/queryHooks';
 import { useMemberActions } from '../../utils/navigation/useMemberActions';
-import { countActiveFilters } from '../../utils/rules/schemas/filters';
+import { countActiveFilters } from '../../utils/rules/filters';
 import { FiltersSheet } from './FiltersSheet';
 
 export function Discover() {

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { FieldGroup } from '../../components/ui/FieldGroup';
 import { TextField } from '../../components/ui/TextField';
-import { GROUP_TERMS, INTENT_TERMS } from '../../utils/format/terms';
 import { toggled } from '../../utils/forms/toggled';
+import { GROUPS, GROUP_NAMES } from '../../utils/rules/identities';
+import { INTENTS } from '../../utils/rules/intent';
 import { LIMITS } from '../../utils/rules/limits';
-import { IDENTITY_GROUPS, INTENTS } from '../../utils/rules/vocabulary';
+import { INTENT_TERMS } from '../../utils/rules/terms';
 import { space } from '../../utils/theme/tokens';
 import { FilterChips } from './FilterChips';
 
@@ -64,11 +65,11 @@ export function FilterFields({ draft, errors, onChange }) {
           ))}
         </View>
       </FieldGroup>
-      {IDENTITY_GROUPS.map((group) => (
+      {GROUP_NAMES.map((group) => (
         <FilterChips
           key={group}
-          title={GROUP_TERMS[group].title}
-          options={Object.entries(GROUP_TERMS[group].terms).map(([value, term]) => ({
+          title={GROUPS[group].title}
+          options={Object.entries(GROUPS[group].terms).map(([value, term]) => ({
             value,
             ...term,
           }))}

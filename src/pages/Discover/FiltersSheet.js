@@ -9,7 +9,8 @@ import { useSaveFiltersMutation } from '../../utils/api/discover';
 import { checked } from '../../utils/forms/checked';
 import { useAction } from '../../utils/forms/useAction';
 import { plainDigits } from '../../utils/rules/digits';
-import { DEFAULT_FILTERS, filters } from '../../utils/rules/schemas/filters';
+import { DEFAULT_FILTERS } from '../../utils/rules/filters';
+import { filterChanges as filters } from '../../utils/rules/schemas/filters';
 import { FilterFields } from './FilterFields';
 
 /** @import { Filters } from '../../utils/rules/schemas/filters' */

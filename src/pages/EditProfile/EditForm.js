@@ -1,21 +1,21 @@
 import { useEffect, useState } from 'react';
-import { Button } from '../../components/ui/Button';
-import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
-import { useOnline } from '../../components/ui/contexts';
-import { Problem } from '../../components/ui/Problem';
 import { BirthDateField, NameField } from '../../components/forms/BasicFields';
 import { IdentityField, IntentField } from '../../components/forms/ChoiceFields';
 import { LocationField } from '../../components/forms/LocationField';
 import { PhotosField } from '../../components/forms/PhotosField';
+import { Button } from '../../components/ui/Button';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { useOnline } from '../../components/ui/contexts';
+import { Problem } from '../../components/ui/Problem';
 import { Screen } from '../../components/ui/Screen';
 import { TextField } from '../../components/ui/TextField';
-import { asFailure } from '../../utils/session/http';
 import { useUpdateProfileMutation } from '../../utils/api/profile';
 import { changesIn, draftFrom } from '../../utils/forms/profileDraft';
 import { useProfileForm } from '../../utils/forms/useProfileForm';
+import { GROUP_NAMES } from '../../utils/rules/identities';
 import { LIMITS } from '../../utils/rules/limits';
 import { textLength } from '../../utils/rules/schemas/fields';
-import { IDENTITY_GROUPS } from '../../utils/rules/vocabulary';
+import { asFailure } from '../../utils/session/http';
 import { useLeaveGuard } from './useLeaveGuard';
 
 /** @param {{profile: import('../../utils/rules/schemas/replies').OwnProfile, header: import('react').ReactNode, onSaved: () => void}} props */
@@ -73,7 +73,7 @@ export function EditForm({ profile, header, onSaved }) {
       <BirthDateField form={form} />
       <LocationField form={form} />
       <IntentField form={form} />
-      {IDENTITY_GROUPS.map((group) => (
+      {GROUP_NAMES.map((group) => (
         <IdentityField key={group} form={form} group={group} />
       ))}
       <ConfirmSheet

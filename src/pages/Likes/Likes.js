@@ -1,10 +1,10 @@
 import { useCallback, useState } from 'react';
+import { PersonRow } from '../../components/member/PersonRow';
+import { ProfileCard } from '../../components/member/ProfileCard';
 import { Header } from '../../components/navigation/Header';
 import { Icon } from '../../components/ui/Icon';
 import { ChevronRight, Heart } from '../../components/ui/icons';
 import { PagedList } from '../../components/ui/PagedList';
-import { PersonRow } from '../../components/member/PersonRow';
-import { ProfileCard } from '../../components/member/ProfileCard';
 import { Screen } from '../../components/ui/Screen';
 import { useLikesInfiniteQuery } from '../../utils/api/likes';
 import { usePaging, useRefetchOnReturn, useUndecidedMembers } from '../../utils/api/queryHooks';

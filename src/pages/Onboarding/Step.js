@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
+import { Header } from '../../components/navigation/Header';
 import { Button } from '../../components/ui/Button';
 import { useOnline } from '../../components/ui/contexts';
-import { Header } from '../../components/navigation/Header';
 import { Heading } from '../../components/ui/Heading';
 import { Problem } from '../../components/ui/Problem';
 import { Screen } from '../../components/ui/Screen';
+import { useAction } from '../../utils/forms/useAction';
 import { signOut } from '../../utils/session/auth';
 import { asFailure } from '../../utils/session/http';
-import { useAction } from '../../utils/forms/useAction';
 import { useAppDispatch } from '../../utils/state/hooks';
 import { radius, space } from '../../utils/theme/tokens';
 import { themedStyles } from '../../utils/theme/useTheme';

@@ -1,6 +1,6 @@
-import { IncognitoSwitch } from '../../components/forms/IncognitoSwitch';
 import { BirthDateField, NameField } from '../../components/forms/BasicFields';
 import { IdentityField, IntentField } from '../../components/forms/ChoiceFields';
+import { IncognitoSwitch } from '../../components/forms/IncognitoSwitch';
 import { LocationField } from '../../components/forms/LocationField';
 import { PhotosField } from '../../components/forms/PhotosField';
 

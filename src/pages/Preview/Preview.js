@@ -1,8 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { Banner } from '../../components/ui/Banner';
-import { Header } from '../../components/navigation/Header';
-import { Eye } from '../../components/ui/icons';
 import { ProfileView } from '../../components/member/ProfileView';
+import { Header } from '../../components/navigation/Header';
+import { Banner } from '../../components/ui/Banner';
+import { Eye } from '../../components/ui/icons';
 import { Screen } from '../../components/ui/Screen';
 import { Pending } from '../../components/ui/StateView';
 import { useProfileQuery } from '../../utils/api/profile';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { INCOGNITO_WARNING, IncognitoSwitch } from '../../components/forms/IncognitoSwitch';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { useOnline } from '../../components/ui/contexts';
-import { INCOGNITO_WARNING, IncognitoSwitch } from '../../components/forms/IncognitoSwitch';
-import { reportFailure } from '../../utils/session/http';
 import { useUpdateProfileMutation } from '../../utils/api/profile';
+import { reportFailure } from '../../utils/session/http';
 import { useAppDispatch } from '../../utils/state/hooks';
 
 /**

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { Heading } from '../../components/ui/Heading';
 import { IdentityChips } from '../../components/member/IdentityChips';
 import { Photo } from '../../components/member/Photo';
+import { Heading } from '../../components/ui/Heading';
 import { Text } from '../../components/ui/Text';
 import { nameAndAge } from '../../utils/format/profile';
-import { INTENT_TERMS } from '../../utils/format/terms';
 import { ageOn } from '../../utils/rules/age';
+import { INTENT_TERMS } from '../../utils/rules/terms';
 import { radius, space } from '../../utils/theme/tokens';
 
 /** @param {{profile: import('../../utils/rules/schemas/replies').OwnProfile}} props */

@@ -1,17 +1,17 @@
 import { useEffect } from 'react';
 import { DecisionButtons } from '../../components/member/DecisionButtons';
-import { Header } from '../../components/navigation/Header';
-import { UserRoundX } from '../../components/ui/icons';
 import { ProfileView } from '../../components/member/ProfileView';
 import { SafetyMenu } from '../../components/member/SafetyMenu';
+import { Header } from '../../components/navigation/Header';
+import { UserRoundX } from '../../components/ui/icons';
 import { Screen } from '../../components/ui/Screen';
 import { Pending, StateView } from '../../components/ui/StateView';
-import { asFailure } from '../../utils/session/http';
 import { block, unmatch } from '../../utils/api/matches';
 import { useProfileQuery } from '../../utils/api/profile';
 import { useRecovery } from '../../utils/api/queryHooks';
 import { nameOf } from '../../utils/format/profile';
 import { useMemberActions } from '../../utils/navigation/useMemberActions';
+import { asFailure } from '../../utils/session/http';
 import { memberGone } from '../../utils/state/decisions';
 import { useAppDispatch } from '../../utils/state/hooks';
 

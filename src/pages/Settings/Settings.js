@@ -1,16 +1,16 @@
 import { useState } from 'react';
+import { Header } from '../../components/navigation/Header';
 import { Button } from '../../components/ui/Button';
 import { useOnline } from '../../components/ui/contexts';
 import { FieldGroup } from '../../components/ui/FieldGroup';
-import { Header } from '../../components/navigation/Header';
 import { Trash } from '../../components/ui/icons';
 import { Problem } from '../../components/ui/Problem';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
-import { deleteAccount } from '../../utils/session/auth';
 import { useAction } from '../../utils/forms/useAction';
 import { deleteConfirmation } from '../../utils/rules/schemas/account';
+import { deleteAccount } from '../../utils/session/auth';
 import { useAppDispatch } from '../../utils/state/hooks';
 
 /** @param {import('../../utils/navigation/routes').PageProps<'Settings'>} props */

@@ -1,15 +1,15 @@
 import { useState } from 'react';
+import { Header } from '../../components/navigation/Header';
 import { Button } from '../../components/ui/Button';
 import { useOnline } from '../../components/ui/contexts';
-import { Header } from '../../components/navigation/Header';
 import { Problem } from '../../components/ui/Problem';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
-import { askForCode, signIn } from '../../utils/session/auth';
 import { checked } from '../../utils/forms/checked';
 import { useAction } from '../../utils/forms/useAction';
 import { codeAnswer } from '../../utils/rules/schemas/account';
+import { askForCode, signIn } from '../../utils/session/auth';
 import { useAppDispatch } from '../../utils/state/hooks';
 import { noticeShown } from '../../utils/state/notices';
 

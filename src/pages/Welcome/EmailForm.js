@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { useOnline } from '../../components/ui/contexts';
 import { TextField } from '../../components/ui/TextField';
-import { askForCode } from '../../utils/session/auth';
 import { checked } from '../../utils/forms/checked';
 import { useAction } from '../../utils/forms/useAction';
 import { codeRequest } from '../../utils/rules/schemas/account';
+import { askForCode } from '../../utils/session/auth';
 import { useAppDispatch } from '../../utils/state/hooks';
 import { space } from '../../utils/theme/tokens';
 

@@ -1,10 +1,10 @@
 import { nameOf } from '../format/profile';
+import { asFailure, reportFailure } from '../session/http';
+import { request } from '../session/request';
 import { decided, decisionConfirmed, decisionWithdrawn, memberGone } from '../state/decisions';
 import { noticeDismissed, noticeShown } from '../state/notices';
 import { BY_CURSOR, api, pageRequest, stampPage } from './api';
-import { asFailure, reportFailure } from '../session/http';
 import { announceMatch } from './matches';
-import { request } from '../session/request';
 
 /** @import { PublicProfile } from '../rules/schemas/replies' */
 /** @import { Verdict } from '../state/decisions' */

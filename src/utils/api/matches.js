@@ -1,10 +1,10 @@
 import { nameOf } from '../format/profile';
+import { asFailure } from '../session/http';
+import { request } from '../session/request';
 import { selectUserId } from '../state/account';
 import { decided, memberGone } from '../state/decisions';
 import { noticeShown } from '../state/notices';
 import { BY_CURSOR, api, pageRequest } from './api';
-import { asFailure } from '../session/http';
-import { request } from '../session/request';
 
 /** @import { Match, MatchPage, Message, PublicProfile } from '../rules/schemas/replies' */
 /** @import { Thunk } from '../store' */

@@ -1,6 +1,6 @@
 import { locateDevice } from '../device/location';
-import { api, onSuccess } from './api';
 import { request } from '../session/request';
+import { api, onSuccess } from './api';
 
 /** @import { PickedPhoto } from '../device/photoPicker' */
 /** @import { LocationInput, ProfileInput } from '../rules/schemas/profile' */

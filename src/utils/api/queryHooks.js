@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { asFailure } from '../session/http';
 import { selectDecisions, undecidedMembers } from '../state/decisions';
 import { useAppSelector } from '../state/hooks';
 import { selectIsOnline } from '../state/network';
-import { asFailure } from '../session/http';
 
 /**
  * @typedef {object} Query The part of an RTK Query result that screens need.

@@ -1,5 +1,5 @@
-import { asFailure } from '../session/http';
 import { noteLatestMessage, noteMatchEnded } from '../api/matches';
+import { asFailure } from '../session/http';
 import { request } from '../session/request';
 import { selectUserId } from '../state/account';
 import {

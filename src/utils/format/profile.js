@@ -1,8 +1,8 @@
-import { IDENTITY_GROUPS } from '../rules/vocabulary';
-import { GROUP_TERMS, INTENT_TERMS } from './terms';
+import { GROUPS, GROUP_NAMES } from '../rules/identities';
+import { INTENT_TERMS } from '../rules/terms';
 
 /** @import { PublicProfile } from '../rules/schemas/replies' */
-/** @import { IdentityGroup } from '../rules/vocabulary' */
+/** @import { GroupName } from '../rules/identities' */
 
 const BAND_LABELS = {
   '<5': 'Under 5 km',
@@ -30,16 +30,16 @@ export const distanceAndIntent = ({ distanceBand, intent }) =>
     .filter(Boolean)
     .join(' · ');
 
-/** @typedef {Pick<PublicProfile, IdentityGroup | 'aceOther'>} Identities */
+/** @typedef {Pick<PublicProfile, GroupName | 'aceOther'>} Identities */
 
 /**
  * A member's identities with their labels. Their own words stand in for "other".
  * @param {Identities} profile
  */
 export const identitiesOf = (profile) =>
-  IDENTITY_GROUPS.flatMap((group) =>
+  GROUP_NAMES.flatMap((group) =>
     profile[group].map((code) => {
-      const term = GROUP_TERMS[group].terms[code];
+      const term = GROUPS[group].terms[code];
       const ownWords = group === 'aceIdentities' && code === 'other' && profile.aceOther;
       return {
         key: `${group} ${code}`,

@@ -1,5 +1,6 @@
 // A profile as it stands in a form, and its translation to and from the API.
 import { plainDigits } from '../rules/digits';
+import { byGroup } from '../rules/identities';
 
 /** @import { PickedPhoto } from '../device/photoPicker' */
 /** @import { LocationInput, ProfileInput } from '../rules/schemas/profile' */
@@ -34,10 +35,8 @@ export const EMPTY_DRAFT = {
   displayName: '',
   birthDate: { day: '', month: '', year: '' },
   intent: undefined,
-  aceIdentities: [],
+  ...byGroup(() => []),
   aceOther: '',
-  romanticIdentities: [],
-  sexAttitudes: [],
   bio: '',
   incognito: false,
   photoIds: [],

@@ -1,8 +1,8 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { asFailure } from '../session/http';
 import { uploadPhoto } from '../api/profile';
 import { pickPhotos } from '../device/photoPicker';
 import { LIMITS, UPLOAD_BYTES, UPLOAD_TOO_LARGE } from '../rules/limits';
+import { asFailure } from '../session/http';
 import { useAppDispatch } from '../state/hooks';
 
 /** @import { PhotoOrigin, PickedPhoto } from '../device/photoPicker' */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { asFailure } from '../session/http';
 import { errorsOf } from '../rules/schemas/fields';
 import { profileInput } from '../rules/schemas/profile';
+import { asFailure } from '../session/http';
 import { toInput } from './profileDraft';
 import { useCitySearch } from './useCitySearch';
 import { usePhotoUploads } from './usePhotoUploads';

@@ -10,6 +10,15 @@ import { Platform } from 'react-native';
  * @property {undefined} Preview
  * @property {undefined} EditProfile
  * @property {undefined} Settings
+ * @property {{userId?: string, matchId?: string}} Report
+ * @property {undefined} Blocked
+ * @property {undefined} EndedChats
+ * @property {undefined} Passkeys
+ * @property {undefined} Account
+ * @property {undefined} Notifications
+ * @property {undefined} Passed
+ * @property {{topic: 'rules' | 'privacy' | 'safety'}} Reading
+ * @property {undefined} Suspended
  */
 /** @typedef {import('@react-navigation/stack').StackNavigationProp<Routes>} Navigation */
 /**
@@ -38,6 +47,15 @@ export const linking = {
       Preview: 'profile/preview',
       EditProfile: 'profile/edit',
       Settings: 'settings',
+      Report: 'report',
+      Blocked: 'settings/blocked',
+      EndedChats: 'settings/ended-chats',
+      Passkeys: 'settings/passkeys',
+      Account: 'settings/account',
+      Notifications: 'settings/notifications',
+      Passed: 'passed',
+      Reading: 'about/:topic',
+      Suspended: 'suspended',
     },
   },
 };

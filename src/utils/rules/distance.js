@@ -2,6 +2,8 @@
 
 export const EARTH_RADIUS_KM = 6371;
 export const DISTANCE_BANDS = /** @type {const} */ (['<5', '<10', '<25', '<50', '50+']);
+/** Nearest first orders by these rings, and never by distance within one. */
+export const RINGS_KM = /** @type {const} */ ([5, 10, 25, 50, 100, 250, 500]);
 const BAND_EDGES_KM = [5, 10, 25, 50, Infinity];
 
 /** @param {number} degrees */

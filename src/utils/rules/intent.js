@@ -1,6 +1,6 @@
-import { INTENTS } from './vocabulary.js';
+export const INTENTS = /** @type {const} */ (['romance', 'friendship', 'both']);
 
-/** @import { Intent } from './vocabulary.js' */
+/** @typedef {(typeof INTENTS)[number]} Intent */
 
 /**
  * The intents that Discover shows: those that fit mine and pass my filter.

@@ -1,7 +1,11 @@
 /** Text lengths are in Unicode code points, after trimming. */
 export const LIMITS = {
   displayName: { min: 2, max: 30 },
-  aceOther: { max: 60 },
+  ownWords: { max: 60 },
+  pronouns: { max: 30 },
+  prompts: { max: 3 },
+  promptAnswer: { min: 1, max: 200 },
+  reportNote: { max: 1000 },
   bio: { max: 500 },
   message: { min: 1, max: 2000 },
   cityQuery: { min: 1, max: 120 },
@@ -10,7 +14,9 @@ export const LIMITS = {
   ageFilter: { min: 18, max: 99 },
   distanceKm: { min: 5, max: 500 },
   photos: { min: 1, max: 6, unattached: 30 },
-  upload: { megabytes: 20, megapixels: 64 },
+  gallery: { max: 12 },
+  upload: { megabytes: 20, megapixels: 64, side: 30_000 },
+  profilesAtOnce: 100,
   storedPhoto: { pixels: 1600, bytes: 2_000_000 },
   codeDigits: 6,
 };

@@ -1,17 +1,34 @@
 import * as z from 'zod';
+import { DEFAULT_FILTERS, ORDERS } from '../filters.js';
+import { byGroup } from '../identities.js';
+import { INTENTS } from '../intent.js';
 import { LIMITS } from '../limits.js';
-import { ACE_IDENTITIES, INTENTS, ROMANTIC_IDENTITIES, SEX_ATTITUDES } from '../vocabulary.js';
-import { someOf, wholeNumber } from './fields.js';
+import { oneOf, someOf, wholeNumber } from './fields.js';
 
-export const filters = z
+const fields = {
+  intents: someOf(INTENTS),
+  ...byGroup(({ terms }) => someOf(Object.keys(terms))),
+  ageMin: wholeNumber(LIMITS.ageFilter),
+  ageMax: wholeNumber(LIMITS.ageFilter),
+  maxDistanceKm: wholeNumber(LIMITS.distanceKm).nullable(),
+  twoWay: z.boolean('Send true or false.'),
+  order: oneOf(ORDERS),
+};
+
+export const filters = z.object(fields).meta({ id: 'Filters' });
+
+/** What a client may send. A field with no default here keeps its saved value when left out. */
+export const filterChanges = z
   .object({
-    intents: someOf(INTENTS).default([]),
-    aceIdentities: someOf(ACE_IDENTITIES).default([]),
-    romanticIdentities: someOf(ROMANTIC_IDENTITIES).default([]),
-    sexAttitudes: someOf(SEX_ATTITUDES).default([]),
-    ageMin: wholeNumber(LIMITS.ageFilter).default(LIMITS.ageFilter.min),
-    ageMax: wholeNumber(LIMITS.ageFilter).default(LIMITS.ageFilter.max),
-    maxDistanceKm: wholeNumber(LIMITS.distanceKm).nullable().default(null),
+    intents: fields.intents.default([]),
+    ...byGroup(({ isClearedIfLeftOut }, name) =>
+      isClearedIfLeftOut ? fields[name].default([]) : fields[name].optional(),
+    ),
+    ageMin: fields.ageMin.default(DEFAULT_FILTERS.ageMin),
+    ageMax: fields.ageMax.default(DEFAULT_FILTERS.ageMax),
+    maxDistanceKm: fields.maxDistanceKm.default(null),
+    twoWay: fields.twoWay.optional(),
+    order: fields.order.optional(),
   })
   .superRefine(({ ageMin, ageMax }, context) => {
     if (ageMin <= ageMax) return;
@@ -25,23 +42,7 @@ export const filters = z
       path: ['ageMax'],
       message: 'This is below the youngest age.',
     });
-  })
-  .meta({ id: 'Filters' });
+  });
 
 /** @typedef {z.infer<typeof filters>} Filters */
-
-export const DEFAULT_FILTERS = filters.parse({});
-
-/**
- * How many filters narrow the list. The age range counts as one.
- * @param {Filters} chosen
- */
-export const countActiveFilters = (chosen) =>
-  [
-    chosen.intents.length > 0,
-    chosen.aceIdentities.length > 0,
-    chosen.romanticIdentities.length > 0,
-    chosen.sexAttitudes.length > 0,
-    chosen.ageMin > DEFAULT_FILTERS.ageMin || chosen.ageMax < DEFAULT_FILTERS.ageMax,
-    chosen.maxDistanceKm !== null,
-  ].filter(Boolean).length;
+/** @typedef {z.infer<typeof filterChanges>} FilterChanges */

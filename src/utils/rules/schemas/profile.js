@@ -1,7 +1,9 @@
 import * as z from 'zod';
 import { ageOn, utcDate } from '../age.js';
+import { byGroup, byOwnWords } from '../identities.js';
+import { INTENTS } from '../intent.js';
 import { LIMITS } from '../limits.js';
-import { ACE_IDENTITIES, INTENTS, ROMANTIC_IDENTITIES, SEX_ATTITUDES } from '../vocabulary.js';
+import { PROMPTS } from '../prompts.js';
 import { oneOf, someOf, text } from './fields.js';
 
 /** @param {number} max */
@@ -39,11 +41,31 @@ const birthDate = (clock) =>
     .refine((date) => ageOn(date, clock()) >= LIMITS.age.min, 'You must be 18 or older.')
     .refine((date) => ageOn(date, clock()) <= LIMITS.age.max, 'Check the year of your birth.');
 
-const photoIds = z
-  .array(z.uuid('This is not one of your photos.'), 'Add at least one photo.')
-  .min(LIMITS.photos.min, 'Add at least one photo.')
-  .max(LIMITS.photos.max, `Use at most ${LIMITS.photos.max} photos.`)
-  .refine((ids) => new Set(ids).size === ids.length, 'Use each photo once.');
+/** @param {readonly unknown[]} values */
+const areDistinct = (values) => new Set(values).size === values.length;
+
+/**
+ * @param {{max: number}} limit
+ * @param {string} ifMissing
+ */
+const photoList = ({ max }, ifMissing) =>
+  z
+    .array(z.uuid('This is not one of your photos.'), ifMissing)
+    .max(max, `Use at most ${max} photos.`)
+    .refine(areDistinct, 'Use each photo once.');
+
+const NO_PHOTO = 'Add at least one photo.';
+
+const prompts = z
+  .array(
+    z.object(
+      { code: oneOf(Object.keys(PROMPTS)), answer: text(LIMITS.promptAnswer) },
+      'Send a code and an answer.',
+    ),
+    'Send a list.',
+  )
+  .max(LIMITS.prompts.max, `Answer at most ${LIMITS.prompts.max} prompts.`)
+  .refine((all) => areDistinct(all.map(({ code }) => code)), 'Answer each prompt once.');
 
 /**
  * Everything a member enters to make a profile.
@@ -54,13 +76,17 @@ export const profileInput = (clock) =>
     displayName,
     birthDate: birthDate(clock),
     intent: oneOf(INTENTS),
-    aceIdentities: someOf(ACE_IDENTITIES).min(1, 'Choose at least one.'),
-    aceOther: text(LIMITS.aceOther).nullish(),
-    romanticIdentities: someOf(ROMANTIC_IDENTITIES).optional(),
-    sexAttitudes: someOf(SEX_ATTITUDES).optional(),
+    ...byGroup(({ terms, isRequired }) => {
+      const chosen = someOf(Object.keys(terms));
+      return isRequired ? chosen.min(1, 'Choose at least one.') : chosen.optional();
+    }),
+    ...byOwnWords(() => text(LIMITS.ownWords).nullish()),
+    pronouns: text(LIMITS.pronouns).nullish(),
+    prompts: prompts.optional(),
     bio: text(LIMITS.bio).optional(),
     incognito: z.boolean('Send true or false.').optional(),
-    photoIds,
+    photoIds: photoList(LIMITS.photos, NO_PHOTO).min(LIMITS.photos.min, NO_PHOTO),
+    galleryIds: photoList(LIMITS.gallery, 'Send a list.').optional(),
     location,
   });
 

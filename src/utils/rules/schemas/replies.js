@@ -1,23 +1,30 @@
 // What the server may say. It strips every key that is not listed here.
 import * as z from 'zod';
-import { DISTANCE_BANDS } from '../distance.js';
-import { ACE_IDENTITIES, INTENTS, ROMANTIC_IDENTITIES, SEX_ATTITUDES } from '../vocabulary.js';
+import { DISTANCE_BANDS, RINGS_KM } from '../distance.js';
+import { byGroup, byOwnWords } from '../identities.js';
+import { INTENTS } from '../intent.js';
 
-const instant = z.string().meta({ format: 'date-time' });
+export const instant = z.string().meta({ format: 'date-time' });
 
 export const photo = z
-  .object({ id: z.string(), url: z.string(), thumbUrl: z.string() })
+  .object({
+    id: z.string(),
+    url: z.string(),
+    thumbUrl: z.string(),
+    placeholder: z.string().nullable().meta({ description: 'A ThumbHash, in base64.' }),
+  })
   .meta({ id: 'Photo' });
 
 const selfDescription = {
   displayName: z.string(),
   bio: z.string(),
   intent: z.enum(INTENTS),
-  aceIdentities: z.array(z.enum(ACE_IDENTITIES)),
-  aceOther: z.string().nullable(),
-  romanticIdentities: z.array(z.enum(ROMANTIC_IDENTITIES)),
-  sexAttitudes: z.array(z.enum(SEX_ATTITUDES)),
+  ...byGroup(({ terms }) => z.array(z.enum(Object.keys(terms)))),
+  ...byOwnWords(() => z.string().nullable()),
+  pronouns: z.string().nullable(),
+  prompts: z.array(z.object({ code: z.string(), answer: z.string() })),
   photos: z.array(photo),
+  gallery: z.array(photo),
 };
 
 export const publicProfile = z
@@ -30,7 +37,7 @@ export const publicProfile = z
   })
   .meta({ id: 'PublicProfile' });
 
-const user = z.object({ id: z.string(), status: z.literal('active') });
+const user = z.object({ id: z.string(), status: z.enum(['active', 'suspended']) });
 
 const ownProfile = z.object({
   ...selfDescription,
@@ -80,8 +87,16 @@ export const match = z
   })
   .meta({ id: 'Match' });
 
-const nextCursor = z.string().nullable();
+export const nextCursor = z.string().nullable();
 export const profilePage = z.object({ items: z.array(publicProfile), nextCursor });
+export const likePage = profilePage.extend({ total: z.int() });
+export const discoverItem = publicProfile.extend({
+  withinKm: z
+    .literal(RINGS_KM)
+    .nullish()
+    .meta({ description: 'Only when the order is `near`. Null beyond the last ring.' }),
+});
+export const discoverPage = z.object({ items: z.array(discoverItem), nextCursor });
 export const matchPage = z.object({ items: z.array(match), nextCursor, unreadTotal: z.int() });
 export const messagePage = z.object({ items: z.array(message), hasMore: z.boolean() });
 
@@ -89,6 +104,7 @@ export const failure = z
   .object({
     error: z.enum([
       'unauthorized',
+      'suspended',
       'not_found',
       'too_large',
       'invalid',
@@ -97,6 +113,7 @@ export const failure = z
       'internal',
     ]),
     message: z.string(),
+    reason: z.string().optional(),
     fields: z.record(z.string(), z.string()).optional(),
     candidates: z.array(city).optional(),
   })
@@ -111,6 +128,9 @@ export const failure = z
 /** @typedef {z.infer<typeof message>} Message */
 /** @typedef {z.infer<typeof match>} Match */
 /** @typedef {z.infer<typeof profilePage>} ProfilePage */
+/** @typedef {z.infer<typeof likePage>} LikePage */
+/** @typedef {z.infer<typeof discoverItem>} DiscoverItem */
+/** @typedef {z.infer<typeof discoverPage>} DiscoverPage */
 /** @typedef {z.infer<typeof matchPage>} MatchPage */
 /** @typedef {z.infer<typeof messagePage>} MessagePage */
 /** @typedef {z.infer<typeof failure>} Failure */

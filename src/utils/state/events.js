@@ -1,0 +1,40 @@
+// One event for each fact. Whoever learns it dispatches it, and each slice or listener answers for
+// its own data.
+import { createAction } from '@reduxjs/toolkit';
+
+/** @import { Match, Message } from '../rules/schemas/replies' */
+
+/**
+ * @template [Payload=void]
+ * @typedef {import('@reduxjs/toolkit').PayloadActionCreator<Payload>} Event
+ */
+
+/** @type {Event} We may have missed something: the socket connected, or the app came back on screen. */
+export const reconnected = createAction('reconnected');
+
+/** @type {Event<Match>} */
+export const matchMade = createAction('matchMade');
+
+/** @type {Event<{matchId: string}>} For any reason, by either side. */
+export const matchEnded = createAction('matchEnded');
+
+/** @type {Event<{userId: string}>} I can no longer see this member. */
+export const memberHidden = createAction('memberHidden');
+
+/** @type {Event<Message>} Heard live, or acknowledged. */
+export const messageArrived = createAction('messageArrived');
+
+/** @type {Event<{matchId: string, unreadCount: number, unreadTotal: number}>} On any of my devices. */
+export const chatRead = createAction('chatRead');
+
+/** @type {Event<{total: number}>} */
+export const likeReceived = createAction('likeReceived');
+
+/** @type {Event} The server has taken a like of mine. */
+export const likeSent = createAction('likeSent');
+
+/** @type {Event} My profile now holds an intent or a place that may change whom Discover shows. */
+export const searchChanged = createAction('searchChanged');
+
+/** @type {Event<{reason: string}>} */
+export const suspended = createAction('suspended');
