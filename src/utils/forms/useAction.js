@@ -1,17 +1,17 @@
 import { useRef, useState } from 'react';
-import { asFailure } from '../session/http';
+
+/** @import { Failure } from '../session/http' */
 
 /**
  * Runs something that the member waits for, once at a time, and keeps why it failed.
+ * Anything with fields takes useForm, which is built on this.
  * @template {unknown[]} Args
  * @param {(...args: Args) => Promise<unknown>} task
  */
 export function useAction(task) {
   const isRunning = useRef(false);
   const [isBusy, setIsBusy] = useState(false);
-  const [failure, setFailure] = useState(
-    /** @type {import('../session/http').Failure | undefined} */ (undefined),
-  );
+  const [failure, setFailure] = useState(/** @type {Failure | undefined} */ (undefined));
 
   /**
    * @param {Args} args
@@ -26,7 +26,7 @@ export function useAction(task) {
       await task(...args);
       return true;
     } catch (error) {
-      setFailure(asFailure(error));
+      setFailure(/** @type {Failure} */ (error));
       return false;
     } finally {
       isRunning.current = false;

@@ -1,4 +1,7 @@
 import * as z from 'zod';
+import { fieldErrors } from '../fieldErrors.js';
+
+export { fieldErrors };
 
 /** @param {string} value */
 export const textLength = (value) => [...value.trim()].length;
@@ -44,16 +47,6 @@ export function wholeNumber({ min, max }) {
   const message = `Enter a whole number from ${min} to ${max}.`;
   return z.int(message).min(min, message).max(max, message);
 }
-
-/**
- * The first message for each top-level field.
- * @param {readonly {path: readonly PropertyKey[], message: string}[]} issues
- * @returns {Record<string, string>}
- */
-export const fieldErrors = (issues) =>
-  Object.fromEntries(
-    [...issues].reverse().map(({ path, message }) => [String(path[0] ?? 'body'), message]),
-  );
 
 /**
  * @param {z.ZodType} schema
