@@ -1,26 +1,24 @@
-import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { configureStore } from '@reduxjs/toolkit';
 import pLimit from 'p-limit';
 import { api } from './api/api';
 import { conversationsSlice } from './chat/conversations';
 import { outboxSlice } from './chat/outbox';
 import { clearPhotoCache } from './device/photoCache';
 import { CANCELLED } from './session/http';
-import { accountChanged, accountSlice, selectUserId } from './state/account';
-import { decisionsSlice } from './state/decisions';
-import { networkSlice } from './state/network';
-import { noticesSlice } from './state/notices';
+import { accountChanged, selectUserId } from './state/account';
+import { accountClosed } from './state/events';
+import { listeners } from './state/listeners';
+import { slices } from './state/slices';
+// These answer events from the start, whichever screens have loaded.
+import './api/discover';
+import './api/likes';
+import './api/matches';
+import './api/profile';
+import './chat/history';
 
-const slices = combineSlices(
-  api,
-  accountSlice,
-  networkSlice,
-  noticesSlice,
-  decisionsSlice,
-  conversationsSlice,
-  outboxSlice,
-);
+slices.inject(api).inject(conversationsSlice).inject(outboxSlice);
 
-/** @typedef {ReturnType<typeof slices>} State */
+/** @typedef {{api: ReturnType<typeof api.reducer>, network?: unknown, outbox: any, conversations: any}} State Selectors know the rest. */
 
 /**
  * A change of account starts from nothing, so no slice can carry one member's data to the next.
@@ -30,7 +28,7 @@ const slices = combineSlices(
 function reducer(state, action) {
   const isNewAccount =
     state && accountChanged.match(action) && action.payload?.userId !== selectUserId(state);
-  return slices(isNewAccount ? { network: state.network } : state, action);
+  return /** @type {State} */ (slices(isNewAccount ? { network: state.network } : state, action));
 }
 
 /** Work in flight for one account. Closing it cancels that work. */
@@ -53,17 +51,21 @@ export function createStore() {
   const store = configureStore({
     reducer,
     middleware: (defaults) =>
-      defaults({ thunk: { extraArgument: accountScope } }).concat(api.middleware),
+      defaults({ thunk: { extraArgument: accountScope } })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
   });
 
   let userId = selectUserId(store.getState());
   store.subscribe(() => {
     if (selectUserId(store.getState()) === userId) return;
+    const closed = userId;
     userId = selectUserId(store.getState());
     accountScope.current.close();
     accountScope.current = openScope();
     clearPhotoCache();
     store.dispatch(api.util.resetApiState());
+    if (closed) store.dispatch(accountClosed({ userId: closed }));
   });
   return store;
 }

@@ -1,6 +1,8 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { asFailure } from '../session/http';
 import { request } from '../session/request';
+import { reconnected } from '../state/events';
+import { on } from '../state/listeners';
 
 /** @import { AxiosRequestConfig } from 'axios' */
 /** @import { Failure } from '../session/http' */
@@ -15,12 +17,25 @@ async function baseQuery(config, { dispatch }) {
   }
 }
 
+/** Read again whenever we may have missed something. Discover is not, as that would reorder it. */
+const REREAD = /** @type {const} */ ([
+  'Me',
+  'Filters',
+  'Profile',
+  'Likes',
+  'Passes',
+  'Matches',
+  'Match',
+]);
+
 /** The cache of server data. Each feature's file adds its endpoints. */
 export const api = createApi({
   baseQuery,
-  tagTypes: ['Me', 'Profile', 'Discover', 'Likes', 'Matches', 'Match'],
+  tagTypes: [...REREAD, 'Discover'],
   endpoints: () => ({}),
 });
+
+on(reconnected, () => api.util.invalidateTags([...REREAD]));
 
 /** Paging for a list that the server returns by cursor. */
 export const BY_CURSOR = {

@@ -1,3 +1,5 @@
+import { searchChanged } from '../state/events';
+import { on } from '../state/listeners';
 import { BY_CURSOR, api, onSuccess, pageRequest, stampPage } from './api';
 
 /** @import { Filters } from '../rules/schemas/filters' */
@@ -19,6 +21,7 @@ const discoverApi = api.injectEndpoints({
       /** @param {void} _ */
       query: (_) => ({ url: '/filters' }),
       transformResponse: asFilters,
+      providesTags: ['Filters'],
     }),
     saveFilters: build.mutation({
       /** @param {Filters} data */
@@ -40,5 +43,7 @@ const discoverApi = api.injectEndpoints({
  */
 const cacheFilters = (value) =>
   discoverApi.util.upsertQueryEntries([{ endpointName: 'filters', arg: undefined, value }]);
+
+on(searchChanged, () => api.util.invalidateTags(['Discover']));
 
 export const { useDiscoverInfiniteQuery, useFiltersQuery, useSaveFiltersMutation } = discoverApi;

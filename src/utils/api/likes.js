@@ -2,6 +2,8 @@ import { nameOf } from '../format/profile';
 import { asFailure, reportFailure } from '../session/http';
 import { request } from '../session/request';
 import { decided, decisionConfirmed, decisionWithdrawn, memberGone } from '../state/decisions';
+import { likeReceived, likeSent, matchMade, memberHidden } from '../state/events';
+import { on } from '../state/listeners';
 import { noticeDismissed, noticeShown } from '../state/notices';
 import { BY_CURSOR, api, pageRequest, stampPage } from './api';
 import { announceMatch } from './matches';
@@ -23,6 +25,15 @@ const likesApi = api.injectEndpoints({
 });
 
 export const { useLikesInfiniteQuery } = likesApi;
+
+const rereadLikes = () => api.util.invalidateTags(['Likes', 'Profile']);
+on(likeReceived, rereadLikes);
+on(matchMade, rereadLikes);
+on(memberHidden, rereadLikes);
+on(memberHidden, ({ userId }) => memberGone(userId));
+on(matchMade, ({ profile }) =>
+  decided({ userId: profile.id, verdict: 'liked', confirmedAt: Date.now() }),
+);
 
 /**
  * Decisions go out in the order made, or an Undo could overtake the pass that it undoes.
@@ -74,6 +85,7 @@ export const like = (profile) => async (dispatch) => {
   const reply = await dispatch(
     decide(profile, 'liked', { url: '/likes', notice, failure: 'Your like was not sent.' }),
   );
+  if (reply) dispatch(likeSent());
   if (reply?.match) dispatch(announceMatch(reply.match));
 };
 

@@ -8,7 +8,9 @@ import { noticeShown } from '../state/notices';
 
 /**
  * @typedef {object} Failure Why a request failed. Plain data, so that the store can hold it.
- * @property {number | 'offline' | 'cancelled'} status
+ * @property {number | 'offline' | 'cancelled' | 'lost'} status
+ * @property {string} [code] The server's name for the error.
+ * @property {string} [reason] Of a suspension.
  * @property {string} message For the member to read.
  * @property {Record<string, string>} [fields]
  */
@@ -30,7 +32,10 @@ const client = create({ baseURL: SERVER_URL, timeout: 15_000 });
 function toFailure(error) {
   if (isCancel(error)) return CANCELLED;
   const { status, data } = error.response ?? {};
-  if (data?.error) return { status, message: data.message, fields: data.fields };
+  if (data?.error) {
+    const { error: code, message, fields, reason } = data;
+    return { status, code, message, fields, reason };
+  }
   // The rest come from a proxy, not from our server.
   if (status === 413) return { status, message: 'This is too large for the server to accept.' };
   return OFFLINE;
@@ -61,6 +66,15 @@ export const send = (config) => async (dispatch, getState) => {
  * @param {unknown} error
  */
 export const asFailure = (error) => /** @type {Failure} */ (error);
+
+/**
+ * Whether a failure leaves it open what the server did. One that broke down may have committed first.
+ * @param {unknown} error
+ */
+export function isUnanswered(error) {
+  const { status } = asFailure(error);
+  return status === 'offline' || Number(status) >= 500;
+}
 
 /**
  * Tells the member that something they did has failed.

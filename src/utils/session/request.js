@@ -1,4 +1,5 @@
 import { selectAccount } from '../state/account';
+import { suspended } from '../state/events';
 import { CANCELLED, asFailure, send } from './http';
 import { renewTokens } from './tokens';
 
@@ -18,7 +19,13 @@ export const request = (config) => async (dispatch, getState, accountScope) => {
   }
   /** @param {string} token */
   const attempt = (token) =>
-    dispatch(send({ signal, ...config, headers: { Authorization: `Bearer ${token}` } }));
+    dispatch(
+      send({ signal, ...config, headers: { ...config.headers, Authorization: `Bearer ${token}` } }),
+    ).catch((error) => {
+      const { code, reason = '' } = asFailure(error);
+      if (code === 'suspended' && !signal.aborted) dispatch(suspended({ reason }));
+      throw error;
+    });
 
   if (Date.now() >= account().renewAt) await dispatch(renewTokens(account().accessToken));
   const { accessToken } = account();
@@ -30,3 +37,13 @@ export const request = (config) => async (dispatch, getState, accountScope) => {
     return attempt(account().accessToken);
   }
 };
+
+/**
+ * Reads something that may be gone.
+ * @param {string} url
+ * @returns {import('../store').Thunk<Promise<any>>} Null if the server knows of no such thing.
+ */
+export const find = (url) => (dispatch) =>
+  dispatch(request({ url })).catch((error) =>
+    asFailure(error).status === 404 ? null : Promise.reject(error),
+  );

@@ -22,6 +22,7 @@ const readAccount = () => readStored(ACCOUNT_KEY);
 export const toAccount = ({ user, hasProfile, accessToken, refreshToken, expiresIn }) => ({
   userId: user.id,
   hasProfile,
+  suspension: user.status === 'suspended' ? { reason: '' } : null,
   accessToken,
   refreshToken,
   renewAt: Date.now() + expiresIn * 1000 * RENEW_AFTER,
@@ -45,14 +46,18 @@ export const restoreAccount = () => async (dispatch) => {
 };
 
 /**
- * @param {string} userId
+ * @param {string | undefined} userId
+ * @param {Partial<Account>} changes
  * @returns {Thunk<Promise<void>>}
  */
-export const noteProfileCreated = (userId) => (dispatch) =>
+export const amendAccount = (userId, changes) => (dispatch) =>
   withAccountLock(async () => {
     const stored = await readAccount();
-    if (stored?.userId === userId) await dispatch(saveAccount({ ...stored, hasProfile: true }));
+    if (stored && stored.userId === userId) await dispatch(saveAccount({ ...stored, ...changes }));
   });
+
+/** @param {string} userId */
+export const noteProfileCreated = (userId) => amendAccount(userId, { hasProfile: true });
 
 /**
  * Replaces an access token, unless another request or tab already has. Only a 401 here signs the
@@ -76,6 +81,9 @@ export const renewTokens = (staleToken) => (dispatch) =>
 
     // Sign-out does not wait for the lock, and must not be undone by this reply.
     if ((await readAccount())?.refreshToken !== refreshToken) return;
-    await dispatch(saveAccount(tokens && toAccount(tokens)));
+    const account = tokens && toAccount(tokens);
+    // Tokens say that a member is suspended, but not why.
+    if (account?.suspension && stored.suspension) account.suspension = stored.suspension;
+    await dispatch(saveAccount(account));
     if (!tokens) dispatch(noticeShown('You have been signed out. Sign in again to carry on.'));
   });

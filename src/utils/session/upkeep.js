@@ -2,13 +2,24 @@ import { AppState } from 'react-native';
 import { watchConnectivity } from '../device/connectivity';
 import { watchOtherTabs } from '../device/tabs';
 import { selectAccount } from '../state/account';
-import { foregroundChanged, onlineChanged, selectIsOnline } from '../state/network';
+import { reconnected } from '../state/events';
+import { on } from '../state/listeners';
+import {
+  foregroundChanged,
+  onlineChanged,
+  selectIsForeground,
+  selectIsOnline,
+} from '../state/network';
 import { ACCOUNT_KEY } from '../state/storageKeys';
 import { revokeSignIns } from './auth';
 import { send } from './http';
+import { checkSuspension } from './suspension';
 import { renewTokens, restoreAccount } from './tokens';
 
 const EVERY_MS = 2_000;
+const SUSPENSION_EVERY_MS = 15_000;
+
+on(onlineChanged, (isOnline) => (dispatch) => isOnline && dispatch(reconnected()));
 
 /**
  * Finds out whether we are online. `send` records the answer.
@@ -24,6 +35,7 @@ export const checkServer = () => (dispatch) =>
  */
 export function startUpkeep({ dispatch, getState }) {
   let isBusy = false;
+  let suspensionCheckAt = 0;
 
   // It looks at the clock each time, because a long timer stalls while the device sleeps.
   async function tend() {
@@ -36,6 +48,11 @@ export function startUpkeep({ dispatch, getState }) {
       const account = selectAccount(getState());
       if (account && Date.now() >= account.renewAt)
         await dispatch(renewTokens(account.accessToken));
+      if (!account?.suspension) suspensionCheckAt = 0;
+      else if (Date.now() >= suspensionCheckAt) {
+        suspensionCheckAt = Date.now() + SUSPENSION_EVERY_MS;
+        await dispatch(checkSuspension());
+      }
     } catch {
       // Tried again next time.
     } finally {
@@ -50,7 +67,9 @@ export function startUpkeep({ dispatch, getState }) {
     isConnected ? tend() : dispatch(onlineChanged(false)),
   );
   const appState = AppState.addEventListener('change', (state) => {
+    const isBack = state !== 'background' && !selectIsForeground(getState());
     dispatch(foregroundChanged(state !== 'background'));
+    if (isBack) dispatch(reconnected());
     tend();
   });
 

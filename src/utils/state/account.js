@@ -1,9 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { reinstated, suspended } from './events';
+import { addSlice } from './slices';
 
 /**
  * @typedef {object} Account
  * @property {string} userId
  * @property {boolean} hasProfile
+ * @property {{reason: string} | null} [suspension] The reason is empty until the server gives it.
  * @property {string} accessToken
  * @property {string} refreshToken
  * @property {number} renewAt By this device's clock, a little before the access token expires.
@@ -21,7 +24,7 @@ const initialState = {
  * @typedef {import('../store').Reducer<typeof initialState, Payload>} Reducer
  */
 
-export const accountSlice = createSlice({
+const accountSlice = createSlice({
   name: 'account',
   initialState,
   reducers: {
@@ -36,7 +39,16 @@ export const accountSlice = createSlice({
       state.isRevokeDue = payload;
     },
   },
+  extraReducers: (builder) =>
+    builder
+      .addCase(suspended, ({ current }, { payload }) => {
+        if (current) current.suspension = payload;
+      })
+      .addCase(reinstated, ({ current }) => {
+        if (current) current.suspension = null;
+      }),
   selectors: {
+    selectSuspension: (state) => state.current?.suspension ?? null,
     selectIsRestored: (state) => state.isRestored,
     selectIsRevokeDue: (state) => state.isRevokeDue,
     selectAccount: (state) => state.current,
@@ -54,4 +66,5 @@ export const {
   selectUserId,
   selectAccessToken,
   selectHasProfile,
-} = accountSlice.selectors;
+  selectSuspension,
+} = addSlice(accountSlice);

@@ -1,6 +1,7 @@
 // Refetching a list would reorder it and lose the member's place. So lists stay as they were
 // fetched, and members decided on since then are left out as they are drawn. Undo is then exact.
 import { createSlice } from '@reduxjs/toolkit';
+import { addSlice } from './slices';
 
 /** @import { PublicProfile } from '../rules/schemas/replies' */
 
@@ -15,7 +16,7 @@ const initialState = /** @type {Decisions} */ ({});
  * @typedef {import('../store').Reducer<typeof initialState, Payload>} Reducer
  */
 
-export const decisionsSlice = createSlice({
+const decisionsSlice = createSlice({
   name: 'decisions',
   initialState,
   reducers: {
@@ -38,7 +39,7 @@ export const decisionsSlice = createSlice({
 });
 
 export const { decided, decisionConfirmed, decisionWithdrawn } = decisionsSlice.actions;
-export const { selectDecisions } = decisionsSlice.selectors;
+export const { selectDecisions } = addSlice(decisionsSlice);
 
 /** @param {string} userId */
 export const memberGone = (userId) => decided({ userId, verdict: 'gone', confirmedAt: Date.now() });

@@ -5,17 +5,17 @@ import { createAction } from '@reduxjs/toolkit';
 /** @import { Match, Message } from '../rules/schemas/replies' */
 
 /**
- * @template [Payload=void]
+ * @template Payload
  * @typedef {import('@reduxjs/toolkit').PayloadActionCreator<Payload>} Event
  */
 
-/** @type {Event} We may have missed something: the socket connected, or the app came back on screen. */
+/** We may have missed something: we are back online, or back on screen. */
 export const reconnected = createAction('reconnected');
 
 /** @type {Event<Match>} */
 export const matchMade = createAction('matchMade');
 
-/** @type {Event<{matchId: string}>} For any reason, by either side. */
+/** @type {Event<{matchId: string, userId?: string}>} For any reason, by either side. */
 export const matchEnded = createAction('matchEnded');
 
 /** @type {Event<{userId: string}>} I can no longer see this member. */
@@ -30,11 +30,16 @@ export const chatRead = createAction('chatRead');
 /** @type {Event<{total: number}>} */
 export const likeReceived = createAction('likeReceived');
 
-/** @type {Event} The server has taken a like of mine. */
+/** The server has taken a like of mine. */
 export const likeSent = createAction('likeSent');
 
-/** @type {Event} My profile now holds an intent or a place that may change whom Discover shows. */
+/** My profile now holds an intent or a place that may change whom Discover shows. */
 export const searchChanged = createAction('searchChanged');
 
 /** @type {Event<{reason: string}>} */
 export const suspended = createAction('suspended');
+
+export const reinstated = createAction('reinstated');
+
+/** @type {Event<{userId: string}>} The store is now empty, and this member's work is cancelled. */
+export const accountClosed = createAction('accountClosed');

@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { addSlice } from './slices';
 
 // Online means that our server answers, whatever the device says of its connection.
 const initialState = { isOnline: true, isForeground: true };
@@ -8,7 +9,7 @@ const initialState = { isOnline: true, isForeground: true };
  * @typedef {import('../store').Reducer<typeof initialState, Payload>} Reducer
  */
 
-export const networkSlice = createSlice({
+const networkSlice = createSlice({
   name: 'network',
   initialState,
   reducers: {
@@ -28,4 +29,4 @@ export const networkSlice = createSlice({
 });
 
 export const { onlineChanged, foregroundChanged } = networkSlice.actions;
-export const { selectIsOnline, selectIsForeground } = networkSlice.selectors;
+export const { selectIsOnline, selectIsForeground } = addSlice(networkSlice);

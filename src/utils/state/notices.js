@@ -1,4 +1,5 @@
 import { createSlice, nanoid } from '@reduxjs/toolkit';
+import { addSlice } from './slices';
 
 /** @typedef {{kind: 'info' | 'problem'} | {kind: 'passed', userId: string} | {kind: 'match', matchId: string}} NoticeSubject */
 /** @typedef {NoticeSubject & {id: string, text: string}} Notice */
@@ -10,7 +11,7 @@ const initialState = /** @type {Notice[]} */ ([]);
  * @typedef {import('../store').Reducer<typeof initialState, Payload>} Reducer
  */
 
-export const noticesSlice = createSlice({
+const noticesSlice = createSlice({
   name: 'notices',
   initialState,
   reducers: {
@@ -39,4 +40,4 @@ export const noticesSlice = createSlice({
 });
 
 export const { noticeShown, noticeDismissed } = noticesSlice.actions;
-export const { selectNotices } = noticesSlice.selectors;
+export const { selectNotices } = addSlice(noticesSlice);

@@ -8,13 +8,20 @@ export const REVOKE_PREFIX = 'revoke/';
 const MEMBER_PREFIX = 'member/';
 
 /**
+ * The key for anything of one member's. Sign-out and deletion erase all such keys.
+ * @param {string} userId
+ * @param {string} name
+ */
+export const memberKey = (userId, name) => `${MEMBER_PREFIX}${userId}/${name}`;
+
+/**
  * One key per message, so that two tabs never overwrite each other's.
  * @param {string} userId
  */
-export const outboxPrefix = (userId) => `${MEMBER_PREFIX}${userId}/outbox/`;
+export const outboxPrefix = (userId) => memberKey(userId, 'outbox/');
 
 /** @param {string} userId */
-export const onboardingKey = (userId) => `${MEMBER_PREFIX}${userId}/onboarding`;
+export const onboardingKey = (userId) => memberKey(userId, 'onboarding');
 
 /** @param {string} [keptUserId] */
 export async function eraseMemberData(keptUserId) {

@@ -1,0 +1,67 @@
+import { noticeDismissed, noticeShown } from '../state/notices';
+import { doubtRaised, doubtSettled } from '../state/writes';
+import { CANCELLED, asFailure, isUnanswered } from './http';
+import { request } from './request';
+
+/** @import { Thunk } from '../store' */
+
+const FIRST_PAUSE_MS = 100;
+const LONGEST_PAUSE_MS = 2_000;
+
+const CHECKING = 'No reply yet. We are checking whether that went through.';
+
+/** @type {import('./http').Failure} */
+const LOST = { status: 'lost', message: 'It did not get through. Please try again.' };
+
+/**
+ * @template T
+ * @param {() => Promise<T>} read
+ * @param {{aborted: boolean}} [signal]
+ */
+async function untilAnswered(read, signal) {
+  for (let pause = FIRST_PAUSE_MS; !signal?.aborted; pause *= 2) {
+    try {
+      return await read();
+    } catch (error) {
+      if (!isUnanswered(error) && asFailure(error).status !== 429) throw error;
+    }
+    await new Promise((resume) => setTimeout(resume, Math.min(pause, LONGEST_PAUSE_MS)));
+  }
+  throw CANCELLED;
+}
+
+/**
+ * The one way to change something on the server. A write with no reply may or may not have been
+ * made, so this then waits until the server can be read, and goes by what it holds.
+ * @template Result
+ * @param {import('axios').AxiosRequestConfig} config
+ * @param {object} how
+ * @param {() => Promise<Result | false | null | undefined>} how.reread Asks the server. If the
+ *   write is there, it gives something truthy to stand in for the reply.
+ * @param {string} [how.subject] For `selectIsUnsure`.
+ * @param {() => void} [how.onUnsure]
+ * @returns {Thunk<Promise<Result>>} Rejects only if the write was not made, or on sign-out.
+ */
+export const write =
+  (config, { reread, subject = '', onUnsure }) =>
+  async (dispatch, _getState, accountScope) => {
+    const scope = accountScope.current;
+    const { signal } = { signal: scope.signal, ...config };
+    try {
+      return await dispatch(request(config));
+    } catch (error) {
+      if (!isUnanswered(error)) throw error;
+    }
+
+    const notice = dispatch(noticeShown(CHECKING));
+    dispatch(doubtRaised(subject));
+    onUnsure?.();
+    try {
+      const held = await untilAnswered(reread, signal);
+      if (!held) throw LOST;
+      return held;
+    } finally {
+      dispatch(noticeDismissed(notice.payload.id));
+      if (!scope.signal.aborted) dispatch(doubtSettled(subject));
+    }
+  };
