@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../utils/rules/limits';
-import { textLength } from '../../utils/rules/schemas/fields';
+import { textLength } from '../../utils/rules/text';
 import { space } from '../../utils/theme/tokens';
 import { FieldGroup } from '../ui/FieldGroup';
 import { TextField } from '../ui/TextField';

@@ -14,7 +14,7 @@ import { changesIn, draftFrom } from '../../utils/forms/profileDraft';
 import { useProfileForm } from '../../utils/forms/useProfileForm';
 import { GROUP_NAMES } from '../../utils/rules/identities';
 import { LIMITS } from '../../utils/rules/limits';
-import { textLength } from '../../utils/rules/schemas/fields';
+import { textLength } from '../../utils/rules/text';
 import { asFailure } from '../../utils/session/http';
 import { useLeaveGuard } from './useLeaveGuard';
 

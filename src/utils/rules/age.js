@@ -1,3 +1,5 @@
+import { LIMITS } from './limits.js';
+
 /**
  * @param {Date} instant
  * @returns {string} Its UTC calendar date, as YYYY-MM-DD.
@@ -26,4 +28,18 @@ export function latestBirthDate(age, now) {
   // 29 February has rolled into March of a common year: step back to the 28th.
   if (date.getUTCMonth() !== now.getUTCMonth()) date.setUTCDate(0);
   return utcDate(date);
+}
+
+/**
+ * East of Greenwich a birthday begins before it does in UTC. For someone who is 18 by their own
+ * calendar alone, this is when they may join.
+ * @param {string} birthDate YYYY-MM-DD
+ * @param {Date} now
+ * @param {number} offset Minutes behind UTC, as `getTimezoneOffset` gives them.
+ */
+export function comesOfAgeAt(birthDate, now, offset) {
+  const local = new Date(now.getTime() - offset * 60_000);
+  const isEarly =
+    ageOn(birthDate, now) < LIMITS.age.min && ageOn(birthDate, local) >= LIMITS.age.min;
+  return isEarly ? new Date(utcDate(local)) : undefined;
 }

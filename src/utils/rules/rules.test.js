@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { ageOn, latestBirthDate, utcDate } from './age.js';
+import { ageOn, comesOfAgeAt, latestBirthDate, utcDate } from './age.js';
 import { boundingBoxes, distanceBand, distanceKm } from './distance.js';
 import { snapToGrid } from './grid.js';
 import { admittedIntents } from './intent.js';
-import { text } from './schemas/fields.js';
 
 const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 7, numRuns: 2000 });
 const degrees = (limit) =>
@@ -30,6 +29,16 @@ test('the latest birth date for an age is exactly where that age begins', () => 
     const dayAfter = utcDate(new Date(Date.parse(latest) + DAY));
     assert.deepEqual([ageOn(latest, now), ageOn(dayAfter, now)], [age, age - 1]);
   });
+});
+
+test('someone whose 18th birthday has begun before UTC’s is told when that begins', () => {
+  const now = new Date('2027-03-09T22:30Z');
+  const [sydney, london, seattle] = [-660, 0, 480];
+  assert.deepEqual(comesOfAgeAt('2009-03-10', now, sydney), new Date('2027-03-10T00:00Z'));
+  assert.equal(comesOfAgeAt('2009-03-10', now, london), undefined);
+  assert.equal(comesOfAgeAt('2009-03-10', now, seattle), undefined);
+  assert.equal(comesOfAgeAt('2009-03-11', now, sydney), undefined);
+  assert.equal(comesOfAgeAt('2009-03-09', now, sydney), undefined);
 });
 
 test('distances match known ones, and a band excludes its upper edge', () => {
@@ -93,15 +102,4 @@ test('intent must fit mine and pass my filter', () => {
   assert.deepEqual(admittedIntents('both', ['friendship']), ['friendship', 'both']);
   assert.deepEqual(admittedIntents('both', ['both']), ['both']);
   assert.deepEqual(admittedIntents('romance', ['friendship']), ['both']);
-});
-
-test('text is measured in code points, after trimming', () => {
-  const schema = text({ min: 2, max: 5 });
-  holds(fc.array(fc.constantFrom('a', 'é', '王', '🍰', '\u0301'), { maxLength: 7 }), (points) => {
-    const fits = points.length >= 2 && points.length <= 5;
-    assert.equal(
-      schema.safeParse(` ${points.join('')}\n`).data,
-      fits ? points.join('') : undefined,
-    );
-  });
 });

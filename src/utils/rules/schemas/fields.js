@@ -1,31 +1,23 @@
 import * as z from 'zod';
 import { fieldErrors } from '../fieldErrors.js';
+import { isVisible, textProblem, tidyText } from '../text.js';
 
 export { fieldErrors };
 
-/** @param {string} value */
-export const textLength = (value) => [...value.trim()].length;
-
-// In a Unicode pattern a surrogate pair is one code point, so \p{Cs} finds only lone halves.
-const UNSTORABLE = /[\0\p{Cs}]/u;
-
 /**
- * Trimmed text in any script.
+ * Tidied text in any script. Optional text with nothing visible in it becomes empty.
  * @param {{min?: number, max: number}} limit
+ * @param {(typed: string) => string} [tidy]
  */
-export const text = ({ min = 0, max }) =>
+export const text = ({ min = 0, max }, tidy = tidyText) =>
   z
     .string('Enter some text.')
-    .trim()
-    .refine((value) => !UNSTORABLE.test(value), 'This contains a character that cannot be saved.')
-    .refine(
-      (value) => textLength(value) >= min,
-      min > 1 ? `Use at least ${min} characters.` : 'Enter some text.',
-    )
-    .refine(
-      (value) => textLength(value) <= max,
-      `Use at most ${max.toLocaleString('en')} characters.`,
-    )
+    .overwrite(tidy)
+    .superRefine((value, context) => {
+      const message = textProblem(value, { min, max });
+      if (message) context.addIssue({ code: 'custom', message });
+    })
+    .overwrite((value) => (isVisible(value) ? value : ''))
     .meta({ minLength: min, maxLength: max });
 
 /**

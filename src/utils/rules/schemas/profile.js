@@ -4,6 +4,7 @@ import { byGroup, byOwnWords } from '../identities.js';
 import { INTENTS } from '../intent.js';
 import { LIMITS } from '../limits.js';
 import { PROMPTS } from '../prompts.js';
+import { tidyName } from '../text.js';
 import { oneOf, someOf, text } from './fields.js';
 
 /** @param {number} max */
@@ -29,9 +30,10 @@ export const location = z
   )
   .meta({ id: 'Location', description: 'Either `lat` and `lng`, or `cityId`, or `city`.' });
 
-const displayName = text(LIMITS.displayName)
-  .refine((name) => !/\p{Cc}/u.test(name), 'Keep your name to one line of text.')
-  .refine((name) => /[\p{L}\p{N}\p{S}\p{P}]/u.test(name), 'Use a name that people can see.');
+const displayName = text(LIMITS.displayName, tidyName).refine(
+  (name) => !/[\p{Cc}\p{Zl}\p{Zp}]/u.test(name),
+  'Keep your name to one line of text.',
+);
 
 /** @param {() => Date} clock */
 const birthDate = (clock) =>
@@ -80,8 +82,8 @@ export const profileInput = (clock) =>
       const chosen = someOf(Object.keys(terms));
       return isRequired ? chosen.min(1, 'Choose at least one.') : chosen.optional();
     }),
-    ...byOwnWords(() => text(LIMITS.ownWords).nullish()),
-    pronouns: text(LIMITS.pronouns).nullish(),
+    ...byOwnWords(() => text(LIMITS.ownWords, tidyName).nullish()),
+    pronouns: text(LIMITS.pronouns, tidyName).nullish(),
     prompts: prompts.optional(),
     bio: text(LIMITS.bio).optional(),
     incognito: z.boolean('Send true or false.').optional(),
