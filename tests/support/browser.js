@@ -5,7 +5,8 @@ const PHONE = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,
   isMobile: true,
-  locale: 'en-US',
+  // American dates and times, with kilometres.
+  locale: 'en-PH',
 };
 
 export const launchBrowser = async () =>
@@ -13,6 +14,56 @@ export const launchBrowser = async () =>
     executablePath: await findChromium(),
     args: ['--disable-quic', '--disable-background-networking'],
   });
+
+/**
+ * Tests tap faster than any member could read, so their clicks pass for key presses, which the
+ * app's guard against double taps lets through. `tapTwice` sends real ones.
+ */
+function passClicksAsKeys() {
+  const { get } = Object.getOwnPropertyDescriptor(UIEvent.prototype, 'detail');
+  Object.defineProperty(UIEvent.prototype, 'detail', {
+    get() {
+      return window.areTapsReal ? get.call(this) : 0;
+    },
+  });
+}
+
+/**
+ * Taps a locator or a point, then the same spot (or `then`) `gapMs` later. The events carry their
+ * times, so a busy machine cannot stretch the gap. `between` may wait for what the first tap causes.
+ */
+async function tapTwice(page, target, { by = 'touch', gapMs = 300, between, then } = {}) {
+  const devtools = await page.context().newCDPSession(page);
+  async function pointOf(where) {
+    if (!where.boundingBox) return where;
+    await where.click({ trial: true });
+    const { x, y, width, height } = await where.boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  }
+  async function tap(point, ms) {
+    const timestamp = ms / 1000;
+    if (by === 'touch') {
+      const touch = (type, touchPoints) =>
+        devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+      await Promise.all([touch('touchStart', [point]), touch('touchEnd', [])]);
+    } else {
+      const click = { ...point, button: 'left', clickCount: 1, timestamp };
+      for (const type of ['mousePressed', 'mouseReleased'])
+        await devtools.send('Input.dispatchMouseEvent', { type, ...click });
+    }
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+
+  const point = await pointOf(target);
+  // Whatever has just appeared settles first.
+  await page.waitForTimeout(550);
+  await page.evaluate(() => (window.areTapsReal = true));
+  const start = Date.now();
+  await tap(point, start);
+  await Promise.all([between?.(), page.waitForTimeout(gapMs)]);
+  await tap(then ? await pointOf(then) : point, start + gapMs);
+  await page.evaluate(() => (window.areTapsReal = false));
+}
 
 /** Shorthands for finding what a member would, by role and accessible name. */
 export function withLocators(page) {
@@ -30,6 +81,7 @@ export function withLocators(page) {
     card: (name) => page.getByRole('article', { name: new RegExp(`^${name}, `) }),
     words: (text) => page.getByText(text).filter({ visible: true }).first(),
     press: (name) => page.button(name).click(),
+    tapTwice: (target, options) => tapTwice(page, target, options),
   });
 }
 
@@ -53,6 +105,7 @@ export async function openPhone(browser, server, { member, ...options } = {}) {
     ...options,
   });
   context.setDefaultTimeout(20_000);
+  await context.addInitScript(passClicksAsKeys);
 
   const page = withLocators(await context.newPage());
   page.faults = [];

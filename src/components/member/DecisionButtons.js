@@ -4,8 +4,8 @@ import { ButtonRow } from '../ui/ButtonRow';
 import { useOnline } from '../ui/contexts';
 import { Heart } from '../ui/icons';
 
-/** @param {{profile: import('../../utils/rules/schemas/replies').PublicProfile, onLike: () => void, onPass: () => void}} props */
-export function DecisionButtons({ profile, onLike, onPass }) {
+/** @param {{profile: import('../../utils/rules/schemas/replies').PublicProfile, place?: number, onLike: () => void, onPass: () => void}} props */
+export function DecisionButtons({ profile, place, onLike, onPass }) {
   const isOnline = useOnline();
   const name = nameOf(profile);
   const like =
@@ -17,6 +17,7 @@ export function DecisionButtons({ profile, onLike, onPass }) {
         title="Not for me"
         label={`Not for me: ${name}`}
         disabled={!isOnline}
+        place={place}
         onPress={onPass}
       />
       <Button
@@ -24,6 +25,7 @@ export function DecisionButtons({ profile, onLike, onPass }) {
         title={like}
         label={`${like}: ${name}`}
         disabled={!isOnline || profile.relation === 'liked'}
+        place={place}
         onPress={onLike}
       />
     </ButtonRow>

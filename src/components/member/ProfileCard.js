@@ -5,16 +5,17 @@ import { MOTION_MS, radius, space } from '../../utils/theme/tokens';
 import { themedStyles, useTheme } from '../../utils/theme/useTheme';
 import { Line } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { noteUncovered } from '../ui/useTapGuard';
 import { DecisionButtons } from './DecisionButtons';
 import { IdentityChips } from './IdentityChips';
-import { Photo } from './Photo';
+import { Photo, thumbOf } from './Photo';
 
 /** @import { PublicProfile } from '../../utils/rules/schemas/replies' */
 
 /** @typedef {(profile: PublicProfile) => void} Handler */
 
-/** @param {{profile: PublicProfile, onOpen: Handler, onLike: Handler, onPass: Handler}} props */
-function Card({ profile, onOpen, onLike, onPass }) {
+/** @param {{profile: PublicProfile, index?: number, mine?: import('../../utils/format/profile').Identities, onOpen: Handler, onLike: Handler, onPass: Handler}} props */
+function Card({ profile, index, mine, onOpen, onLike, onPass }) {
   const styles = useStyles();
   const { motionMs } = useTheme();
   const [opacity] = useState(() => new Animated.Value(1));
@@ -33,6 +34,7 @@ function Card({ profile, onOpen, onLike, onPass }) {
       useNativeDriver: Platform.OS !== 'web',
     }).start();
     setTimeout(() => {
+      noteUncovered();
       decide(profile);
       // The list reuses this card for someone else.
       requestAnimationFrame(() => {
@@ -50,7 +52,7 @@ function Card({ profile, onOpen, onLike, onPass }) {
       style={[styles.card, { opacity }]}
     >
       <Touchable label={`${nameAndAge(profile)}. ${summary}`} onPress={() => onOpen(profile)}>
-        <Photo path={profile.photos[0].thumbUrl} />
+        <Photo {...thumbOf(profile)} />
         <View style={styles.words}>
           <Line variant="title">{nameAndAge(profile)}</Line>
           <Line variant="label" color="muted">
@@ -59,8 +61,10 @@ function Card({ profile, onOpen, onLike, onPass }) {
         </View>
       </Touchable>
       <View style={styles.rest}>
-        <IdentityChips profile={profile} />
+        <IdentityChips profile={profile} mine={mine} />
         <DecisionButtons
+          key={profile.id}
+          place={index}
           profile={profile}
           onLike={() => leave(onLike)}
           onPass={() => leave(onPass)}

@@ -34,7 +34,7 @@ export function ProfileView({ profile }) {
             .filter((identity) => identity.group === group)
             .map(({ key, label, meaning }) => (
               <View key={key} style={styles.tight}>
-                <Chip group={group} label={label} />
+                <Chip label={label} />
                 <Text variant="label" color="muted" style={styles.meaning}>
                   {meaning}
                 </Text>

@@ -8,6 +8,7 @@ import { Touchable } from './Touchable';
 const INK = /** @type {const} */ ({
   filled: 'onPrimary',
   outlined: 'text',
+  tonal: 'ace',
   plain: 'primary',
   danger: 'bg',
 });
@@ -21,6 +22,8 @@ const INK = /** @type {const} */ ({
  * @property {import('./icons').Glyph} [icon]
  * @property {boolean} [disabled]
  * @property {boolean} [isBusy]
+ * @property {boolean} [isExpanded]
+ * @property {unknown} [place] As for Touchable.
  * @property {import('./Touchable').TouchableProps['style']} [style]
  */
 
@@ -34,6 +37,7 @@ export function Button({
   disabled,
   isBusy,
   style,
+  ...control
 }) {
   const styles = useStyles();
   const ink = INK[kind];
@@ -43,6 +47,7 @@ export function Button({
       onPress={onPress}
       disabled={disabled || isBusy}
       style={[styles.button, styles[kind], style]}
+      {...control}
     >
       {isBusy ? <Spinner color={ink} /> : icon && <Icon glyph={icon} color={ink} size={18} />}
       <Text color={ink} style={styles.title}>
@@ -68,6 +73,7 @@ const useStyles = themedStyles((colors) => ({
   },
   filled: { backgroundColor: colors.primary },
   outlined: { borderColor: colors.outline },
+  tonal: { backgroundColor: colors.aceFill },
   plain: {},
   danger: { backgroundColor: colors.danger },
   title: { flexShrink: 1, fontWeight: '600', textAlign: 'center' },

@@ -1,44 +1,104 @@
 import { View } from 'react-native';
-import { GROUPS } from '../../utils/rules/identities';
-import { radius, space } from '../../utils/theme/tokens';
+import { TOUCH_TARGET, radius, space } from '../../utils/theme/tokens';
 import { themedStyles } from '../../utils/theme/useTheme';
+import { Icon } from './Icon';
+import { X } from './icons';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const INK = /** @type {const} */ ({
-  aceIdentities: 'ace',
-  romanticIdentities: 'romantic',
-  sexAttitudes: 'text',
+  plain: 'text',
+  ace: 'ace',
+  romantic: 'romantic',
+  warm: 'warm',
 });
 
+/** @typedef {keyof typeof INK} Tone */
+
 /**
- * One identity. Its colour shows its group, and its accessible name says it.
- * @param {{group: import('../../utils/rules/identities').GroupName, label: string}} props
+ * @typedef {object} ChipProps
+ * @property {string} label
+ * @property {string} [name] A fuller accessible name.
+ * @property {Tone} [tone]
+ * @property {import('./icons').Glyph} [icon]
+ * @property {import('./icons').Glyph} [endIcon]
+ * @property {boolean} [isOutlined]
  */
-export function Chip({ group, label }) {
+
+/** @param {ChipProps} props */
+export function Chip({ label, name, tone = 'plain', icon, endIcon, isOutlined }) {
   const styles = useStyles();
+  const ink = INK[tone];
   return (
     <View
-      accessible
-      role="group"
-      aria-label={`${GROUPS[group].title}: ${label}`}
-      style={[styles.chip, styles[group]]}
+      {...(name && { accessible: true, role: 'group', 'aria-label': name })}
+      style={[styles.chip, styles[tone], !isOutlined && styles.unlined]}
     >
-      <Text variant="label" color={INK[group]}>
+      {icon && <Icon glyph={icon} color={ink} size={14} />}
+      <Text variant="label" color={ink} style={styles.label}>
         {label}
       </Text>
+      {endIcon && <Icon glyph={endIcon} color={ink} size={16} />}
     </View>
+  );
+}
+
+/**
+ * A chip to press. Its target is taller than it looks, so rows of them need no gap.
+ * @param {ChipProps & {onPress: () => void, isExpanded?: boolean, disabled?: boolean}} props
+ */
+export function ChipButton({ name, onPress, isExpanded, disabled, ...chip }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      label={name ?? chip.label}
+      onPress={onPress}
+      isExpanded={isExpanded}
+      disabled={disabled}
+      style={styles.target}
+    >
+      <Chip {...chip} />
+    </Touchable>
+  );
+}
+
+/** @param {{label: string, tone?: Tone, onRemove: () => void, disabled?: boolean}} props */
+export function RemovableChip({ onRemove, tone = 'ace', ...chip }) {
+  return (
+    <ChipButton
+      {...chip}
+      name={`Remove ${chip.label}`}
+      tone={tone}
+      endIcon={X}
+      onPress={onRemove}
+    />
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   chip: {
     maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
     alignSelf: 'flex-start',
-    paddingHorizontal: space.md,
+    gap: space.xs,
+    overflow: 'hidden',
+    paddingHorizontal: space.md - 1,
     paddingVertical: space.xs,
     borderRadius: radius.card,
+    borderWidth: 1,
   },
-  aceIdentities: { backgroundColor: colors.aceFill },
-  romanticIdentities: { backgroundColor: colors.romanticFill },
-  sexAttitudes: { backgroundColor: colors.sunken },
+  plain: { borderColor: colors.outline, backgroundColor: colors.sunken },
+  ace: { borderColor: colors.ace, backgroundColor: colors.aceFill },
+  romantic: { borderColor: colors.romantic, backgroundColor: colors.romanticFill },
+  warm: { borderColor: colors.warm, backgroundColor: colors.warmFill },
+  unlined: { borderColor: 'transparent' },
+  label: { flexShrink: 1 },
+  target: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET - space.xs,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
 }));

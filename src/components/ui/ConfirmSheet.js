@@ -15,6 +15,9 @@ import { Text } from './Text';
  * @property {() => void} onClose
  * @property {() => Promise<unknown>} [perform] The sheet waits for it, and stays open if it fails.
  * @property {() => void} [onDone] Called once it was confirmed and the sheet has gone.
+ * @property {() => void} [onClosed]
+ * @property {Pick<import('./Sheet').SheetProps, 'title' | 'children' | 'footer'> | false} [instead]
+ *   Shown in place of the question, as a menu that leads to it is.
  * @property {string} [cancel]
  * @property {boolean} [isDanger]
  * @property {boolean} [disabled]
@@ -32,6 +35,8 @@ export function ConfirmSheet({
   onClose,
   perform,
   onDone,
+  onClosed,
+  instead,
   disabled,
   children,
 }) {
@@ -46,14 +51,15 @@ export function ConfirmSheet({
     clearFailure();
     if (wasConfirmed.current) onDone?.();
     wasConfirmed.current = false;
+    onClosed?.();
   }
 
+  const frame = { isOpen, onClose: () => isBusy || onClose(), onClosed: handleClosed };
+  if (instead) return <Sheet {...frame} {...instead} />;
   return (
     <Sheet
+      {...frame}
       title={title}
-      isOpen={isOpen}
-      onClose={() => isBusy || onClose()}
-      onClosed={handleClosed}
       footer={
         <ButtonRow>
           <Button kind="outlined" title={cancel} disabled={isBusy} onPress={onClose} />

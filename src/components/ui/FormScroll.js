@@ -12,7 +12,7 @@ export const useReveal = () => useContext(RevealContext);
 
 /**
  * Scrolls by touch or keyboard, and lets a tap reach a button while the keyboard is open.
- * @param {{contentStyle: import('react-native').ViewStyle, children: import('react').ReactNode}} props
+ * @param {{contentStyle: import('./Touchable').TouchableProps['style'], children: import('react').ReactNode}} props
  */
 export function FormScroll({ contentStyle, children }) {
   const scroller = useRef(/** @type {any} */ (null));

@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TOUCH_TARGET, radius, space } from '../../utils/theme/tokens';
 import { themedStyles } from '../../utils/theme/useTheme';
 import { useOnline } from './contexts';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 /** @import { Notice } from '../../utils/state/notices' */
 
@@ -20,10 +21,9 @@ function NoticeBar({ notice, action, onDismiss }) {
   const styles = useStyles();
   const isOnline = useOnline();
   const expire = useEffectEvent(onDismiss);
+  useAnnouncement(notice.text);
 
   useEffect(() => {
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.text);
     const timer = setTimeout(() => expire(), SHOWN_MS[notice.kind]);
     return () => clearTimeout(timer);
   }, [notice]);

@@ -3,12 +3,14 @@ import { space } from '../../utils/theme/tokens';
 import { Icon } from './Icon';
 import { CircleAlert } from './icons';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /**
  * What is wrong with the field or action beside it. Draws nothing if nothing is.
  * @param {{message?: string, id?: string}} props
  */
 export function Problem({ message, id }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View role="alert" aria-live="polite" id={id} style={styles.row}>

@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space } from '../../utils/theme/tokens';
+import { COLUMN_WIDTH, space } from '../../utils/theme/tokens';
 import { themedStyles } from '../../utils/theme/useTheme';
 import { Banner } from './Banner';
 import { useOnline } from './contexts';
@@ -13,13 +13,15 @@ import { WifiOff } from './icons';
 
 /**
  * The frame of every page. It owns the safe area, the keyboard, scrolling and the offline banner.
- * @param {{header?: ReactNode, footer?: ReactNode, scrolls?: boolean, children: ReactNode}} props
+ * @param {{header?: ReactNode, footer?: ReactNode, scrolls?: boolean, maxWidth?: number | '100%', children: ReactNode}} props
+ *   Its content is a centred column, unless `maxWidth` gives it more of a wide window.
  */
-export function Screen({ header, footer, scrolls, children }) {
+export function Screen({ header, footer, scrolls, maxWidth = COLUMN_WIDTH, children }) {
   const styles = useStyles();
   const isOnline = useOnline();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const column = /** @type {const} */ ({ width: '100%', maxWidth, alignSelf: 'center' });
 
   return (
     <View
@@ -38,14 +40,14 @@ export function Screen({ header, footer, scrolls, children }) {
         behavior={Platform.OS === 'web' ? undefined : 'padding'}
         style={styles.fill}
       >
-        {header}
+        <View style={column}>{header}</View>
         {!isOnline && <Banner icon={WifiOff} text="You are offline. Reconnecting…" />}
         {scrolls ? (
-          <FormScroll contentStyle={styles.content}>{children}</FormScroll>
+          <FormScroll contentStyle={[styles.content, column]}>{children}</FormScroll>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <View style={[styles.fill, column]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <View style={[styles.footer, column]}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>
   );

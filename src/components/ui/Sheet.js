@@ -7,14 +7,15 @@ import { FormScroll } from './FormScroll';
 import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { X } from './icons';
+import { noteUncovered, useTapGuard } from './useTapGuard';
 
 /**
  * @typedef {object} SheetProps
  * @property {string} title
  * @property {boolean} isOpen
  * @property {() => void} onClose Asks for it to close.
- * @property {() => void} [onClosed] It has gone. Navigate or open another sheet only then: iOS
- *   freezes if two modals overlap.
+ * @property {() => void} [onClosed] It has gone. Navigate only then, and never open another sheet:
+ *   iOS freezes if two modals overlap. Swap this one's title and content instead.
  * @property {import('react').ReactNode} [footer]
  * @property {import('react').ReactNode} children
  */
@@ -25,14 +26,20 @@ export function Sheet({ title, isOpen, onClose, onClosed, footer, children }) {
   const { top, bottom } = useSafeAreaInsets();
   // The library takes 0 to mean its default.
   const duration = useTheme().motionMs || 1;
+  const isMeant = useTapGuard(title, isOpen);
+
+  function handleClosed() {
+    noteUncovered();
+    onClosed?.();
+  }
 
   return (
     <Modal
       aria-label={title}
       isVisible={isOpen}
-      onBackdropPress={onClose}
+      onBackdropPress={(/** @type {any} */ event = undefined) => isMeant(event) && onClose()}
       onBackButtonPress={onClose}
-      onModalHide={() => onClosed?.()}
+      onModalHide={handleClosed}
       animationInTiming={duration}
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
@@ -48,7 +55,9 @@ export function Sheet({ title, isOpen, onClose, onClosed, footer, children }) {
           </Heading>
           <IconButton icon={X} label="Close" onPress={onClose} />
         </View>
-        <FormScroll contentStyle={styles.content}>{children}</FormScroll>
+        <FormScroll key={title} contentStyle={styles.content}>
+          {children}
+        </FormScroll>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </Modal>

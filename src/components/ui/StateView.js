@@ -8,13 +8,14 @@ import { CircleAlert, WifiOff } from './icons';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 
-/** @typedef {{icon: import('./icons').Glyph, title: string, body: string, action?: {title: string, onPress: () => void}}} StateProps */
+/** @typedef {{title: string, onPress: () => void}} Action */
+/** @typedef {{icon: import('./icons').Glyph, title: string, body: string, action?: Action, otherAction?: Action}} StateProps */
 
 /**
  * Fills a screen that has nothing to show, and says what to do next.
  * @param {StateProps} props
  */
-export function StateView({ icon, title, body, action }) {
+export function StateView({ icon, title, body, action, otherAction }) {
   const styles = useStyles();
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.centre}>
@@ -26,6 +27,7 @@ export function StateView({ icon, title, body, action }) {
         {body}
       </Text>
       {action && <Button {...action} style={styles.action} />}
+      {otherAction && <Button kind="plain" {...otherAction} />}
     </ScrollView>
   );
 }

@@ -1,4 +1,5 @@
 import { Platform, Pressable, StyleSheet } from 'react-native';
+import { useTapGuard } from './useTapGuard';
 
 /**
  * @typedef {object} TouchableProps
@@ -6,16 +7,30 @@ import { Platform, Pressable, StyleSheet } from 'react-native';
  * @property {() => void} onPress
  * @property {'button' | 'checkbox' | 'radio' | 'switch' | 'tab'} [role]
  * @property {boolean} [isOn] Checked or selected, for the roles that can be.
+ * @property {boolean} [isExpanded] For a button that shows and hides something.
+ * @property {unknown} [place] Its place in a list that can shift. Just after that changes, it ignores taps.
  * @property {boolean} [disabled]
  * @property {import('react-native').StyleProp<import('react-native').ViewStyle>} [style]
  * @property {import('react').ReactNode} children
  */
 
 /**
- * The base of every control: it has a name, shows a press, and works by keyboard.
+ * The base of every control: it has a name, shows a press, works by keyboard, and ignores a tap
+ * that was meant for what was there before. A new `key`, or a button's new label, makes it new.
  * @param {TouchableProps} props
  */
-export function Touchable({ label, onPress, role = 'button', isOn, disabled, style, children }) {
+export function Touchable({
+  label,
+  onPress,
+  role = 'button',
+  isOn,
+  isExpanded,
+  place,
+  disabled,
+  style,
+  children,
+}) {
+  const isMeant = useTapGuard(role === 'button' && isExpanded === undefined && label, place);
   // React Native Web gives the space bar to buttons only.
   const spaceBar = Platform.OS === 'web' &&
     role !== 'button' && {
@@ -33,8 +48,9 @@ export function Touchable({ label, onPress, role = 'button', isOn, disabled, sty
       aria-label={label}
       aria-checked={role === 'tab' ? undefined : isOn}
       aria-selected={role === 'tab' ? isOn : undefined}
+      aria-expanded={isExpanded}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={(event) => isMeant(event) && onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {
         /** @type {object} */ ...spaceBar

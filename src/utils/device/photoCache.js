@@ -5,7 +5,7 @@ import { SERVER_URL } from './server';
 /**
  * What expo-image needs to show one of the server's photos. One that failed is tried again when
  * the token or the connection changes.
- * @param {string} path
+ * @param {string | undefined} path
  * @param {string | undefined} accessToken
  * @param {boolean} isOnline
  * @returns {{source: import('expo-image').ImageSource | null, failed: boolean, onError?: () => void}}

@@ -19,12 +19,12 @@ const objectUrls = new LRUCache({
 });
 
 /** @type {typeof import('./photoCache').usePhotoSource} */
-export function usePhotoSource(path, accessToken, isOnline) {
+export function usePhotoSource(path = '', accessToken, isOnline) {
   const [fetched, setFetched] = useState(/** @type {{path: string, uri?: string} | null} */ (null));
   const uri = objectUrls.peek(path) ?? (fetched?.path === path ? fetched.uri : undefined);
 
   useEffect(() => {
-    if (!accessToken || objectUrls.get(path)) return undefined;
+    if (!path || !accessToken || objectUrls.get(path)) return undefined;
     let isCurrent = true;
     objectUrls
       .fetch(path, { context: accessToken })

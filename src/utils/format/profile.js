@@ -1,50 +1,69 @@
+// A profile in words. Codes that this version does not know are left out.
 import { GROUPS, GROUP_NAMES } from '../rules/identities';
+import { PROMPTS } from '../rules/prompts';
 import { INTENT_TERMS } from '../rules/terms';
+import { bandLabel } from './distance';
+import { inline } from './typed';
 
 /** @import { PublicProfile } from '../rules/schemas/replies' */
-/** @import { GroupName } from '../rules/identities' */
+/** @import { GroupName, OwnWordsField } from '../rules/identities' */
 
-const BAND_LABELS = {
-  '<5': 'Under 5 km',
-  '<10': 'Under 10 km',
-  '<25': 'Under 25 km',
-  '<50': 'Under 50 km',
-  '50+': '50+ km',
-};
+/** @typedef {Pick<PublicProfile, GroupName | OwnWordsField>} Identities */
+/** @typedef {{key: string, group: GroupName, label: string, meaning: string, isShared: boolean}} Identity */
 
-/**
- * Keeps a right-to-left name from reordering or realigning the line around it.
- * @param {{displayName: string}} profile
- */
-export const nameOf = ({ displayName }) =>
-  /[\u0590-\u08ff\u200f\u202a-\u202e\ufb1d-\ufefc]/.test(displayName)
-    ? `\u200e\u2068${displayName}\u2069`
-    : displayName;
+/** @param {{displayName: string}} profile */
+export const nameOf = ({ displayName }) => inline(displayName);
 
 /** @param {{displayName: string, age: number}} profile */
 export const nameAndAge = (profile) => `${nameOf(profile)}, ${profile.age}`;
 
+/** @param {(string | null | undefined)[]} parts */
+export const dotted = (parts) => parts.filter(Boolean).join(' · ');
+
 /** @param {Pick<PublicProfile, 'distanceBand' | 'intent'>} profile */
 export const distanceAndIntent = ({ distanceBand, intent }) =>
-  [distanceBand && BAND_LABELS[distanceBand], INTENT_TERMS[intent].label]
-    .filter(Boolean)
-    .join(' · ');
-
-/** @typedef {Pick<PublicProfile, GroupName | 'aceOther'>} Identities */
+  dotted([bandLabel(distanceBand), INTENT_TERMS[intent]?.label]);
 
 /**
  * A member's identities with their labels. Their own words stand in for "other".
  * @param {Identities} profile
+ * @param {Identities | null} [mine] Marks those that I hold too.
+ * @returns {Identity[]}
  */
-export const identitiesOf = (profile) =>
-  GROUP_NAMES.flatMap((group) =>
-    profile[group].map((code) => {
-      const term = GROUPS[group].terms[code];
-      const ownWords = group === 'aceIdentities' && code === 'other' && profile.aceOther;
-      return {
+export const identitiesOf = (profile, mine) =>
+  GROUP_NAMES.flatMap((group) => {
+    const { terms, ownWords } = GROUPS[group];
+    const words = ownWords && profile[ownWords];
+    const named = profile[group]
+      .filter((code) => Object.hasOwn(terms, code) && !(words && code === 'other'))
+      .map((code) => ({
         key: `${group} ${code}`,
         group,
-        ...(ownWords ? { label: ownWords, meaning: 'In their own words.' } : term),
-      };
-    }),
-  );
+        label: terms[code].label,
+        meaning: terms[code].meaning,
+        // Two people's "other" need not be the same thing.
+        isShared: code !== 'other' && Boolean(mine?.[group].includes(code)),
+      }));
+    if (!words) return named;
+    const own = { label: inline(words), meaning: 'In their own words.', isShared: false };
+    return [...named, { key: `${group} words`, group, ...own }];
+  });
+
+/**
+ * The identities that we both hold.
+ * @param {Identities} profile
+ * @param {Identities | null} [mine]
+ */
+export const sharedBy = (profile, mine) =>
+  identitiesOf(profile, mine).filter(({ isShared }) => isShared);
+
+/**
+ * A member's answers with their questions. One to a prompt that is unknown here stands alone.
+ * @param {Pick<PublicProfile, 'prompts'>} profile
+ * @returns {{question?: string, answer: string}[]}
+ */
+export const answersOf = ({ prompts }) =>
+  prompts.map(({ code, answer }) => ({
+    question: Object.hasOwn(PROMPTS, code) ? PROMPTS[code] : undefined,
+    answer,
+  }));

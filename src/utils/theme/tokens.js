@@ -3,13 +3,17 @@ export const radius = { input: 12, card: 20, pill: 999 };
 
 export const TOUCH_TARGET = 48;
 export const MOTION_MS = 200;
-/** On a wider window the app is a centred column. */
-export const COLUMN_WIDTH = 480;
+/** A page's content is a centred column, no wider than this. */
+export const COLUMN_WIDTH = 560;
+/** From this window width, there is a side rail, and pages may use several columns. */
+export const WIDE_FROM = 900;
 
 export const typeScale = /** @type {const} */ ({
   display: { size: 32, line: 38, weight: '700' },
   title: { size: 24, line: 30, weight: '700' },
   heading: { size: 18, line: 24, weight: '600' },
+  /** A member's answer to a prompt. */
+  quote: { size: 20, line: 28, weight: '500' },
   body: { size: 16, line: 24, weight: '400' },
   label: { size: 14, line: 20, weight: '500' },
   caption: { size: 12, line: 16, weight: '400' },
@@ -30,10 +34,15 @@ const light = {
   aceFill: '#F5E6F5',
   romantic: '#22622A',
   romanticFill: '#E4F3E3',
+  warm: '#96400F',
+  warmFill: '#FDEBDD',
   notice: '#694A00',
   noticeFill: '#FCF0D4',
   /** An action's label on a background of `text`. */
   inversePrimary: '#DDA0E0',
+  /** Behind what is drawn over a photo. */
+  scrim: '#131115CC',
+  onScrim: '#FFFFFF',
 };
 
 /** @type {typeof light} */
@@ -52,9 +61,13 @@ const dark = {
   aceFill: '#3A2140',
   romantic: '#A7D379',
   romanticFill: '#1C3320',
+  warm: '#FFBC92',
+  warmFill: '#38251B',
   notice: '#F2D58A',
   noticeFill: '#3A2F12',
   inversePrimary: '#800080',
+  scrim: '#131115CC',
+  onScrim: '#FFFFFF',
 };
 
 export const palettes = { light, dark };

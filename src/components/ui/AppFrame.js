@@ -1,0 +1,22 @@
+import { StatusBar, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ThemeContext, useSystemTheme } from '../../utils/theme/useTheme';
+import { ErrorBoundary } from './ErrorBoundary';
+
+/**
+ * What every other part of the kit expects around it.
+ * @param {{children: import('react').ReactNode}} props
+ */
+export function AppFrame({ children }) {
+  const theme = useSystemTheme();
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+      <View style={{ flex: 1, backgroundColor: theme.colors.bg }}>
+        <SafeAreaProvider>
+          <ErrorBoundary>{children}</ErrorBoundary>
+        </SafeAreaProvider>
+      </View>
+    </ThemeContext>
+  );
+}
