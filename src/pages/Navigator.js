@@ -21,6 +21,7 @@ import { selectHasProfile, selectUserId } from '../utils/state/account';
 import { useAppDispatch, useAppSelector } from '../utils/state/hooks';
 import { selectIsForeground } from '../utils/state/network';
 import { noticeDismissed, selectNotices } from '../utils/state/notices';
+import { useIsWide } from '../utils/theme/useIsWide';
 import { useTheme } from '../utils/theme/useTheme';
 import { Account } from './Account/Account';
 import { Blocked } from './Blocked/Blocked';
@@ -50,6 +51,7 @@ const Tab = createBottomTabNavigator();
 
 function Tabs() {
   const dispatch = useAppDispatch();
+  const isWide = useIsWide();
   const isForeground = useAppSelector(selectIsForeground);
   const { unread } = useMatchesInfiniteQuery(undefined, {
     selectFromResult: ({ data }) => ({ unread: data?.pages[0].unreadTotal ?? 0 }),
@@ -73,8 +75,8 @@ function Tabs() {
   return (
     <Tab.Navigator
       {...keepPlace}
-      screenOptions={{ headerShown: false }}
-      tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}
+      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      tabBar={(bar) => <TabBar {...bar} tabs={tabs} isRail={isWide} />}
     >
       <Tab.Screen name="Discover" component={Discover} />
       <Tab.Screen name="Likes" component={Likes} />

@@ -7,13 +7,16 @@ import { Line } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 /**
- * @param {import('@react-navigation/bottom-tabs').BottomTabBarProps & {tabs: Record<string, {icon: import('../ui/icons').Glyph, count?: number, note?: string}>}} props
+ * @param {import('@react-navigation/bottom-tabs').BottomTabBarProps & {tabs: Record<string, {icon: import('../ui/icons').Glyph, count?: number, note?: string}>, isRail: boolean}} props
  *   A tab's `note` is added to its accessible name.
  */
-export function TabBar({ state, navigation, insets, tabs }) {
+export function TabBar({ state, navigation, insets, tabs, isRail }) {
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, isRail && styles.rail, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map(({ key, name }, index) => {
         const { icon, count = 0, note } = tabs[name];
         const isOn = index === state.index;
@@ -29,7 +32,7 @@ export function TabBar({ state, navigation, insets, tabs }) {
             label={note ? `${name}, ${note}` : name}
             isOn={isOn}
             onPress={select}
-            style={styles.tab}
+            style={[styles.tab, !isRail && { flex: 1 }]}
           >
             <Line
               variant="caption"
@@ -57,10 +60,10 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  rail: { width: 96, flexDirection: 'column', borderTopWidth: 0, borderRightWidth: 1 },
   // The name is read before the count, and drawn below it.
   tab: {
     flexDirection: 'column-reverse',
-    flex: 1,
     alignItems: 'center',
     gap: 2,
     paddingTop: space.sm,

@@ -8,35 +8,40 @@ import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { X } from './icons';
 import { noteUncovered, useTapGuard } from './useTapGuard';
+import { useTurn } from './useTurn';
 
 /**
  * @typedef {object} SheetProps
  * @property {string} title
  * @property {boolean} isOpen
  * @property {() => void} onClose Asks for it to close.
- * @property {() => void} [onClosed] It has gone. Navigate only then, and never open another sheet:
- *   iOS freezes if two modals overlap. Swap this one's title and content instead.
+ * @property {() => void} [onClosed] It has gone. Navigate only then.
  * @property {import('react').ReactNode} [footer]
  * @property {import('react').ReactNode} children
  */
 
-/** @param {SheetProps} props */
+/**
+ * It waits while another is open. To lead from one question to the next, swap its content.
+ * @param {SheetProps} props
+ */
 export function Sheet({ title, isOpen, onClose, onClosed, footer, children }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   // The library takes 0 to mean its default.
   const duration = useTheme().motionMs || 1;
-  const isMeant = useTapGuard(title, isOpen);
+  const { isShown, endTurn } = useTurn(isOpen);
+  const isMeant = useTapGuard(title, isShown);
 
   function handleClosed() {
     noteUncovered();
+    endTurn();
     onClosed?.();
   }
 
   return (
     <Modal
       aria-label={title}
-      isVisible={isOpen}
+      isVisible={isShown}
       onBackdropPress={(/** @type {any} */ event = undefined) => isMeant(event) && onClose()}
       onBackButtonPress={onClose}
       onModalHide={handleClosed}

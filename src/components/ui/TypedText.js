@@ -1,15 +1,15 @@
 import { Platform, StyleSheet } from 'react-native';
-import { withoutPiles } from '../../utils/format/typed';
+import { tidyText } from '../../utils/rules/text';
 import { Text } from './Text';
 
 /**
  * Text that somebody typed. Each line takes its own direction, and nothing is drawn outside its box.
- * @param {Parameters<typeof Text>[0]} props Its children are strings, or links among strings.
+ * @param {Parameters<typeof Text>[0]} props Give it a string, or the parts of a tidied one.
  */
 export function TypedText({ children, style, ...props }) {
   return (
     <Text style={[styles.typed, style]} {...props}>
-      {[children].flat().map((part) => (typeof part === 'string' ? withoutPiles(part) : part))}
+      {typeof children === 'string' ? tidyText(children) : children}
     </Text>
   );
 }

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
  * @typedef {object} Routes
  * @property {undefined} Welcome
  * @property {undefined} Onboarding
- * @property {{screen: 'Discover' | 'Likes' | 'Chats' | 'Profile'} | undefined} Tabs
+ * @property {{screen: 'Discover' | 'Likes' | 'Chats' | 'Profile', params?: {matchId?: string}} | undefined} Tabs
  * @property {{userId: string, matchId?: string}} ProfileDetail
  * @property {{matchId: string}} Chat
  * @property {undefined} Preview
