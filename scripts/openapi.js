@@ -22,7 +22,7 @@ function describeRoute(document) {
   const { schema, route } = document;
   const response = { .../** @type {object} */ (schema.response), default: failure };
   const described = jsonSchemaTransform({ ...document, schema: { ...schema, response } });
-  return route.config?.public
+  return route.config?.scope === 'public'
     ? { ...described, schema: { ...described.schema, security: [] } }
     : described;
 }

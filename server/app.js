@@ -1,54 +1,16 @@
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { sql } from 'kysely';
-import * as z from 'zod';
 import { notFound } from './errors.js';
-import { requireSignIn } from './features/auth/requireSignIn.js';
-import { authRoutes } from './features/auth/routes.js';
-import { blockRoutes } from './features/blocks/routes.js';
-import { chatRoutes } from './features/chat/routes.js';
-import { chatSocket } from './features/chat/socket.js';
-import { discoverRoutes } from './features/discover/routes.js';
-import { likeRoutes } from './features/likes/routes.js';
-import { photoRoutes } from './features/photos/routes.js';
-import { profileRoutes } from './features/profiles/routes.js';
+import { loadFeatures } from './features/features.js';
 import { replyWithError } from './http/errorReplies.js';
-import { loggerOptions } from './http/logging.js';
+import { addScopes } from './http/scopes.js';
 import { securityHeaders } from './http/securityHeaders.js';
 import { drainOnClose } from './http/shutdown.js';
 import { webApp } from './http/webApp.js';
 import { PACKET_BYTES } from './services/live.js';
 
-/** @import { App, Routes } from './http/types.js' */
+/** @import { App } from './http/types.js' */
 /** @import { Services } from './services/services.js' */
-
-/** @type {Routes} */
-function healthRoute(app, { db }) {
-  const schema = {
-    summary: 'Check that the database answers',
-    response: { 200: z.object({ status: z.literal('ok') }) },
-  };
-  app.get('/health', { config: { public: true }, schema }, async () => {
-    await sql`select 1`.execute(db);
-    return { status: /** @type {const} */ ('ok') };
-  });
-}
-
-const PARTS = [
-  drainOnClose,
-  securityHeaders,
-  requireSignIn,
-  healthRoute,
-  authRoutes,
-  profileRoutes,
-  photoRoutes,
-  discoverRoutes,
-  likeRoutes,
-  blockRoutes,
-  chatRoutes,
-  chatSocket,
-  webApp,
-];
 
 /**
  * @param {Services} services
@@ -60,7 +22,7 @@ export async function buildApp(services, extend) {
     bodyLimit: PACKET_BYTES,
     requestTimeout: 5 * 60_000,
     trustProxy: services.config.trustProxy,
-    logger: loggerOptions(services.print),
+    loggerInstance: services.log,
     frameworkErrors: replyWithError,
     return503OnClosing: false,
   });
@@ -76,6 +38,8 @@ export async function buildApp(services, extend) {
   );
 
   await extend?.(app);
-  for (const part of PARTS) await part(app, services);
+  for (const part of [drainOnClose, securityHeaders]) await part(app, services);
+  const routeSets = (await loadFeatures()).flatMap(({ routes }) => routes ?? []);
+  await addScopes(app, services, [...routeSets, { public: webApp }]);
   return app;
 }

@@ -3,6 +3,7 @@ import envPaths from 'env-paths';
 import ipaddr from 'ipaddr.js';
 import * as z from 'zod';
 import { StartupError } from './errors.js';
+import { accountEmail } from './http/schemas.js';
 
 /** Each setting with its help text. */
 export const SETTINGS = {
@@ -14,6 +15,18 @@ export const SETTINGS = {
   SMTP_URL: 'Send sign-in codes through this mail server instead of printing them',
   MAIL_FROM: 'Sender of those emails; required with SMTP_URL',
   TRUST_PROXY: 'Comma-separated proxies whose X-Forwarded-For is believed (default loopback)',
+  PUBLIC_URL: 'The address that members use; passkeys and notification emails need it',
+  MODERATORS: "Moderators' email addresses, comma-separated",
+  CONTACT: 'An address for help and appeals, shown to members',
+  RULES_FILE: "The community's rules, in Markdown (default: a built-in text)",
+  PRIVACY_FILE: 'The privacy notice, in Markdown (default: a built-in text)',
+  JOIN: '"open" (default), or "invite" to make joining need an invitation',
+  FCM_CREDENTIALS: 'A Firebase service-account file, for push to the phone apps',
+  FCM_URL: "Base address of FCM's HTTP v1 API (default Google's)",
+  WEB_PUSH_HOSTS:
+    "The only hosts that a Web Push subscription may name (default: the browsers' own)",
+  APPLE_APP_ID: "The iOS app's TEAM.bundle id, for passkeys",
+  ANDROID_FINGERPRINTS: "SHA-256 fingerprints of the Android app's signing keys, for passkeys",
 };
 
 const PORT_MESSAGE = 'must be a number from 0 to 65535';
@@ -38,6 +51,10 @@ const urlOf = (...schemes) =>
       (url) => schemes.some((scheme) => url.startsWith(scheme)) && URL.canParse(url),
       `must be a URL that starts with ${schemes.join(' or ')}`,
     );
+
+const commaSeparated = z
+  .string()
+  .transform((list) => list.split(',').flatMap((item) => item.trim() || []));
 
 const settings = z
   .object({
@@ -65,6 +82,29 @@ const settings = z
         (proxies) => proxies.every(isProxy),
         `must list IP addresses, CIDR ranges, ${PROXY_NAMES.join(', ')}`,
       ),
+    PUBLIC_URL: urlOf('https://', 'http://')
+      .transform((url) => new URL(url).origin)
+      .optional(),
+    MODERATORS: commaSeparated
+      .refine(
+        (list) => list.every((item) => accountEmail.safeParse(item).success),
+        'must list email addresses',
+      )
+      .transform((list) => list.map((item) => accountEmail.parse(item)))
+      .default([]),
+    CONTACT: z.string().optional(),
+    RULES_FILE: z.string().optional(),
+    PRIVACY_FILE: z.string().optional(),
+    JOIN: z
+      .string()
+      .toLowerCase()
+      .pipe(z.enum(['open', 'invite'], 'must be open or invite'))
+      .default('open'),
+    FCM_CREDENTIALS: z.string().optional(),
+    FCM_URL: urlOf('https://', 'http://').default('https://fcm.googleapis.com'),
+    WEB_PUSH_HOSTS: commaSeparated.optional(),
+    APPLE_APP_ID: z.string().optional(),
+    ANDROID_FINGERPRINTS: commaSeparated.default([]),
   })
   .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {
     path: ['MAIL_FROM'],
@@ -95,6 +135,17 @@ export function readConfig(env) {
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     trustProxy: data.TRUST_PROXY,
+    publicUrl: data.PUBLIC_URL,
+    moderators: data.MODERATORS,
+    contact: data.CONTACT,
+    rulesFile: data.RULES_FILE,
+    privacyFile: data.PRIVACY_FILE,
+    join: data.JOIN,
+    fcmCredentials: data.FCM_CREDENTIALS,
+    fcmUrl: data.FCM_URL,
+    webPushHosts: data.WEB_PUSH_HOSTS,
+    appleAppId: data.APPLE_APP_ID,
+    androidFingerprints: data.ANDROID_FINGERPRINTS,
   };
 }
 

@@ -2,6 +2,7 @@
 
 const STATUS = {
   unauthorized: 401,
+  suspended: 403,
   not_found: 404,
   too_large: 413,
   invalid: 422,
@@ -29,6 +30,10 @@ export class StartupError extends Error {}
 
 export const unauthorized = () =>
   new ApiError({ error: 'unauthorized', message: 'Sign in to continue.' });
+
+/** @param {string} reason */
+export const suspended = (reason) =>
+  new ApiError({ error: 'suspended', message: 'Your account is suspended.', reason });
 
 /** The one reply for anything missing or hidden, so that the two cannot be told apart. */
 export const notFound = () =>

@@ -1,7 +1,5 @@
 import { sql } from 'kysely';
-import { purgeExpiredCodes } from './features/auth/codes.js';
-import { purgeIdleSessions } from './features/auth/sessions.js';
-import { purgeUnattachedPhotos } from './features/photos/storage.js';
+import { loadFeatures } from './features/features.js';
 
 /** @import { Services } from './services/services.js' */
 
@@ -9,9 +7,7 @@ const EVERY_MS = 15 * 60_000;
 
 /** @param {Services} services */
 export async function tidy(services) {
-  await purgeExpiredCodes(services);
-  await purgeIdleSessions(services);
-  await purgeUnattachedPhotos(services);
+  for (const { sweep } of await loadFeatures()) await sweep?.(services);
   // The embedded database has no background workers to do this.
   if (!services.config.databaseUrl) {
     await sql`vacuum analyze`.execute(services.db);

@@ -9,7 +9,7 @@ Serves the API, the chat socket and the web app at one address.
 
 Settings are environment variables:
 ${Object.entries(SETTINGS)
-  .map(([name, meaning]) => `  ${name.padEnd(14)}${meaning}`)
+  .map(([name, meaning]) => `  ${name.padEnd(22)}${meaning}`)
   .join('\n')}`;
 
 function readFlags() {

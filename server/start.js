@@ -1,5 +1,6 @@
 import { buildApp } from './app.js';
 import { StartupError, codeOf } from './errors.js';
+import { loadFeatures } from './features/features.js';
 import { startHousekeeping } from './housekeeping.js';
 import { loadCities } from './services/cities/cityIndex.js';
 import { openServices } from './services/services.js';
@@ -22,16 +23,26 @@ export async function startServer(config, { extend, ...surroundings } = {}) {
   const stopHousekeeping = startHousekeeping(services, (err) =>
     app.log.error({ err }, 'housekeeping'),
   );
+  const features = await loadFeatures();
+  const stops = features.flatMap(({ start }) => start?.(services) ?? []);
 
   async function close() {
     await app.close();
+    await Promise.all(stops.map((stop) => stop()));
     await stopHousekeeping();
     await services.close();
   }
 
   const { host, port } = config;
   try {
-    return { url: await app.listen({ host, port }), services, close };
+    const url = await app.listen({ host, port });
+    services.listening.port = Number(new URL(url).port);
+    return {
+      url,
+      services,
+      close,
+      notes: features.flatMap(({ notes }) => notes?.(services) ?? []),
+    };
   } catch (error) {
     await close();
     throw new StartupError(

@@ -1,14 +1,15 @@
 // JSDoc cannot extend another module's interfaces, so these two additions are declared here.
 import type { Member } from '../features/auth/accessTokens.js';
+import type { Scope } from './scopes.js';
 
 declare module 'fastify' {
   interface FastifyRequest {
-    /** Set on every route that is not `public`. */
+    /** Set on every route outside the public scope. */
     member: Member;
   }
   interface FastifyContextConfig {
-    /** Needs no sign-in. */
-    public?: boolean;
+    /** Set by the scope that the route was added to. */
+    scope?: Scope;
     /** Does not count towards the member's request limit. */
     unmetered?: boolean;
   }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { ageOn } from '../../src/utils/rules/age.js';
 import { distanceBand, distanceKm } from '../../src/utils/rules/distance.js';
+import { GROUP_NAMES, OWN_WORDS_FIELDS } from '../../src/utils/rules/identities.js';
 import { THEM, isLiking, visibleTo } from './visibility.js';
 
 /** @import { RawBuilder } from 'kysely' */
@@ -9,26 +10,38 @@ import { THEM, isLiking, visibleTo } from './visibility.js';
 
 /** What a member says about themselves for others to read. */
 export const SHOWN_COLUMNS = /** @type {const} */ ([
-  'profiles.displayName',
-  'profiles.bio',
-  'profiles.intent',
-  'profiles.aceIdentities',
-  'profiles.aceOther',
-  'profiles.romanticIdentities',
-  'profiles.sexAttitudes',
-]);
+  'displayName',
+  'pronouns',
+  'bio',
+  'prompts',
+  'intent',
+  ...GROUP_NAMES,
+  ...OWN_WORDS_FIELDS,
+]).map((column) => /** @type {const} */ (`profiles.${column}`));
 
-/** @type {RawBuilder<string[]>} */
-export const attachedPhotoIds = sql`array(
-  select id::text from photos where user_id = ${THEM} and position is not null order by position
+/** @typedef {{id: string, placeholder: string | null}} StoredPhoto */
+/** @typedef {StoredPhoto & {kind: 'profile' | 'gallery'}} AttachedPhoto */
+
+/** @type {RawBuilder<AttachedPhoto[] | null>} Those of the query's `profiles` row. */
+export const attachedPhotos = sql`(
+  select json_agg(json_build_object('id', id, 'kind', kind, 'placeholder', placeholder) order by position)
+  from photos where user_id = ${THEM} and position is not null
 )`;
 
-/** @param {string} id */
-export const photoLinks = (id) => ({
+/** @param {StoredPhoto} photo */
+export const photoLinks = ({ id, placeholder }) => ({
   id,
   url: `/photos/${id}/full`,
   thumbUrl: `/photos/${id}/thumb`,
+  placeholder,
 });
+
+/** @param {AttachedPhoto[] | null} attached */
+export function photoGrids(attached) {
+  /** @param {AttachedPhoto['kind']} wanted */
+  const grid = (wanted) => (attached ?? []).filter(({ kind }) => kind === wanted).map(photoLinks);
+  return { photos: grid('profile'), gallery: grid('gallery') };
+}
 
 /**
  * @param {string} viewerId
@@ -52,6 +65,7 @@ end`;
  */
 export async function readPublicProfiles({ db, clock }, viewerId, ids) {
   if (ids.length === 0) return [];
+  const now = clock();
   const rows = await db
     .selectFrom('profiles')
     .innerJoin('profiles as viewer', (join) => join.on('viewer.userId', '=', viewerId))
@@ -63,24 +77,23 @@ export async function readPublicProfiles({ db, clock }, viewerId, ids) {
       'profiles.lng',
       'viewer.lat as viewerLat',
       'viewer.lng as viewerLng',
-      attachedPhotoIds.as('photoIds'),
+      attachedPhotos.as('attached'),
       relationTo(viewerId).as('relation'),
     ])
     .where('profiles.userId', '=', sql`any(${ids})`.$castTo())
-    .where(visibleTo(viewerId))
+    .where(visibleTo(viewerId, now))
     .execute();
 
-  const now = clock();
   return rows
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
-    .map(({ birthDate, lat, lng, viewerLat, viewerLng, photoIds, ...shown }) => ({
+    .map(({ birthDate, lat, lng, viewerLat, viewerLng, attached, ...shown }) => ({
       ...shown,
       age: ageOn(birthDate, now),
       distanceBand:
         shown.id === viewerId
           ? null
           : distanceBand(distanceKm({ lat, lng }, { lat: viewerLat, lng: viewerLng })),
-      photos: photoIds.map(photoLinks),
+      ...photoGrids(attached),
     }));
 }
 

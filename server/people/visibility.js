@@ -1,4 +1,7 @@
 import { sql } from 'kysely';
+import { utcDate } from '../../src/utils/rules/age.js';
+import { GROUPS, GROUP_NAMES } from '../../src/utils/rules/identities.js';
+import { LIMITS } from '../../src/utils/rules/limits.js';
 
 /** @import { RawBuilder } from 'kysely' */
 
@@ -23,13 +26,39 @@ export const isLiking = (from, to) => sql`exists (
   offset 0
 )`;
 
+/** True if the `mine` profile has an entry of each two-way list that the `theirs` filters fill in. */
+const FITS_THEIR_LISTS = sql.join(
+  GROUP_NAMES.filter((name) => GROUPS[name].isTwoWay).map((name) => {
+    const [wanted, held] = ['theirs', 'mine'].map((table) => sql.ref(`${table}.${name}`));
+    return sql`(${wanted} = '{}' or ${wanted} && ${held})`;
+  }),
+  sql` and `,
+);
+
+/**
+ * Whether the viewer is outside the two-way filters of the member in the query's `profiles` row.
+ * @param {Who} viewerId
+ * @param {Date} now
+ */
+const isOutsideTheirFilters = (viewerId, now) => sql`exists (
+  select from filters as theirs, profiles as mine
+  where theirs.user_id = ${THEM} and theirs.two_way and mine.user_id = ${viewerId}
+    and not (
+      ${FITS_THEIR_LISTS}
+      and least(date_part('year', age(${utcDate(now)}::date::timestamp, mine.birth_date)), ${sql.lit(LIMITS.ageFilter.max)})
+        between theirs.age_min and theirs.age_max
+    )
+  offset 0
+)`;
+
 /**
  * Who may see whom: the one rule behind every route, photo and event.
  * True if the viewer may see the member in the query's `profiles` row.
  * @param {string} viewerId
+ * @param {Date} now
  * @returns {RawBuilder<boolean>}
  */
-export const visibleTo = (viewerId) => sql`(
+export const visibleTo = (viewerId, now) => sql`(
   -- I always see myself.
   ${THEM} = ${viewerId} or (
     -- To see others I need a profile of my own, which only an adult can make.
@@ -40,7 +69,15 @@ export const visibleTo = (viewerId) => sql`(
       union all select from_id from blocks where to_id = ${viewerId}
       union all select other_id from match_sides where user_id = ${viewerId} and ended_at is not null
     )
-    -- An incognito member shows only to those they like.
-    and (not profiles.incognito or ${isLiking(THEM, viewerId)})
+    -- Incognito hides a member from all, and two-way filters from some, but never from those they like.
+    and (not (profiles.incognito or ${isOutsideTheirFilters(viewerId, now)}) or ${isLiking(THEM, viewerId)})
   )
+)`;
+
+/**
+ * What Discover asks of the member in the query's `profiles` row, on top of their being visible.
+ * @type {RawBuilder<boolean>}
+ */
+export const IS_LISTED = sql`exists (
+  select from photos where user_id = ${THEM} and kind = 'profile' and position is not null offset 0
 )`;

@@ -45,6 +45,19 @@ export function createLive() {
       }
     },
 
+    /**
+     * @param {Socket} origin
+     * @param {string} userId
+     * @param {{matchId: string, unreadCount: number, unreadTotal: number}} counts
+     */
+    chatRead: (origin, userId, counts) => origin.to(userRoom(userId)).emit('chat:read', counts),
+
+    /**
+     * @param {string} userId
+     * @param {number} total
+     */
+    likeArrived: (userId, total) => io.to(userRoom(userId)).emit('like:new', { total }),
+
     /** @param {string} sessionId */
     dropSession: (sessionId) => io.in(sessionRoom(sessionId)).disconnectSockets(true),
 

@@ -8,7 +8,7 @@ import { unavailable } from '../errors.js';
  * @param {(line: string) => void} print
  * @returns {(email: string, code: string) => Promise<void>}
  */
-export function createCodeSender({ smtpUrl, mailFrom }, print) {
+function createCodeSender({ smtpUrl, mailFrom }, print) {
   if (!smtpUrl) return async (email, code) => print(`Sign-in code for ${email}: ${code}`);
 
   // Nodemailer would wait for minutes; the app gives up after 15 seconds.
@@ -37,3 +37,6 @@ export function createCodeSender({ smtpUrl, mailFrom }, print) {
     }
   };
 }
+
+/** @param {Parameters<typeof createCodeSender>} settings */
+export const createMail = (...settings) => ({ sendCode: createCodeSender(...settings) });

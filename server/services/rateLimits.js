@@ -37,13 +37,19 @@ function createLimit(points, duration, reason) {
   };
 }
 
-/** Counts are kept in memory, so no network address is ever written down. */
-export const createRateLimits = () => ({
+/**
+ * Counts are kept in memory, so no network address is ever written down.
+ * @param {{config: import('../config.js').Config, db: import('./database/database.js').Database, clock: () => Date, key: Buffer}} _shared
+ */
+export const createRateLimits = (_shared) => ({
   codesPerEmailAndNetwork: createLimit(5, HOUR, 'Too many codes were requested for this email.'),
   codesPerEmail: createLimit(50, 24 * HOUR, 'Too many codes were requested for this email today.'),
   codesPerNetwork: createLimit(100, HOUR, 'Too many codes were requested from this network.'),
   requests: createLimit(1200, MINUTE, 'Too many requests.'),
   messages: createLimit(300, MINUTE, 'Too many messages.'),
+  photoDownloads: createLimit(6000, 10 * MINUTE, 'Too many photos were requested.'),
+  discoverPages: createLimit(300, 24 * HOUR, 'You have looked through a lot of people today.'),
+  reports: createLimit(20, 24 * HOUR, 'You have sent a lot of reports today.'),
 });
 
 /**

@@ -1,9 +1,10 @@
 import { join } from 'node:path';
+import { createLog } from '../http/logging.js';
 import { createPaging } from './cursors.js';
 import { openDatabase } from './database/database.js';
 import { openDataFolder } from './dataFolder.js';
 import { createLive } from './live.js';
-import { createCodeSender } from './mail.js';
+import { createMail } from './mail.js';
 import { createPhotoFiles } from './photoFiles.js';
 import { createRateLimits } from './rateLimits.js';
 
@@ -31,12 +32,19 @@ export async function openServices(
     throw error;
   });
   const { keys } = folder;
+  /** With PORT 0, the port is known only once the server listens. */
+  const listening = { port: config.port };
   const hmac = { name: 'HMAC', hash: 'SHA-256' };
 
   return {
     config,
     clock,
     print,
+    log: createLog(print),
+    listening,
+    /** The address that members use, if it is known. */
+    publicUrl: () =>
+      config.publicUrl ?? (config.smtpUrl ? undefined : `http://localhost:${listening.port}`),
     db,
     codeKey: keys.signInCode,
     accessTokens: {
@@ -45,8 +53,8 @@ export async function openServices(
     },
     readPage: createPaging(keys.cursor),
     photoFiles: createPhotoFiles(join(config.dataDir, 'photos')),
-    sendCode: createCodeSender(config, print),
-    limits: createRateLimits(),
+    mail: createMail(config, print),
+    limits: createRateLimits({ config, db, clock, key: keys.signInCode }),
     live: createLive(),
     async close() {
       await db.destroy();

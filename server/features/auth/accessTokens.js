@@ -1,12 +1,15 @@
 import { SignJWT, jwtVerify } from 'jose';
 import { unauthorized } from '../../errors.js';
+import { isNotedActive, noteActive } from '../../people/activity.js';
+import { suspensionReason } from '../../people/standing.js';
 
 /** @import { Services } from '../../services/services.js' */
 
-/** @typedef {{userId: string, sessionId: string, expiresAt: number}} Member Whoever is signed in. */
+/** @typedef {{userId: string, email: string, suspendedFor: string | null, sessionId: string, expiresAt: number}} Member Whoever is signed in. */
 
-// Discover's order needs no finer grain, and each update rewrites the profile's index entries.
-const ACTIVITY_GRAIN_MS = 60_000;
+/** @param {import('fastify').FastifyRequest} request */
+export const bearerToken = (request) =>
+  request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
 
 /**
  * @param {Services} services
@@ -36,19 +39,18 @@ export async function authenticate({ accessTokens, clock, db }, token) {
   const sessionId = String(payload.sid);
   const session = await db
     .selectFrom('sessions')
-    .leftJoin('profiles', 'profiles.userId', 'sessions.userId')
-    .select(['sessions.userId', 'profiles.lastActiveAt'])
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select([
+      'userId',
+      'email',
+      suspensionReason.as('suspendedFor'),
+      isNotedActive(now).as('isNoted'),
+    ])
     .where('sessions.id', '=', sessionId)
     .executeTakeFirst();
   if (!session) throw unauthorized();
 
-  const { userId, lastActiveAt } = session;
-  if (lastActiveAt && now.getTime() - lastActiveAt.getTime() >= ACTIVITY_GRAIN_MS) {
-    await db
-      .updateTable('profiles')
-      .set({ lastActiveAt: now })
-      .where('userId', '=', userId)
-      .execute();
-  }
-  return { userId, sessionId, expiresAt: Number(payload.exp) * 1000 };
+  const { isNoted, ...user } = session;
+  if (!isNoted) await noteActive({ db, clock }, user.userId);
+  return { ...user, sessionId, expiresAt: Number(payload.exp) * 1000 };
 }

@@ -23,7 +23,7 @@ const hash = ({ codeKey }, ...parts) =>
  * @param {string} address The caller's network address.
  */
 export async function issueCode(services, email, address) {
-  const { db, clock, limits, sendCode } = services;
+  const { db, clock, limits, mail } = services;
   const emailHash = hash(services, email);
   const network = networkOf(address);
   const allowances = [
@@ -40,7 +40,7 @@ export async function issueCode(services, email, address) {
       spent.push(allowance);
     }
     // Stored only once sent: a code that costs no allowance must never be open to guessing.
-    await sendCode(email, code);
+    await mail.sendCode(email, code);
   } catch (error) {
     await Promise.all(spent.map(({ limit, key }) => limit.refund(key)));
     throw error;

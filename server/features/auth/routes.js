@@ -1,34 +1,18 @@
-import { domainToASCII } from 'node:url';
 import * as z from 'zod';
-import {
-  codeAnswer,
-  codeRequest,
-  deleteConfirmation,
-  email as typedEmail,
-} from '../../../src/utils/rules/schemas/account.js';
+import { codeAnswer, codeRequest } from '../../../src/utils/rules/schemas/account.js';
 import * as replies from '../../../src/utils/rules/schemas/replies.js';
-import { noContent } from '../../http/schemas.js';
-import { authenticate } from './accessTokens.js';
+import { accountEmail as email, noContent } from '../../http/schemas.js';
+import { authenticate, bearerToken } from './accessTokens.js';
 import { issueCode, spendCode } from './codes.js';
-import { deleteAccount } from './deleteAccount.js';
-import { bearerToken } from './requireSignIn.js';
 import { endSession, findSessionId, renewSession, startSession } from './sessions.js';
-
-// Some browsers send "münchen.de" and others "xn--mnchen-3ya.de". Both must reach one account.
-const email = typedEmail
-  .overwrite((address) => address.replace(/[^@]*$/, domainToASCII))
-  .refine((address) => !address.endsWith('@'), 'Check the part after the @.');
 
 const refresh = z.object({ refreshToken: z.string('Send the refresh token.') });
 
 /** @type {import('../../http/types.js').Routes} */
 export function authRoutes(app, services) {
-  const config = { public: true };
-
   app.post(
     '/auth/email/start',
     {
-      config,
       schema: {
         summary: 'Email a sign-in code',
         body: codeRequest.extend({ email }),
@@ -44,7 +28,6 @@ export function authRoutes(app, services) {
   app.post(
     '/auth/email/verify',
     {
-      config,
       schema: {
         summary: 'Sign in with a code',
         body: codeAnswer.extend({ email }),
@@ -60,7 +43,6 @@ export function authRoutes(app, services) {
   app.post(
     '/auth/refresh',
     {
-      config,
       schema: { summary: 'Rotate the tokens', body: refresh, response: { 200: replies.tokens } },
     },
     ({ body }) => renewSession(services, body.refreshToken),
@@ -69,7 +51,6 @@ export function authRoutes(app, services) {
   app.post(
     '/auth/signout',
     {
-      config,
       schema: {
         summary: 'End this sign-in, named by the refresh token or the Authorization header',
         body: refresh.partial().nullish(),
@@ -81,15 +62,6 @@ export function authRoutes(app, services) {
         ? await findSessionId(services, request.body.refreshToken)
         : (await authenticate(services, bearerToken(request))).sessionId;
       if (sessionId) await endSession(services, sessionId);
-      return reply.code(204).send();
-    },
-  );
-
-  app.delete(
-    '/me',
-    { schema: { summary: 'Erase my account', body: deleteConfirmation, response: noContent } },
-    async ({ member }, reply) => {
-      await deleteAccount(services, member.userId);
       return reply.code(204).send();
     },
   );

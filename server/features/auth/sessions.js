@@ -1,9 +1,12 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { unauthorized } from '../../errors.js';
+import { describeUser, suspensionReason } from '../../people/standing.js';
+import { inTransaction } from '../../services/database/transaction.js';
 import { signAccessToken } from './accessTokens.js';
 
 /** @import { Tokens } from '../../../src/utils/rules/schemas/replies.js' */
 /** @import { Database } from '../../services/database/database.js' */
+/** @import { Transaction } from '../../services/database/transaction.js' */
 /** @import { Services } from '../../services/services.js' */
 
 const IDLE_LIFETIME_MS = 90 * 24 * 60 * 60_000;
@@ -15,28 +18,28 @@ const hashToken = (token) => createHash('sha256').update(token).digest('base64ur
 const idleCutoff = ({ clock }) => new Date(clock().getTime() - IDLE_LIFETIME_MS);
 
 /**
- * @param {Services} services
- * @param {Database} trx
+ * @param {Transaction} tx
  * @param {{sessionId: string, userId: string, parentHash: string | null}} session
  * @returns {Promise<Tokens>}
  */
-async function issueTokens(services, trx, { sessionId, userId, parentHash }) {
+async function issueTokens(tx, { sessionId, userId, parentHash }) {
   const refreshToken = randomBytes(32).toString('base64url');
-  await trx
+  await tx.db
     .insertInto('refreshTokens')
-    .values({ hash: hashToken(refreshToken), sessionId, parentHash, createdAt: services.clock() })
+    .values({ hash: hashToken(refreshToken), sessionId, parentHash, createdAt: tx.clock() })
     .execute();
-  const profile = await trx
-    .selectFrom('profiles')
-    .select('userId')
-    .where('userId', '=', userId)
-    .executeTakeFirst();
+  const { suspendedFor, profileId } = await tx.db
+    .selectFrom('users')
+    .leftJoin('profiles', 'profiles.userId', 'users.id')
+    .select([suspensionReason.as('suspendedFor'), 'profiles.userId as profileId'])
+    .where('users.id', '=', userId)
+    .executeTakeFirstOrThrow();
   return {
-    accessToken: await signAccessToken(services, sessionId),
-    expiresIn: services.accessTokens.seconds,
+    accessToken: await signAccessToken(tx, sessionId),
+    expiresIn: tx.accessTokens.seconds,
     refreshToken,
-    user: { id: userId, status: 'active' },
-    hasProfile: Boolean(profile),
+    user: describeUser(userId, suspendedFor),
+    hasProfile: profileId !== null,
   };
 }
 
@@ -46,20 +49,20 @@ async function issueTokens(services, trx, { sessionId, userId, parentHash }) {
  * @param {string} email
  */
 export const startSession = (services, email) =>
-  services.db.transaction().execute(async (trx) => {
+  inTransaction(services, async (tx) => {
     const now = services.clock();
-    const user = await trx
+    const user = await tx.db
       .insertInto('users')
       .values({ email, createdAt: now })
       .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
       .returning('id')
       .executeTakeFirstOrThrow();
-    const session = await trx
+    const session = await tx.db
       .insertInto('sessions')
       .values({ userId: user.id, renewedAt: now })
       .returning('id')
       .executeTakeFirstOrThrow();
-    return issueTokens(services, trx, { sessionId: session.id, userId: user.id, parentHash: null });
+    return issueTokens(tx, { sessionId: session.id, userId: user.id, parentHash: null });
   });
 
 /**
@@ -80,22 +83,22 @@ const selectByToken = (db, refreshToken) =>
  * @param {string} refreshToken
  */
 export async function renewSession(services, refreshToken) {
-  const outcome = await services.db.transaction().execute(async (trx) => {
-    const found = await selectByToken(trx, refreshToken).forUpdate('sessions').executeTakeFirst();
+  const outcome = await inTransaction(services, async (tx) => {
+    const found = await selectByToken(tx.db, refreshToken).forUpdate('sessions').executeTakeFirst();
     if (!found) throw unauthorized();
 
     const { hash, parentHash, sessionId, userId, lastUsedHash, renewedAt } = found;
     const isCurrent = lastUsedHash === hash || lastUsedHash === parentHash;
     if (!isCurrent || renewedAt < idleCutoff(services)) return { sessionId };
 
-    await trx
+    await tx.db
       .updateTable('sessions')
       .set({ lastUsedHash: hash, renewedAt: services.clock() })
       .where('id', '=', sessionId)
       .execute();
     return {
       sessionId,
-      tokens: await issueTokens(services, trx, { sessionId, userId, parentHash: hash }),
+      tokens: await issueTokens(tx, { sessionId, userId, parentHash: hash }),
     };
   });
 

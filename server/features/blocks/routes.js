@@ -1,4 +1,5 @@
 import { noContent, otherMember } from '../../http/schemas.js';
+import { inTransaction } from '../../services/database/transaction.js';
 import { block } from './block.js';
 
 /** @type {import('../../http/types.js').Routes} */
@@ -13,7 +14,9 @@ export function blockRoutes(app, services) {
       },
     },
     async ({ member, body }, reply) => {
-      await block(services, { fromId: member.userId, toId: body.userId });
+      await inTransaction(services, (tx) =>
+        block(tx, { fromId: member.userId, toId: body.userId }),
+      );
       return reply.code(204).send();
     },
   );

@@ -1,6 +1,6 @@
 import { outgoingMessage, readMark } from '../../../src/utils/rules/schemas/chat.js';
 import { id } from '../../http/schemas.js';
-import { countUnread } from './matches.js';
+import { countUnread } from '../../people/matches.js';
 import { markRead, storeMessage } from './messages.js';
 
 /** @import { Socket } from 'socket.io' */

@@ -1,7 +1,7 @@
 import { CompiledQuery, sql } from 'kysely';
 import { codeOf, notFound } from '../../errors.js';
+import { activeMatchesOf, involves } from '../../people/matches.js';
 import { UNIQUE_VIOLATION } from '../../services/database/database.js';
-import { activeMatchesOf, involves } from './matches.js';
 
 /** @import { OutgoingMessage } from '../../../src/utils/rules/schemas/chat.js' */
 /** @import { MessagePage } from '../../../src/utils/rules/schemas/replies.js' */

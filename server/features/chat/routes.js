@@ -3,7 +3,9 @@ import { sequenceNumber } from '../../../src/utils/rules/schemas/chat.js';
 import * as replies from '../../../src/utils/rules/schemas/replies.js';
 import { notFound } from '../../errors.js';
 import { id, noContent, pageQuery } from '../../http/schemas.js';
-import { readMatch, readMatchPage, unmatch } from './matches.js';
+import { endMatches } from '../../people/endMatches.js';
+import { readMatch, readMatchPage } from '../../people/matches.js';
+import { inTransaction } from '../../services/database/transaction.js';
 import { readMessages } from './messages.js';
 
 const params = z.object({ id });
@@ -37,7 +39,10 @@ export function chatRoutes(app, services) {
     '/matches/:id',
     { schema: { summary: 'Unmatch, for good', params, response: noContent } },
     async (request, reply) => {
-      await unmatch(services, request.member.userId, request.params.id);
+      const ended = await inTransaction(services, (tx) =>
+        endMatches(tx, request.member.userId, { matchId: request.params.id }),
+      );
+      if (ended.length === 0) throw notFound();
       return reply.code(204).send();
     },
   );

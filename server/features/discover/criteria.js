@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import { latestBirthDate } from '../../../src/utils/rules/age.js';
 import { EARTH_RADIUS_KM, boundingBoxes, radians } from '../../../src/utils/rules/distance.js';
+import { GROUP_NAMES, admittedCodes } from '../../../src/utils/rules/identities.js';
 import { admittedIntents } from '../../../src/utils/rules/intent.js';
 import { LIMITS } from '../../../src/utils/rules/limits.js';
-import { IDENTITY_GROUPS } from '../../../src/utils/rules/vocabulary.js';
 
 /** @import { Position } from '../../../src/utils/rules/distance.js' */
 /** @import { Filters } from '../../../src/utils/rules/schemas/filters.js' */
-/** @import { Intent } from '../../../src/utils/rules/vocabulary.js' */
+/** @import { Intent } from '../../../src/utils/rules/intent.js' */
 
 /**
  * @param {Position} centre
@@ -38,8 +38,9 @@ export function criteria(searcher, filters, now) {
   const tests = [sql`intent = any(${admittedIntents(searcher.intent, filters.intents)})`];
 
   // They share an entry with each list that I filled in.
-  for (const group of IDENTITY_GROUPS) {
-    if (filters[group].length > 0) tests.push(sql`${sql.ref(group)} && ${filters[group]}`);
+  for (const group of GROUP_NAMES) {
+    if (filters[group].length > 0)
+      tests.push(sql`${sql.ref(group)} && ${admittedCodes(group, filters[group])}`);
   }
 
   // Their age is in my range, whose top means "and over".

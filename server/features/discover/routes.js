@@ -1,4 +1,4 @@
-import { filters } from '../../../src/utils/rules/schemas/filters.js';
+import { filterChanges, filters } from '../../../src/utils/rules/schemas/filters.js';
 import * as replies from '../../../src/utils/rules/schemas/replies.js';
 import { pageQuery } from '../../http/schemas.js';
 import { readProfilePage } from '../../people/publicProfile.js';
@@ -15,11 +15,8 @@ export function discoverRoutes(app, services) {
 
   app.put(
     '/filters',
-    { schema: { summary: 'Replace my filters', body: filters, response: { 200: filters } } },
-    async ({ member, body }) => {
-      await saveFilters(services.db, member.userId, body);
-      return body;
-    },
+    { schema: { summary: 'Replace my filters', body: filterChanges, response: { 200: filters } } },
+    ({ member, body }) => saveFilters(services.db, member.userId, body),
   );
 
   app.get(

@@ -1,6 +1,6 @@
-import { DEFAULT_FILTERS } from '../../../src/utils/rules/schemas/filters.js';
+import { DEFAULT_FILTERS } from '../../../src/utils/rules/filters.js';
 
-/** @import { Filters } from '../../../src/utils/rules/schemas/filters.js' */
+/** @import { FilterChanges, Filters } from '../../../src/utils/rules/schemas/filters.js' */
 /** @import { Database } from '../../services/database/database.js' */
 
 /**
@@ -15,11 +15,13 @@ export const readFilters = async (db, userId) =>
 /**
  * @param {Database} db
  * @param {string} userId
- * @param {Filters} filters
+ * @param {FilterChanges} changes
+ * @returns {Promise<Filters>}
  */
-export const saveFilters = (db, userId, filters) =>
+export const saveFilters = (db, userId, changes) =>
   db
     .insertInto('filters')
-    .values({ userId, ...filters })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet(filters))
-    .execute();
+    .values(Object.assign({ userId, ...DEFAULT_FILTERS }, changes))
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(changes))
+    .returningAll()
+    .executeTakeFirstOrThrow();

@@ -45,7 +45,7 @@ export async function searchMembers(
   if (!searcher) throw profileRequired();
 
   const wanted = criteria(searcher, filters, clock());
-  const { remaining, order } = newestFirst('lastActiveAt', 'userId', after);
+  const { remaining, order } = newestFirst('lastActiveAt', 'joinNumber', after);
   // Not me, and nobody I have decided on. A match is always someone I liked.
   const undecided = sql`user_id <> ${viewerId} and user_id not in (
     select to_id from likes where from_id = ${viewerId}
@@ -58,9 +58,9 @@ export async function searchMembers(
    */
   async function firstPassing(candidates, test) {
     const { rows } = await sql`
-      select ${planEachTime} user_id as id, last_active_at as at
+      select ${planEachTime} user_id as id, last_active_at as at, join_number as tie
       from (${candidates}) as profiles
-      where ${test} and ${visibleTo(viewerId)}
+      where ${test} and ${visibleTo(viewerId, clock())}
       order by ${order} limit ${limit}`.execute(db);
     return /** @type {Place[]} */ (rows);
   }

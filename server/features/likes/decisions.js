@@ -1,119 +1,147 @@
 import { sql } from 'kysely';
 import { aimedAtSelf, notFound } from '../../errors.js';
-import { withPairLock } from '../../people/pairLock.js';
+import { announceMatch } from '../../people/matches.js';
+import { lockPair } from '../../people/pairLock.js';
 import { THEM, isLiking, visibleTo } from '../../people/visibility.js';
-import { readMatch } from '../chat/matches.js';
+import { countReceived, isWaitingOn } from './lists.js';
 
-/** @import { Database } from '../../services/database/database.js' */
-/** @import { Services } from '../../services/services.js' */
+/** @import { Transaction } from '../../services/database/transaction.js' */
 
 /** @typedef {{fromId: string, toId: string}} Pair */
 
 /**
- * @param {Database} db
+ * @param {Transaction} tx
  * @param {Pair} pair
  */
-const selectVisible = (db, { fromId, toId }) =>
-  db.selectFrom('profiles').select('userId').where('userId', '=', toId).where(visibleTo(fromId));
+const selectVisible = ({ db, clock }, { fromId, toId }) =>
+  db
+    .selectFrom('profiles')
+    .select('userId')
+    .where('userId', '=', toId)
+    .where(visibleTo(fromId, clock()));
 
 /**
- * @param {Database} trx
+ * @param {Transaction} tx
  * @param {'likes' | 'passes'} table
  * @param {Pair} pair
- * @param {Date} createdAt
+ * @returns {Promise<boolean>} False for a repeat.
  */
-async function record(trx, table, pair, createdAt) {
+async function record(tx, table, pair) {
   if (pair.fromId === pair.toId) throw aimedAtSelf();
-  if (!(await selectVisible(trx, pair).executeTakeFirst())) throw notFound();
-  await trx
+  await lockPair(tx, pair);
+  if (!(await selectVisible(tx, pair).executeTakeFirst())) throw notFound();
+  const added = await tx.db
     .insertInto(table)
-    .values({ ...pair, createdAt })
+    .values({ ...pair, createdAt: tx.clock() })
     .onConflict((conflict) => conflict.doNothing())
-    .execute();
+    .returning('toId')
+    .executeTakeFirst();
+  return Boolean(added);
 }
 
 /**
- * @param {Database} trx
+ * @param {Transaction} tx
  * @param {Pair} pair
+ * @returns {Promise<boolean>} Whether there was one.
  */
-const deletePass = (trx, { fromId, toId }) =>
-  trx.deleteFrom('passes').where('fromId', '=', fromId).where('toId', '=', toId).execute();
+async function deletePass({ db }, { fromId, toId }) {
+  const deleted = await db
+    .deleteFrom('passes')
+    .where('fromId', '=', fromId)
+    .where('toId', '=', toId)
+    .returning('toId')
+    .executeTakeFirst();
+  return Boolean(deleted);
+}
 
 /**
- * @param {Database} trx
+ * @param {Transaction} tx
  * @param {Pair} pair
- * @param {Date} now
- * @returns {Promise<{id: string, isNew: boolean} | undefined>}
+ * @returns {Promise<string | undefined>} The id of their match, new or not.
  */
-async function matchIfMutual(trx, pair, now) {
+async function matchIfMutual(tx, pair) {
   const { fromId, toId } = pair;
-  const mutual = await selectVisible(trx, pair)
+  const mutual = await selectVisible(tx, pair)
     .where(isLiking(fromId, THEM))
     .where(isLiking(THEM, fromId))
     .executeTakeFirst();
   if (!mutual) return undefined;
 
   const [userA, userB] = [fromId, toId].sort();
-  const existing = await trx
+  const existing = await tx.db
     .selectFrom('matches')
     .select('id')
     .where('userA', '=', userA)
     .where('userB', '=', userB)
     .executeTakeFirst();
-  if (existing) return { id: existing.id, isNew: false };
+  if (existing) return existing.id;
 
   await sql`update likes set answered = true
-    where (from_id, to_id) in ((${userA}, ${userB}), (${userB}, ${userA}))`.execute(trx);
-  const { id } = await trx
+    where (from_id, to_id) in ((${userA}, ${userB}), (${userB}, ${userA}))`.execute(tx.db);
+  const now = tx.clock();
+  const { id } = await tx.db
     .insertInto('matches')
     .values({ userA, userB, createdAt: now, activeAt: now })
     .returning('id')
     .executeTakeFirstOrThrow();
-  return { id, isNew: true };
+  tx.afterCommit((services) => announceMatch(services, id));
+  return id;
 }
 
 /**
- * Applies a change that may leave two members liking each other, and tells both of a new match.
- * @param {Services} services
+ * Tells someone of a like, if it has reached their list.
+ * @param {Transaction} tx
  * @param {Pair} pair
- * @param {(trx: Database) => Promise<unknown>} change
  */
-async function changeAndMatch(services, pair, change) {
-  const members = /** @type {[string, string]} */ ([pair.fromId, pair.toId]);
-  const made = await withPairLock(services.db, members, async (trx) => {
-    await change(trx);
-    return matchIfMutual(trx, pair, services.clock());
-  });
-  if (!made) return null;
-
-  const views = await Promise.all(members.map((userId) => readMatch(services, userId, made.id)));
-  if (made.isNew)
-    views.forEach((view, side) => view && services.live.matchMade(members[side], view));
-  return views[0] ?? null;
+async function announceLike(tx, { fromId, toId }) {
+  if (!(await isWaitingOn(tx, toId, fromId))) return;
+  tx.afterCommit(async (services) =>
+    services.live.likeArrived(toId, await countReceived(services, toId)),
+  );
 }
 
 /**
  * Liking someone also takes back a "Not for me".
- * @param {Services} services
+ * @param {Transaction} tx
  * @param {Pair} pair
+ * @returns {Promise<string | undefined>} The id of their match, if they have one.
  */
-export const like = (services, pair) =>
-  changeAndMatch(services, pair, async (trx) => {
-    await record(trx, 'likes', pair, services.clock());
-    await deletePass(trx, pair);
-  });
+export async function like(tx, pair) {
+  const isNew = await record(tx, 'likes', pair);
+  const wasPassed = await deletePass(tx, pair);
+  const matchId = await matchIfMutual(tx, pair);
+  if (!matchId && (isNew || wasPassed)) await announceLike(tx, pair);
+  return matchId;
+}
 
 /**
- * @param {Services} services
+ * A like that has been answered is a match, and stays.
+ * @param {Transaction} tx
  * @param {Pair} pair
  */
-export const pass = ({ db, clock }, pair) =>
-  withPairLock(db, [pair.fromId, pair.toId], (trx) => record(trx, 'passes', pair, clock()));
+export async function withdrawLike(tx, pair) {
+  await lockPair(tx, pair);
+  await tx.db
+    .deleteFrom('likes')
+    .where('fromId', '=', pair.fromId)
+    .where('toId', '=', pair.toId)
+    .where('answered', '=', false)
+    .execute();
+}
+
+/**
+ * @param {Transaction} tx
+ * @param {Pair} pair
+ */
+export const pass = (tx, pair) => record(tx, 'passes', pair);
 
 /**
  * Undoing a pass revives the like it suspended, which may have been answered meanwhile.
- * @param {Services} services
+ * @param {Transaction} tx
  * @param {Pair} pair
  */
-export const undoPass = (services, pair) =>
-  changeAndMatch(services, pair, (trx) => deletePass(trx, pair));
+export async function undoPass(tx, pair) {
+  await lockPair(tx, pair);
+  if ((await deletePass(tx, pair)) && !(await matchIfMutual(tx, pair)))
+    await announceLike(tx, pair);
+}

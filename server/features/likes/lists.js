@@ -1,42 +1,78 @@
+// The members that my likes and passes, and others' likes, put on a list. Filters do not apply.
 import { sql } from 'kysely';
 import { THEM, isLiking, visibleTo } from '../../people/visibility.js';
 import { newestFirst } from '../../services/database/newestFirst.js';
 
 /** @import { Place } from '../../services/cursors.js' */
-/** @import { Database } from '../../services/database/database.js' */
+/** @import { Services } from '../../services/services.js' */
+
+/** Counting stops here, so that a crowd of likes costs no more than this many. */
+const MOST_COUNTED = 100;
+
+/** @param {string} me */
+const notPassedBy = (me) =>
+  sql`not exists (select from passes where from_id = ${me} and to_id = ${THEM})`;
+
+/** Each list's `rows`, and what must `hold` of the member that a row names. */
+const LISTS = {
+  /** @param {string} me */
+  received: (me) => ({
+    rows: sql`select from_id as id, created_at as at from likes where to_id = ${me} and not answered`,
+    holds: sql`${isLiking(THEM, me)} and ${notPassedBy(me)}`,
+  }),
+  /** @param {string} me */
+  sent: (me) => ({
+    rows: sql`select to_id as id, created_at as at from likes where from_id = ${me} and not answered`,
+    holds: notPassedBy(me),
+  }),
+  /** @param {string} me */
+  passed: (me) => ({
+    rows: sql`select to_id as id, created_at as at from passes where from_id = ${me}`,
+    holds: sql`true`,
+  }),
+};
+
+/** @typedef {keyof typeof LISTS} ListName */
 
 /**
- * Members with an unanswered like to or from the viewer, newest like first. Filters do not apply.
- * @param {Database} db
+ * A list's members, newest first.
+ * @param {Pick<Services, 'db' | 'clock'>} services
  * @param {string} viewerId
- * @param {{direction: 'received' | 'sent', after?: Place, limit: number}} page
+ * @param {{list: ListName, after?: Place, limit: number, only?: string}} page
  * @returns {Promise<Place[]>}
  */
-export async function listLikes(db, viewerId, { direction, after, limit }) {
-  const received = direction === 'received';
-  const [mine, theirs] = (received ? ['toId', 'fromId'] : ['fromId', 'toId']).map((column) =>
-    sql.ref(column),
-  );
+export async function listMembers({ db, clock }, viewerId, { list, after, limit, only }) {
+  const { rows, holds } = LISTS[list](viewerId);
   const { remaining, order } = newestFirst('at', 'id', after);
 
-  // The planner expects a few likes each, and would test them all before sorting. Each "offset 0"
+  // The planner expects a few rows each, and would test them all before sorting. Each "offset 0"
   // holds it to testing them in order, so that it stops at a full page.
-  const { rows } = await sql`
+  const found = await sql`
     select id, at from (
-      select * from (
-        select ${theirs} as id, created_at as at from likes where ${mine} = ${viewerId} and not answered
-      ) as unanswered
-      where ${remaining} order by ${order} offset 0
+      select * from (${rows}) as listed
+      where ${only ? sql`id = ${only}` : remaining} order by ${order} offset 0
     ) as newest
     where exists (
-      select from profiles
-      where ${THEM} = newest.id and ${visibleTo(viewerId)}
-        -- The like has not been taken back.
-        and ${received ? isLiking(THEM, viewerId) : isLiking(viewerId, THEM)}
-        -- I have not said "Not for me" to them.
-        and not exists (select from passes where from_id = ${viewerId} and to_id = ${THEM})
+      select from profiles where ${THEM} = newest.id and ${visibleTo(viewerId, clock())} and ${holds}
       offset 0
     )
     order by ${order} limit ${limit}`.execute(db);
-  return /** @type {Place[]} */ (rows);
+  return /** @type {Place[]} */ (found.rows);
 }
+
+/**
+ * How many likes wait for this member's answer.
+ * @param {Services} services
+ * @param {string} userId
+ */
+export const countReceived = async (services, userId) =>
+  (await listMembers(services, userId, { list: 'received', limit: MOST_COUNTED })).length;
+
+/**
+ * Whether a like from `fromId` waits for this member's answer.
+ * @param {Services} services
+ * @param {string} userId
+ * @param {string} fromId
+ */
+export const isWaitingOn = async (services, userId, fromId) =>
+  (await listMembers(services, userId, { list: 'received', limit: 1, only: fromId })).length > 0;

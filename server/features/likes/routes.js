@@ -1,12 +1,34 @@
 import * as z from 'zod';
 import * as replies from '../../../src/utils/rules/schemas/replies.js';
 import { noContent, otherMember, pageQuery } from '../../http/schemas.js';
+import { readMatch } from '../../people/matches.js';
 import { readProfilePage } from '../../people/publicProfile.js';
-import { like, pass, undoPass } from './decisions.js';
-import { listLikes } from './lists.js';
+import { inTransaction } from '../../services/database/transaction.js';
+import { like, pass, undoPass, withdrawLike } from './decisions.js';
+import { countReceived, listMembers } from './lists.js';
+
+/** @import { Transaction } from '../../services/database/transaction.js' */
 
 /** @type {import('../../http/types.js').Routes} */
 export function likeRoutes(app, services) {
+  /**
+   * @template T
+   * @param {(tx: Transaction, pair: import('./decisions.js').Pair) => Promise<T>} decision
+   * @param {{userId: string}} from
+   * @param {{userId: string}} to
+   */
+  const decide = (decision, from, to) =>
+    inTransaction(services, (tx) => decision(tx, { fromId: from.userId, toId: to.userId }));
+
+  /**
+   * @param {import('./lists.js').ListName} list
+   * @param {{member: {userId: string}, query: {cursor?: string}}} request
+   */
+  const readList = (list, { member: { userId }, query: { cursor } }) =>
+    readProfilePage(services, { list, viewerId: userId, cursor }, (after, limit) =>
+      listMembers(services, userId, { list, after, limit }),
+    );
+
   app.post(
     '/likes',
     {
@@ -16,25 +38,39 @@ export function likeRoutes(app, services) {
         response: { 200: z.object({ match: replies.match.nullable() }) },
       },
     },
-    async ({ member, body }) => ({
-      match: await like(services, { fromId: member.userId, toId: body.userId }),
-    }),
+    async ({ member, body }) => {
+      const matchId = await decide(like, member, body);
+      const match = matchId && (await readMatch(services, member.userId, matchId));
+      return { match: match || null };
+    },
   );
 
-  for (const direction of /** @type {const} */ (['received', 'sent'])) {
-    app.get(
-      `/likes/${direction}`,
-      {
-        schema: {
-          summary: `Unanswered likes that I ${direction}, newest first`,
-          querystring: pageQuery,
-          response: { 200: replies.profilePage },
-        },
+  app.get(
+    '/likes/received',
+    {
+      schema: {
+        summary: 'Unanswered likes that I received, newest first',
+        querystring: pageQuery,
+        response: { 200: replies.likePage },
       },
-      ({ member: { userId }, query: { cursor } }) =>
-        readProfilePage(services, { list: direction, viewerId: userId, cursor }, (after, limit) =>
-          listLikes(services.db, userId, { direction, after, limit }),
-        ),
+    },
+    async (request) => {
+      const [page, total] = await Promise.all([
+        readList('received', request),
+        countReceived(services, request.member.userId),
+      ]);
+      return { ...page, total };
+    },
+  );
+
+  for (const [url, list, summary] of /** @type {const} */ ([
+    ['/likes/sent', 'sent', 'Unanswered likes that I sent, newest first'],
+    ['/passes', 'passed', 'Those I said "Not for me" to, newest first'],
+  ])) {
+    app.get(
+      url,
+      { schema: { summary, querystring: pageQuery, response: { 200: replies.profilePage } } },
+      (request) => readList(list, request),
     );
   }
 
@@ -48,17 +84,22 @@ export function likeRoutes(app, services) {
       },
     },
     async ({ member, body }, reply) => {
-      await pass(services, { fromId: member.userId, toId: body.userId });
+      await decide(pass, member, body);
       return reply.code(204).send();
     },
   );
 
-  app.delete(
-    '/passes/:userId',
-    { schema: { summary: 'Undo "Not for me"', params: otherMember, response: noContent } },
-    async ({ member, params }, reply) => {
-      await undoPass(services, { fromId: member.userId, toId: params.userId });
-      return reply.code(204).send();
-    },
-  );
+  for (const [url, decision, summary] of /** @type {const} */ ([
+    ['/likes/:userId', withdrawLike, 'Withdraw a like that has not been answered'],
+    ['/passes/:userId', undoPass, 'Undo "Not for me"'],
+  ])) {
+    app.delete(
+      url,
+      { schema: { summary, params: otherMember, response: noContent } },
+      async ({ member, params }, reply) => {
+        await decide(decision, member, params);
+        return reply.code(204).send();
+      },
+    );
+  }
 }

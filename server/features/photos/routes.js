@@ -49,9 +49,12 @@ export async function photoRoutes(app, services) {
       },
       async (request, reply) => {
         const images = await renderPhoto(await readUpload(request));
-        return reply
-          .code(201)
-          .send(photoLinks(await storePhoto(services, request.member.userId, images)));
+        return reply.code(201).send(
+          photoLinks({
+            id: await storePhoto(services, request.member.userId, images),
+            placeholder: null,
+          }),
+        );
       },
     );
   });

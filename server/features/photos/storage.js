@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { LIMITS } from '../../../src/utils/rules/limits.js';
-import { invalid, notFound } from '../../errors.js';
+import { notFound } from '../../errors.js';
 import { visibleTo } from '../../people/visibility.js';
 
 /** @import { Rendition } from '../../services/photoFiles.js' */
@@ -42,33 +42,11 @@ export async function storePhoto(services, userId, images) {
 }
 
 /**
- * Makes these the member's profile photos, in order. Call it in a transaction.
- * @param {Services} services
- * @param {string} userId
- * @param {string[]} photoIds
- */
-export async function attachPhotos({ db, clock }, userId, photoIds) {
-  const place = sql`array_position(${photoIds}::uuid[], id)`;
-  const { rows } = await sql`
-    update photos set
-      position = ${place} - 1,
-      unattached_at = case when ${place} is null then coalesce(unattached_at, ${clock()}) end
-    where user_id = ${userId}
-    returning position`.execute(db);
-  if (
-    rows.filter((row) => /** @type {{position: number | null}} */ (row).position !== null).length <
-    photoIds.length
-  ) {
-    throw invalid({ photoIds: 'One of these photos is not yours, or has expired. Add it again.' });
-  }
-}
-
-/**
  * @param {Services} services
  * @param {string} viewerId
  * @param {{id: string, rendition: Rendition}} wanted
  */
-export async function readPhoto({ db, photoFiles }, viewerId, { id, rendition }) {
+export async function readPhoto({ db, clock, photoFiles }, viewerId, { id, rendition }) {
   const photo = await db
     .selectFrom('photos')
     .leftJoin('profiles', 'profiles.userId', 'photos.userId')
@@ -77,7 +55,7 @@ export async function readPhoto({ db, photoFiles }, viewerId, { id, rendition })
     .where((eb) =>
       eb.or([
         eb('photos.userId', '=', viewerId),
-        eb.and([eb('photos.position', 'is not', null), visibleTo(viewerId)]),
+        eb.and([eb('photos.position', 'is not', null), visibleTo(viewerId, clock())]),
       ]),
     )
     .executeTakeFirst();

@@ -1,9 +1,12 @@
+import { sql } from 'kysely';
 import { invalid } from '../../errors.js';
-import { SHOWN_COLUMNS, attachedPhotoIds, photoLinks } from '../../people/publicProfile.js';
-import { attachPhotos } from '../photos/storage.js';
+import { startOfHour } from '../../people/activity.js';
+import { SHOWN_COLUMNS, attachedPhotos, photoGrids } from '../../people/publicProfile.js';
+import { arrangePhotos } from '../photos/arrange.js';
 
 /** @import { ProfileInput } from '../../../src/utils/rules/schemas/profile.js' */
 /** @import { Me } from '../../../src/utils/rules/schemas/replies.js' */
+/** @import { Transaction } from '../../services/database/transaction.js' */
 /** @import { Services } from '../../services/services.js' */
 
 /** @typedef {Omit<ProfileInput, 'location'> & {place: ReturnType<import('./place.js').toPlace>}} NewProfile */
@@ -24,7 +27,7 @@ export async function readMe({ db }, userId) {
       'incognito',
       'city',
       'locationUpdatedAt',
-      attachedPhotoIds.as('photoIds'),
+      attachedPhotos.as('attached'),
     ])
     .where('userId', '=', userId)
     .executeTakeFirst();
@@ -32,51 +35,75 @@ export async function readMe({ db }, userId) {
   const user = /** @type {const} */ ({ id: userId, status: 'active' });
   if (!row) return { user, profile: null };
 
-  const { city, locationUpdatedAt, photoIds, ...fields } = row;
+  const { city, locationUpdatedAt, attached, ...fields } = row;
   const source = city === null ? 'device' : 'city';
   return {
     user,
     profile: {
       ...fields,
-      photos: photoIds.map(photoLinks),
+      ...photoGrids(attached),
       location: { source, city, updatedAt: locationUpdatedAt.toISOString() },
     },
   };
 }
 
 /**
- * Safe to repeat. A repeat that leaves out a field, such as `incognito`, does not reset it.
- * @param {Services} services
+ * The driver would send a list as an SQL array.
+ * @param {ProfileInput['prompts']} prompts
+ */
+const promptsColumn = (prompts) =>
+  prompts && sql`${JSON.stringify(prompts)}::text::jsonb`.$castTo();
+
+/**
+ * Changes nothing if the profile exists: a device that lags behind must not overwrite it.
+ * @param {Transaction} tx
  * @param {string} userId
  * @param {NewProfile} profile
  */
-export const createProfile = (services, userId, { photoIds, place, ...fields }) =>
-  services.db.transaction().execute(async (trx) => {
-    const now = services.clock();
-    const values = { ...fields, ...place, locationUpdatedAt: now, lastActiveAt: now };
-    await trx
-      .insertInto('profiles')
-      .values({ userId, ...values })
-      .onConflict((conflict) => conflict.column('userId').doUpdateSet(values))
-      .execute();
-    await attachPhotos({ ...services, db: trx }, userId, photoIds);
-  });
+export async function createProfile(
+  tx,
+  userId,
+  { photoIds, galleryIds, place, prompts, ...fields },
+) {
+  const now = tx.clock();
+  const created = await tx.db
+    .insertInto('profiles')
+    .values({
+      userId,
+      ...fields,
+      ...place,
+      prompts: promptsColumn(prompts),
+      locationUpdatedAt: now,
+      lastActiveAt: startOfHour(now),
+    })
+    .onConflict((conflict) => conflict.column('userId').doNothing())
+    .returning('userId')
+    .executeTakeFirst();
+  if (created) await arrangePhotos(tx, userId, { photoIds, galleryIds });
+}
 
 /**
- * @param {Services} services
+ * @param {Transaction} tx
  * @param {string} userId
  * @param {Partial<NewProfile>} changes
  */
-export const updateProfile = (services, userId, { photoIds, place, ...fields }) =>
-  services.db.transaction().execute(async (trx) => {
-    const now = services.clock();
-    // Always a write: its row lock makes two edits of the photos take turns.
-    const updated = await trx
-      .updateTable('profiles')
-      .set({ ...fields, ...(place && { ...place, locationUpdatedAt: now }), lastActiveAt: now })
-      .where('userId', '=', userId)
-      .returning('userId')
-      .executeTakeFirst();
-    if (!updated) throw profileRequired();
-    if (photoIds) await attachPhotos({ ...services, db: trx }, userId, photoIds);
-  });
+export async function updateProfile(
+  tx,
+  userId,
+  { photoIds, galleryIds, place, prompts, ...fields },
+) {
+  // Always a write: its row lock makes two edits of the photos take turns.
+  const updated = await tx.db
+    .updateTable('profiles')
+    .set((eb) => ({
+      ...fields,
+      ...place,
+      prompts: promptsColumn(prompts),
+      locationUpdatedAt: place ? tx.clock() : eb.ref('locationUpdatedAt'),
+    }))
+    .where('userId', '=', userId)
+    .returning('userId')
+    .executeTakeFirst();
+  if (!updated) throw profileRequired();
+  await arrangePhotos(tx, userId, { photoIds, galleryIds });
+}

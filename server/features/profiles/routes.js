@@ -4,11 +4,17 @@ import { text } from '../../../src/utils/rules/schemas/fields.js';
 import { location, profileInput } from '../../../src/utils/rules/schemas/profile.js';
 import * as replies from '../../../src/utils/rules/schemas/replies.js';
 import { notFound } from '../../errors.js';
-import { noContent, otherMember } from '../../http/schemas.js';
+import { id, noContent, otherMember } from '../../http/schemas.js';
 import { readPublicProfiles } from '../../people/publicProfile.js';
 import { searchCities } from '../../services/cities/cities.js';
+import { inTransaction } from '../../services/database/transaction.js';
 import { createProfile, readMe, updateProfile } from './ownProfile.js';
 import { publicCity, toPlace } from './place.js';
+
+const idList = z
+  .string('Send ids, separated by commas.')
+  .transform((list) => list.split(',').map((given) => given.trim()))
+  .pipe(z.array(id).max(LIMITS.profilesAtOnce, `Send at most ${LIMITS.profilesAtOnce} ids.`));
 
 /** @type {import('../../http/types.js').Routes} */
 export function profileRoutes(app, services) {
@@ -24,16 +30,18 @@ export function profileRoutes(app, services) {
     '/profile',
     {
       schema: {
-        summary: 'Create my profile; safe to repeat',
+        summary: 'Create my profile; if it exists, this changes nothing and returns it',
         body: input,
         response: { 201: replies.me },
       },
     },
     async ({ member, body: { location: where, ...fields } }, reply) => {
-      await createProfile(services, member.userId, {
-        ...fields,
-        place: toPlace(where, 'location'),
-      });
+      await inTransaction(services, (tx) =>
+        createProfile(tx, member.userId, {
+          ...fields,
+          place: toPlace(where, 'location'),
+        }),
+      );
       return reply.code(201).send(await readMe(services, member.userId));
     },
   );
@@ -48,10 +56,12 @@ export function profileRoutes(app, services) {
       },
     },
     async ({ member, body: { location: where, ...fields } }) => {
-      await updateProfile(services, member.userId, {
-        ...fields,
-        place: where && toPlace(where, 'location'),
-      });
+      await inTransaction(services, (tx) =>
+        updateProfile(tx, member.userId, {
+          ...fields,
+          place: where && toPlace(where, 'location'),
+        }),
+      );
       return readMe(services, member.userId);
     },
   );
@@ -60,7 +70,9 @@ export function profileRoutes(app, services) {
     '/location',
     { schema: { summary: 'Set my location', body: location, response: noContent } },
     async ({ member, body }, reply) => {
-      await updateProfile(services, member.userId, { place: toPlace(body) });
+      await inTransaction(services, (tx) =>
+        updateProfile(tx, member.userId, { place: toPlace(body) }),
+      );
       return reply.code(204).send();
     },
   );
@@ -75,6 +87,20 @@ export function profileRoutes(app, services) {
       },
     },
     async ({ query }) => ({ items: searchCities(query.q).map(publicCity) }),
+  );
+
+  app.get(
+    '/profiles',
+    {
+      schema: {
+        summary: 'Those of these members that I may see',
+        querystring: z.object({ ids: idList }),
+        response: { 200: z.object({ items: z.array(replies.publicProfile) }) },
+      },
+    },
+    async ({ member, query }) => ({
+      items: await readPublicProfiles(services, member.userId, query.ids),
+    }),
   );
 
   app.get(

@@ -2,7 +2,8 @@
 
 /** @import { Generated } from 'kysely' */
 /** @import { Filters } from '../../../src/utils/rules/schemas/filters.js' */
-/** @import { AceIdentity, Intent, RomanticIdentity, SexAttitude } from '../../../src/utils/rules/vocabulary.js' */
+/** @import { GroupName, OwnWordsField } from '../../../src/utils/rules/identities.js' */
+/** @import { Intent } from '../../../src/utils/rules/intent.js' */
 
 /** @typedef {{fromId: string, toId: string, createdAt: Date}} Gesture */
 
@@ -13,16 +14,15 @@
  * @property {string} birthDate
  * @property {Generated<string>} bio
  * @property {Intent} intent
- * @property {AceIdentity[]} aceIdentities
- * @property {string | null} aceOther
- * @property {Generated<RomanticIdentity[]>} romanticIdentities
- * @property {Generated<SexAttitude[]>} sexAttitudes
+ * @property {string | null} pronouns
+ * @property {Generated<{code: string, answer: string}[]>} prompts
  * @property {Generated<boolean>} incognito
  * @property {number} lat
  * @property {number} lng
  * @property {string | null} city
  * @property {Date} locationUpdatedAt
  * @property {Date} lastActiveAt
+ * @property {Generated<number>} joinNumber
  */
 
 /**
@@ -39,21 +39,24 @@
  */
 
 /**
- * @typedef {object} Tables
- * @property {{id: Generated<string>, email: string, createdAt: Date}} users
- * @property {{emailHash: string, codeHash: string, expiresAt: Date, triesLeft: number}} signInCodes
- * @property {{id: Generated<string>, userId: string, lastUsedHash: string | null, renewedAt: Date}} sessions
- * @property {{hash: string, sessionId: string, parentHash: string | null, createdAt: Date}} refreshTokens
- * @property {ProfileRow} profiles
+ * @typedef {object} MemberTables
+ * @property {{id: Generated<string>, email: string, mailbox: Generated<Buffer>, createdAt: Date}} users
+ * @property {ProfileRow & Record<GroupName, Generated<string[]>> & Record<OwnWordsField, string | null>} profiles
+ * @property {{userId: string, countsFrom: Date}} activity
  * @property {Filters & {userId: string}} filters
- * @property {{id: Generated<string>, userId: string, position: number | null, unattachedAt: Date | null}} photos
- * @property {{id: string}} discardedPhotos
  * @property {Gesture & {answered: Generated<boolean>}} likes
  * @property {Gesture} passes
- * @property {Gesture} blocks
  * @property {MatchRow} matches
  * @property {Omit<MatchRow, 'userA' | 'userB' | 'unreadA' | 'unreadB'> & {userId: string, otherId: string, unread: number}} matchSides
  * @property {{matchId: string, seq: number, senderId: string, id: string, text: string, sentAt: Date}} messages
+ */
+
+/**
+ * @typedef {MemberTables
+ *   & import('./tables/accounts.js').Tables
+ *   & import('./tables/moderation.js').Tables
+ *   & import('./tables/notifications.js').Tables
+ *   & import('./tables/storage.js').Tables} Tables
  */
 
 export {};

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
-import { notFound } from '../../errors.js';
-import { readPublicProfiles } from '../../people/publicProfile.js';
-import { newestFirst } from '../../services/database/newestFirst.js';
+import { newestFirst } from '../services/database/newestFirst.js';
+import { inTransaction } from '../services/database/transaction.js';
+import { readPublicProfiles } from './publicProfile.js';
 
-/** @import { Match } from '../../../src/utils/rules/schemas/replies.js' */
-/** @import { Database } from '../../services/database/database.js' */
-/** @import { Services } from '../../services/services.js' */
+/** @import { Match } from '../../src/utils/rules/schemas/replies.js' */
+/** @import { Database } from '../services/database/database.js' */
+/** @import { Services } from '../services/services.js' */
 
 /**
  * A member's matches that have not ended. Whatever hides two matched members from each other also
@@ -116,25 +116,21 @@ export async function readMatchPage(services, userId, cursor) {
 export const involves = (userId) => sql`(user_a = ${userId} or user_b = ${userId})`;
 
 /**
- * An update that ends all of a member's matches, unless narrowed.
+ * Tells both members of a match that has been committed, unless it has ended since. The lock makes
+ * an ending wait, so that `match:new`, with its profile, can never follow `match:ended`.
  * @param {Services} services
- * @param {string} userId
- */
-export const endMatchesOf = ({ db, clock }, userId) =>
-  db
-    .updateTable('matches')
-    .set({ endedAt: clock() })
-    .where(involves(userId))
-    .where('endedAt', 'is', null)
-    .returning(['id', 'userA', 'userB']);
-
-/**
- * @param {Services} services
- * @param {string} userId
  * @param {string} matchId
  */
-export async function unmatch(services, userId, matchId) {
-  const ended = await endMatchesOf(services, userId).where('id', '=', matchId).execute();
-  if (ended.length === 0) throw notFound();
-  services.live.matchesEnded(ended);
-}
+export const announceMatch = (services, matchId) =>
+  inTransaction(services, async (tx) => {
+    const sides = await tx.db
+      .selectFrom('matches')
+      .select(['userA', 'userB'])
+      .where('id', '=', matchId)
+      .forShare()
+      .executeTakeFirst();
+    for (const userId of Object.values(sides ?? {})) {
+      const match = await readMatch(tx, userId, matchId);
+      if (match) tx.live.matchMade(userId, match);
+    }
+  });

@@ -1,0 +1,4 @@
+import { accountRoutes } from './routes.js';
+
+/** @type {import('../features.js').Feature} */
+export const feature = { routes: { account: accountRoutes } };

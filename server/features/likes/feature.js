@@ -1,0 +1,4 @@
+import { likeRoutes } from './routes.js';
+
+/** @type {import('../features.js').Feature} */
+export const feature = { routes: { member: likeRoutes } };

@@ -1,0 +1,45 @@
+import { sql } from 'kysely';
+import { invalid } from '../../errors.js';
+
+const GRIDS = /** @type {const} */ ([
+  { field: 'photoIds', kind: 'profile' },
+  { field: 'galleryIds', kind: 'gallery' },
+]);
+
+/**
+ * Fills the member's grids with these photos, in order. A grid that is left out stays as it is.
+ * @param {import('../../services/database/transaction.js').Transaction} tx
+ * @param {string} userId
+ * @param {{photoIds?: string[], galleryIds?: string[]}} grids
+ */
+export async function arrangePhotos({ db, clock }, userId, grids) {
+  const { photoIds, galleryIds } = grids;
+  if (!photoIds && !galleryIds) return;
+  const own = await db
+    .selectFrom('photos')
+    .select(['id', 'kind', 'position'])
+    .where('userId', '=', userId)
+    .forNoKeyUpdate()
+    .execute();
+
+  const shown =
+    photoIds ??
+    own.flatMap(({ id, kind, position }) => (kind === 'profile' && position !== null ? id : []));
+  if (galleryIds?.some((id) => shown.includes(id)))
+    throw invalid({ galleryIds: 'Use each photo once.' });
+
+  for (const { field, kind } of GRIDS) {
+    const ids = grids[field];
+    if (!ids) continue;
+    if (!ids.every((id) => own.some((photo) => photo.id === id)))
+      throw invalid({ [field]: 'One of these photos is not yours, or has expired. Add it again.' });
+
+    const place = sql`array_position(${ids}::uuid[], id)`;
+    await sql`
+      update photos set
+        kind = ${kind},
+        position = ${place} - 1,
+        unattached_at = case when ${place} is null then coalesce(unattached_at, ${clock()}) end
+      where user_id = ${userId} and (kind = ${kind} or ${place} is not null)`.execute(db);
+  }
+}

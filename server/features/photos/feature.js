@@ -1,0 +1,5 @@
+import { photoRoutes } from './routes.js';
+import { purgeUnattachedPhotos } from './storage.js';
+
+/** @type {import('../features.js').Feature} */
+export const feature = { routes: { member: photoRoutes }, sweep: purgeUnattachedPhotos };

@@ -1,0 +1,58 @@
+// Who may call a route follows from the scope that it is added to. Each check runs before a body is read.
+import { notFound, suspended } from '../errors.js';
+import { authenticate, bearerToken } from '../features/auth/accessTokens.js';
+import { isModerator } from '../people/standing.js';
+
+/** @import { FastifyRequest } from 'fastify' */
+/** @import { Services } from '../services/services.js' */
+/** @import { App, Routes } from './types.js' */
+
+/** @typedef {(request: FastifyRequest, services: Services) => Promise<void>} Check */
+
+/** @type {Check} */
+async function isSignedIn(request, services) {
+  request.member = await authenticate(services, bearerToken(request));
+  if (!request.routeOptions.config.unmetered)
+    await services.limits.requests.spend(request.member.userId);
+}
+
+/** @type {Check} */
+async function isNotSuspended({ member: { suspendedFor } }) {
+  if (suspendedFor !== null) throw suspended(suspendedFor);
+}
+
+/** @type {Check} */
+async function moderates({ member }, { config }) {
+  if (!isModerator(config, member.email)) throw notFound();
+}
+
+const CHECKS = {
+  public: [],
+  /** What a suspended member may still do. */
+  account: [isSignedIn],
+  member: [isSignedIn, isNotSuspended],
+  moderator: [isSignedIn, isNotSuspended, moderates],
+};
+
+/** @typedef {keyof typeof CHECKS} Scope */
+
+/**
+ * @param {App} app
+ * @param {Services} services
+ * @param {Partial<Record<Scope, Routes>>[]} routeSets
+ */
+export async function addScopes(app, services, routeSets) {
+  app.decorateRequest('member');
+  for (const name of /** @type {Scope[]} */ (Object.keys(CHECKS))) {
+    await app.register(async (scope) => {
+      scope.addHook(
+        'onRoute',
+        (route) => void (route.config = Object.assign(route.config ?? {}, { scope: name })),
+      );
+      scope.addHook('onRequest', async (request) => {
+        for (const check of CHECKS[name]) await check(request, services);
+      });
+      for (const routes of routeSets) await routes[name]?.(scope, services);
+    });
+  }
+}

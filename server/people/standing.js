@@ -1,0 +1,24 @@
+// How an account stands with the community.
+import { sql } from 'kysely';
+
+/** @import { RawBuilder } from 'kysely' */
+/** @import { Config } from '../config.js' */
+
+/** @type {RawBuilder<string | null>} Why the member in the query's `users` row is suspended, if they are. */
+export const suspensionReason = sql`(select reason from suspensions where mailbox = users.mailbox)`;
+
+/**
+ * @param {string} id
+ * @param {string | null} suspendedFor
+ * @returns {import('../../src/utils/rules/schemas/replies.js').Me['user']}
+ */
+export const describeUser = (id, suspendedFor) => ({
+  id,
+  status: suspendedFor === null ? 'active' : 'suspended',
+});
+
+/**
+ * @param {Config} config
+ * @param {string} email
+ */
+export const isModerator = (config, email) => config.moderators.includes(email);

@@ -1,0 +1,9 @@
+/** @import { Generated } from 'kysely' */
+
+/**
+ * @typedef {object} Tables
+ * @property {{id: Generated<string>, userId: string, kind: Generated<'profile' | 'gallery'>, placeholder: string | null, position: number | null, unattachedAt: Date | null}} photos
+ * @property {{id: string}} discardedPhotos
+ */
+
+export {};
