@@ -1,5 +1,5 @@
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import { fieldErrors } from '../../src/utils/rules/schemas/fields.js';
+import { fieldErrors } from '../../src/utils/rules/fieldErrors.js';
 import { ApiError, codeOf, invalid, notFound, tooLarge } from '../errors.js';
 import { FOREIGN_KEY_VIOLATION } from '../services/database/database.js';
 

@@ -76,3 +76,18 @@ export const countReceived = async (services, userId) =>
  */
 export const isWaitingOn = async (services, userId, fromId) =>
   (await listMembers(services, userId, { list: 'received', limit: 1, only: fromId })).length > 0;
+
+/**
+ * @param {Services} services
+ * @param {string} userId
+ * @param {string[]} ids
+ */
+export async function passedAmong({ db }, userId, ids) {
+  const passes = await db
+    .selectFrom('passes')
+    .select('toId')
+    .where('fromId', '=', userId)
+    .where('toId', '=', sql`any(${ids})`.$castTo())
+    .execute();
+  return passes.map(({ toId }) => toId);
+}

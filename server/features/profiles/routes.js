@@ -8,6 +8,7 @@ import { id, noContent, otherMember } from '../../http/schemas.js';
 import { readPublicProfiles } from '../../people/publicProfile.js';
 import { searchCities } from '../../services/cities/cities.js';
 import { inTransaction } from '../../services/database/transaction.js';
+import { passedAmong } from '../likes/lists.js';
 import { createProfile, readMe, updateProfile } from './ownProfile.js';
 import { publicCity, toPlace } from './place.js';
 
@@ -95,12 +96,21 @@ export function profileRoutes(app, services) {
       schema: {
         summary: 'Those of these members that I may see',
         querystring: z.object({ ids: idList }),
-        response: { 200: z.object({ items: z.array(replies.publicProfile) }) },
+        response: {
+          200: z.object({
+            items: z.array(replies.publicProfile),
+            passedIds: z
+              .array(z.string())
+              .meta({ description: 'Those that I said "Not for me" to.' }),
+          }),
+        },
       },
     },
-    async ({ member, query }) => ({
-      items: await readPublicProfiles(services, member.userId, query.ids),
-    }),
+    async ({ member: { userId }, query }) => {
+      const items = await readPublicProfiles(services, userId, query.ids);
+      const ids = items.map((profile) => profile.id);
+      return { items, passedIds: await passedAmong(services, userId, ids) };
+    },
   );
 
   app.get(
