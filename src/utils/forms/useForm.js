@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { fieldErrors } from '../rules/fieldErrors';
-import { isSame } from './isSame';
+import { isSame } from '../rules/isSame';
+
 import { useAction } from './useAction';
 
 /**

@@ -30,9 +30,10 @@ export const oneOf = (codes) => z.enum(codes, `Choose from: ${codes.join(', ')}.
  * A multiple choice. Repeats are dropped.
  * @template {readonly string[]} Codes
  * @param {Codes} codes
+ * @param {typeof oneOf} [codeIn]
  */
-export const someOf = (codes) =>
-  z.array(oneOf(codes), 'Send a list.').overwrite((chosen) => [...new Set(chosen)]);
+export const someOf = (codes, codeIn = oneOf) =>
+  z.array(codeIn(codes), 'Send a list.').overwrite((chosen) => [...new Set(chosen)]);
 
 /** @param {{min: number, max: number}} range */
 export function wholeNumber({ min, max }) {

@@ -58,38 +58,61 @@ const photoList = ({ max }, ifMissing) =>
 
 const NO_PHOTO = 'Add at least one photo.';
 
-const prompts = z
-  .array(
-    z.object(
-      { code: oneOf(Object.keys(PROMPTS)), answer: text(LIMITS.promptAnswer) },
-      'Send a code and an answer.',
-    ),
-    'Send a list.',
-  )
-  .max(LIMITS.prompts.max, `Answer at most ${LIMITS.prompts.max} prompts.`)
-  .refine((all) => areDistinct(all.map(({ code }) => code)), 'Answer each prompt once.');
+/** @typedef {typeof oneOf} CodeCheck */
+
+/** @param {CodeCheck} codeIn */
+const prompts = (codeIn) =>
+  z
+    .array(
+      z.object(
+        { code: codeIn(Object.keys(PROMPTS)), answer: text(LIMITS.promptAnswer) },
+        'Send a code and an answer.',
+      ),
+      'Send a list.',
+    )
+    .max(LIMITS.prompts.max, `Answer at most ${LIMITS.prompts.max} prompts.`)
+    .refine((all) => areDistinct(all.map(({ code }) => code)), 'Answer each prompt once.');
 
 /**
  * Everything a member enters to make a profile.
  * @param {() => Date} clock
+ * @param {CodeCheck} [codeIn] The app lets through codes that only a newer server knows.
  */
-export const profileInput = (clock) =>
+export const profileInput = (clock, codeIn = oneOf) =>
   z.object({
     displayName,
     birthDate: birthDate(clock),
-    intent: oneOf(INTENTS),
+    intent: codeIn(INTENTS),
     ...byGroup(({ terms, isRequired }) => {
-      const chosen = someOf(Object.keys(terms));
+      const chosen = someOf(Object.keys(terms), codeIn);
       return isRequired ? chosen.min(1, 'Choose at least one.') : chosen.optional();
     }),
     ...byOwnWords(() => text(LIMITS.ownWords, tidyName).nullish()),
     pronouns: text(LIMITS.pronouns, tidyName).nullish(),
-    prompts: prompts.optional(),
+    prompts: prompts(codeIn).optional(),
     bio: text(LIMITS.bio).optional(),
     incognito: z.boolean('Send true or false.').optional(),
     photoIds: photoList(LIMITS.photos, NO_PHOTO).min(LIMITS.photos.min, NO_PHOTO),
     galleryIds: photoList(LIMITS.gallery, 'Send a list.').optional(),
     location,
+  });
+
+const formerList = z.array(z.string(), 'Send a list.').optional();
+
+/** For `mergedLists`. */
+export const basedOn = z
+  .object(
+    {
+      ...byGroup(() => formerList),
+      prompts: z.array(z.object({ code: z.string(), answer: z.string() })).optional(),
+      photoIds: formerList,
+      galleryIds: formerList,
+    },
+    'Send the lists as they were.',
+  )
+  .meta({
+    description:
+      'Lists as they were when the edit began. Each is merged with the saved one instead of replacing it.',
   });
 
 /** @typedef {z.infer<ReturnType<typeof profileInput>>} ProfileInput */
