@@ -9,13 +9,16 @@ const UNCOMPILED = [
   'p-limit',
   'yocto-queue',
   'standard-navigation',
+  'thumbhash',
 ];
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   testMatch: ['<rootDir>/tests/phone/*.spec.js'],
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/phone/nativeModules.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/phone/support/nativeModules.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/phone/support/eachFile.js'],
+  resolver: 'react-native-worklets/jest/resolver.js',
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
   moduleNameMapper: {
     // Jest has no phone networking, so Node's stands in and reaches a real server.

@@ -12,6 +12,9 @@ export async function securityHeaders(app) {
         // Chromium counts a photo that is still loading as the page closes as a connection.
         connectSrc: ["'self'", 'blob:'],
         imgSrc: ["'self'", 'blob:', 'data:'],
+        fontSrc: ["'self'"],
+        manifestSrc: ["'self'"],
+        workerSrc: ["'self'"],
         // React Native Web writes its style sheet at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
         baseUri: ["'none'"],

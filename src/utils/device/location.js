@@ -1,15 +1,18 @@
 import { snapToGrid } from '../rules/grid';
-import { geolocation } from './geolocation';
+import { openGeolocation } from './geolocation';
 
 const PERMISSION_DENIED = 1;
 const OPTIONS = { enableHighAccuracy: false, timeout: 15_000, maximumAge: 10 * 60_000 };
 
 /**
- * Asks for permission if need be. The exact position never leaves the device.
+ * The exact position never leaves the device.
+ * @param {{mayPrompt?: boolean}} [options] Whether to ask for permission if need be.
  * @returns {Promise<{position: import('../rules/distance').Position} | {problem: 'denied' | 'failed'}>}
  */
-export const locateDevice = () =>
-  new Promise((resolve) => {
+export async function locateDevice({ mayPrompt = true } = {}) {
+  const geolocation = await openGeolocation({ mayPrompt });
+  if (!geolocation) return { problem: 'denied' };
+  return new Promise((resolve) => {
     geolocation.getCurrentPosition(
       ({ coords }) =>
         resolve({ position: snapToGrid({ lat: coords.latitude, lng: coords.longitude }) }),
@@ -17,3 +20,4 @@ export const locateDevice = () =>
       OPTIONS,
     );
   });
+}

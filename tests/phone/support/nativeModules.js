@@ -1,4 +1,4 @@
-// Stand-ins for native code, from each library where it ships one.
+// Stand-ins for native code, from each library where it ships one. The presets bring Expo's.
 import { readFileSync } from 'node:fs';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -19,6 +19,18 @@ jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(),
   launchCamera: jest.fn(),
 }));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-passkey', () => ({
+  Passkey: { isSupported: jest.fn(() => true), create: jest.fn(), get: jest.fn() },
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('react-native/Libraries/PermissionsAndroid/PermissionsAndroid', () => {
+  const actual = jest.requireActual('react-native/Libraries/PermissionsAndroid/PermissionsAndroid');
+  const asking = { check: jest.fn(async () => false), request: jest.fn(async () => 'granted') };
+  return { __esModule: true, default: Object.assign(actual.default, asking) };
+});
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 // Nothing is laid out here, so lists are told their size.
