@@ -19,7 +19,7 @@ export async function webApp(app) {
       ),
   });
 
-  const options = { config: { public: true }, schema: { hide: true } };
+  const options = { schema: { hide: true } };
   // Screens have addresses under /app, clear of the API's.
   for (const url of ['/', '/app', '/app/*']) {
     app.get(url, options, (_request, reply) => reply.sendFile('index.html'));

@@ -25,6 +25,7 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('react-native-passkey', () => ({
   Passkey: { isSupported: jest.fn(() => true), create: jest.fn(), get: jest.fn() },
 }));
+jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('react-native/Libraries/PermissionsAndroid/PermissionsAndroid', () => {
   const actual = jest.requireActual('react-native/Libraries/PermissionsAndroid/PermissionsAndroid');
