@@ -1,0 +1,4 @@
+import { aboutRoutes } from './routes.js';
+
+/** @type {import('../features.js').Feature} */
+export const feature = { routes: { public: aboutRoutes } };

@@ -1,0 +1,19 @@
+import * as z from 'zod';
+
+const markdown = z.string().meta({ description: 'Markdown.' });
+
+export const about = z
+  .object({
+    version: z.string(),
+    contact: z.string().nullable(),
+    rules: markdown,
+    privacy: markdown,
+    mail: z.boolean().meta({ description: "False if codes are printed in the server's terminal." }),
+    passkeys: z.boolean(),
+    fcm: z.boolean(),
+    webPushKey: z.string().nullable(),
+    invitations: z.boolean().meta({ description: 'Whether making a profile needs one.' }),
+  })
+  .meta({ id: 'About' });
+
+/** @typedef {z.infer<typeof about>} About */
