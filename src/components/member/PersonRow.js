@@ -1,34 +1,46 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { radius, space } from '../../utils/theme/tokens';
+import { themedStyles } from '../../utils/theme/useTheme';
 import { Line } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { Photo } from './Photo';
+import { Photo, thumbOf } from './Photo';
 
 /**
- * A member in a list. `children` go at the row's end.
- * @param {{profile: import('../../utils/rules/schemas/replies').PublicProfile, title: string, detail: string, label?: string, isStrong?: boolean, onPress: () => void, children?: import('react').ReactNode}} props
+ * A member in a list.
+ * @param {object} props
+ * @param {import('../../utils/rules/schemas/replies').PublicProfile} props.profile
+ * @param {string} props.title
+ * @param {string} props.detail
+ * @param {string} [props.label]
+ * @param {'muted' | 'text' | 'danger'} [props.tone] Of the detail.
+ * @param {boolean} [props.isCurrent] It is the one shown beside the list.
+ * @param {unknown} [props.place] As for Touchable.
+ * @param {() => void} props.onPress
+ * @param {import('react').ReactNode} [props.children] They go at the row's end.
  */
 export function PersonRow({
   profile,
   title,
   detail,
   label = `${title}. ${detail}`,
-  isStrong,
-  onPress,
+  tone = 'muted',
+  isCurrent,
   children,
+  ...control
 }) {
+  const styles = useStyles();
   return (
-    <Touchable label={label} onPress={onPress} style={styles.row}>
-      <Photo path={profile.photos[0].thumbUrl} style={styles.photo} />
+    <Touchable label={label} style={[styles.row, isCurrent && styles.current]} {...control}>
+      <Photo {...thumbOf(profile)} style={styles.photo} />
       <View style={styles.words}>
         <Line numberOfLines={1} style={styles.title}>
           {title}
         </Line>
         <Line
           variant="label"
-          color={isStrong ? 'text' : 'muted'}
+          color={tone}
           numberOfLines={2}
-          style={!isStrong && styles.quiet}
+          style={tone === 'muted' && styles.quiet}
         >
           {detail}
         </Line>
@@ -38,16 +50,19 @@ export function PersonRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    marginHorizontal: space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.sm + 2,
+    borderRadius: radius.card,
   },
+  current: { backgroundColor: colors.aceFill },
   photo: { width: 60, borderRadius: radius.pill },
-  words: { flex: 1, gap: 2 },
+  words: { flex: 1, gap: 2, overflow: 'hidden' },
   title: { fontWeight: '600' },
   quiet: { fontWeight: '400' },
-});
+}));

@@ -1,76 +1,80 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { useOnline } from '../ui/contexts';
 import { IconButton } from '../ui/IconButton';
-import { Ban, EllipsisVertical, UserRoundX } from '../ui/icons';
+import { Ban, EllipsisVertical, Flag, UserRoundX } from '../ui/icons';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
-import { Sheet } from '../ui/Sheet';
+import { useSheet } from '../ui/useSheet';
 
-/** @typedef {'menu' | 'unmatch' | 'block' | null} Step */
+const CONSEQUENCES = {
+  Unmatch:
+    'Your chat closes for both of you, and you will not see each other again. This cannot be undone.',
+  Block:
+    'You will not see each other anywhere, and they are not told why. You can unblock them in Settings, but if you had matched, you stay hidden from each other and the chat does not come back.',
+};
 
 /**
- * A header button that leads to Unmatch and Block, each confirmed.
- * @param {{name: string, isAvailable: boolean, onBlock: () => Promise<unknown>, onUnmatch?: () => Promise<unknown>, onDone: () => void}} props
- *   Keep it mounted when the member goes, with `isAvailable` false, so that its sheet can close.
+ * A header button that leads to Report, and to Unmatch and Block, each confirmed.
+ * @param {object} props
+ * @param {string} props.name
+ * @param {boolean} [props.isAvailable] Keep it mounted when the member goes, so that its sheet can close.
+ * @param {() => Promise<boolean>} [props.onUnmatch] Resolves to whether it is known to have worked.
+ * @param {() => Promise<boolean>} [props.onBlock]
+ * @param {() => void} [props.onReport] Called once the sheet has gone, as is `onDone`.
+ * @param {() => void} props.onDone
  */
-export function SafetyMenu({ name, isAvailable, onBlock, onUnmatch, onDone }) {
+export function SafetyMenu({ name, isAvailable = true, onUnmatch, onBlock, onReport, onDone }) {
   const isOnline = useOnline();
-  const [open, setOpen] = useState(/** @type {Step} */ (null));
-  const afterMenu = useRef(/** @type {Step} */ (null));
-  const close = () => setOpen(null);
+  /** @type {ReturnType<typeof useSheet<{name: string, action?: keyof typeof CONSEQUENCES, perform?: () => Promise<boolean>}>>} */
+  const sheet = useSheet();
+  const hasWorked = useRef(false);
+  // The question keeps its name and its action, even if the other person leaves while it is asked.
+  const { name: about = name, action, perform } = sheet.step ?? {};
 
-  /** @param {Step} step */
-  function leaveMenuFor(step) {
-    afterMenu.current = step;
-    close();
-  }
-  const shared = { onClose: close, onDone, disabled: !isOnline };
+  const menu = (
+    <RowGroup>
+      {onUnmatch && (
+        <Row
+          icon={UserRoundX}
+          title="Unmatch"
+          disabled={!isOnline}
+          onPress={() => sheet.open({ name, action: 'Unmatch', perform: onUnmatch })}
+        />
+      )}
+      {onBlock && (
+        <Row
+          icon={Ban}
+          title="Block"
+          isDanger
+          disabled={!isOnline}
+          onPress={() => sheet.open({ name, action: 'Block', perform: onBlock })}
+        />
+      )}
+      {onReport && (
+        <Row icon={Flag} title="Report" isDanger onPress={() => sheet.close(onReport)} />
+      )}
+    </RowGroup>
+  );
 
   return (
     <>
       {isAvailable && (
-        <IconButton icon={EllipsisVertical} label="More options" onPress={() => setOpen('menu')} />
+        <IconButton
+          icon={EllipsisVertical}
+          label="More options"
+          onPress={() => sheet.open({ name })}
+        />
       )}
-      <Sheet
-        title={name}
-        isOpen={open === 'menu'}
-        onClose={() => leaveMenuFor(null)}
-        onClosed={() => setOpen(afterMenu.current)}
-      >
-        <RowGroup>
-          {onUnmatch && (
-            <Row
-              icon={UserRoundX}
-              title="Unmatch"
-              disabled={!isOnline}
-              onPress={() => leaveMenuFor('unmatch')}
-            />
-          )}
-          <Row
-            icon={Ban}
-            title="Block"
-            isDanger
-            disabled={!isOnline}
-            onPress={() => leaveMenuFor('block')}
-          />
-        </RowGroup>
-      </Sheet>
       <ConfirmSheet
-        {...shared}
-        isOpen={open === 'unmatch'}
-        title={`Unmatch ${name}?`}
-        body="Your chat closes for both of you, and you will not see each other again. This cannot be undone."
-        action="Unmatch"
-        perform={onUnmatch}
-      />
-      <ConfirmSheet
-        {...shared}
-        isOpen={open === 'block'}
-        title={`Block ${name}?`}
-        body="You will not see each other anywhere, and any chat closes. They are not told that you blocked them. This cannot be undone."
-        action="Block"
-        perform={onBlock}
+        {...sheet.props}
+        instead={!action && { title: about, children: menu }}
+        title={`${action} ${about}?`}
+        body={action ? CONSEQUENCES[action] : ''}
+        action={action ?? ''}
+        disabled={!isOnline}
+        perform={async () => (hasWorked.current = Boolean(await perform?.()))}
+        onDone={() => hasWorked.current && onDone()}
       />
     </>
   );

@@ -2,12 +2,18 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
-import { clockTime, dayLabel } from '../../utils/format/time';
+import { partsOf } from '../../utils/chat/links';
+import { queueMessage, removeFromOutbox } from '../../utils/chat/outbox';
+import { statusOf, timeOf } from '../../utils/chat/rows';
+import { clockTime } from '../../utils/format/time';
+import { tidyText } from '../../utils/rules/text';
+import { useAppDispatch } from '../../utils/state/hooks';
 import { radius, space } from '../../utils/theme/tokens';
 import { themedStyles } from '../../utils/theme/useTheme';
+import { MessageText } from './MessageText';
 
 /** @import { Unsent } from '../../utils/chat/outbox' */
-/** @import { Message } from '../../utils/rules/schemas/replies' */
+/** @import { MessageRow } from '../../utils/chat/rows' */
 
 const STATUS_LABELS = {
   sent: 'Sent',
@@ -16,53 +22,59 @@ const STATUS_LABELS = {
   refused: 'Could not be sent',
 };
 
-/**
- * @param {Message | Unsent} message
- */
-export const timeOf = (message) => ('sentAt' in message ? message.sentAt : message.writtenAt);
-
-/** @param {{message: Message | Unsent, author: string, isMine: boolean, startsDay: boolean, onRetry: (message: Unsent) => void, onDiscard: (message: Unsent) => void}} props */
-function PlainBubble({ message, author, isMine, startsDay, onRetry, onDiscard }) {
+/** @param {{message: Unsent}} props */
+function Remedies({ message }) {
   const styles = useStyles();
-  const unsent = 'status' in message ? message : undefined;
-  const status = unsent?.status ?? 'sent';
+  const dispatch = useAppDispatch();
+  const discard = () => dispatch(removeFromOutbox(({ id }) => id === message.id));
+  return (
+    // A recycled row's buttons are new ones, as far as a double tap goes.
+    <View key={message.id} style={styles.remedies}>
+      <Button kind="plain" title="Delete" onPress={discard} />
+      {message.status === 'failed' && (
+        <Button kind="plain" title="Retry" onPress={() => dispatch(queueMessage(message))} />
+      )}
+    </View>
+  );
+}
+
+/** @param {Pick<MessageRow, 'message' | 'isMine' | 'endsRun'> & {name: string, onLink: (url: URL) => void}} props */
+function PlainBubble({ message, isMine, endsRun, name, onLink }) {
+  const styles = useStyles();
+  const status = statusOf(message);
   const hasFailed = status === 'failed' || status === 'refused';
-  const isSolid = isMine && !unsent;
+  const isSolid = isMine && status === 'sent';
   const time = clockTime(timeOf(message));
   const caption = isMine ? `${time} · ${STATUS_LABELS[status]}` : time;
+  const text = tidyText(message.text);
+  const parts = partsOf(text);
 
   return (
-    <View style={styles.row}>
-      {startsDay && (
-        <Text variant="caption" color="muted" style={styles.day}>
-          {dayLabel(timeOf(message))}
-        </Text>
-      )}
+    <View style={[styles.row, isMine && styles.onRight, endsRun && styles.runEnd]}>
       <View
-        accessible
+        // As one element, it would hide its links from a phone's screen reader.
+        accessible={!parts.some(({ url }) => url)}
         role="article"
-        aria-label={`${author}: ${message.text}. ${caption}`}
-        style={[styles.bubble, isMine ? styles.mine : styles.theirs, unsent && styles.unsent]}
+        aria-label={`${isMine ? 'You' : name}: ${text}. ${caption}`}
+        style={[
+          styles.bubble,
+          isMine ? styles.mine : styles.theirs,
+          isMine && !isSolid && styles.unsent,
+        ]}
       >
-        <Text selectable color={isSolid ? 'onPrimary' : 'text'}>
-          {message.text}
-        </Text>
+        <MessageText parts={parts} color={isSolid ? 'onPrimary' : 'text'} onLink={onLink} />
+      </View>
+      {endsRun && (
         <Text
+          aria-hidden
           variant="caption"
-          color={isSolid ? 'onPrimary' : hasFailed ? 'danger' : 'muted'}
+          color={hasFailed ? 'danger' : 'muted'}
           style={styles.caption}
         >
           {caption}
         </Text>
-      </View>
-      {unsent && hasFailed && (
-        <View style={styles.actions}>
-          <Button kind="plain" title="Delete" onPress={() => onDiscard(unsent)} />
-          {status === 'failed' && (
-            <Button kind="plain" title="Retry" onPress={() => onRetry(unsent)} />
-          )}
-        </View>
       )}
+      {hasFailed && 'status' in message && <Remedies message={message} />}
     </View>
   );
 }
@@ -70,25 +82,19 @@ function PlainBubble({ message, author, isMine, startsDay, onRetry, onDiscard })
 export const Bubble = memo(PlainBubble);
 
 const useStyles = themedStyles((colors) => ({
-  row: { paddingHorizontal: space.md, paddingVertical: 3 },
-  day: { paddingVertical: space.md, textAlign: 'center', fontWeight: '600' },
+  row: { alignItems: 'flex-start', paddingHorizontal: space.lg, paddingBottom: 3 },
+  onRight: { alignItems: 'flex-end' },
+  runEnd: { paddingBottom: space.md },
   bubble: {
-    maxWidth: '84%',
+    maxWidth: '82%',
+    overflow: 'hidden',
     paddingHorizontal: space.md + 2,
-    paddingVertical: space.sm,
+    paddingVertical: space.sm + 1,
     borderRadius: radius.card,
   },
-  mine: {
-    alignSelf: 'flex-end',
-    borderBottomRightRadius: space.xs,
-    backgroundColor: colors.primary,
-  },
-  theirs: {
-    alignSelf: 'flex-start',
-    borderBottomLeftRadius: space.xs,
-    backgroundColor: colors.sunken,
-  },
+  mine: { borderBottomRightRadius: space.xs + 2, backgroundColor: colors.primary },
+  theirs: { borderBottomLeftRadius: space.xs + 2, backgroundColor: colors.sunken },
   unsent: { backgroundColor: colors.aceFill },
-  caption: { alignSelf: 'flex-end' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  caption: { paddingTop: space.xs, paddingHorizontal: space.xs },
+  remedies: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
 }));

@@ -1,44 +1,28 @@
-import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 import { IconButton } from '../../components/ui/IconButton';
 import { ArrowUp } from '../../components/ui/icons';
 import { Problem } from '../../components/ui/Problem';
 import { typeStyle } from '../../components/ui/Text';
-import { draftKept } from '../../utils/chat/conversations';
-import { sendMessage } from '../../utils/chat/outbox';
-import { messageText } from '../../utils/rules/schemas/chat';
-import { useAppDispatch } from '../../utils/state/hooks';
-import { noticeShown } from '../../utils/state/notices';
+import { draftChanged, problemWith, selectDraft, sendDraft } from '../../utils/chat/drafts';
+import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
 import { TOUCH_TARGET, space } from '../../utils/theme/tokens';
 import { themedStyles, useTheme } from '../../utils/theme/useTheme';
 
 const IME_KEY_CODE = 229;
 
 /**
- * Holds its own text, so that typing redraws nothing else.
- * @param {{matchId: string, draft: string}} props
+ * A chat's message box. Its text is that chat's draft.
+ * @param {{matchId: string, onSent?: () => void, ref?: import('react').Ref<TextInput>}} props
  */
-export function Composer({ matchId, draft }) {
+export function Composer({ matchId, onSent, ref }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
-  const [text, setText] = useState(draft);
-  const { data: sendable, error } = messageText.safeParse(text);
+  const draft = useAppSelector((state) => selectDraft(state, matchId));
+  const problem = problemWith(draft);
 
-  const keepDraft = useEffectEvent(() => dispatch(draftKept({ matchId, text })));
-  useEffect(() => () => void keepDraft(), []);
-
-  function send() {
-    if (!sendable) return;
-    setText('');
-    dispatch(sendMessage(matchId, sendable)).catch(() => {
-      setText((typedSince) => text + typedSince);
-      dispatch(
-        noticeShown('Your message was not sent, because this device is out of storage.', {
-          kind: 'problem',
-        }),
-      );
-    });
+  async function send() {
+    if (await dispatch(sendDraft(matchId))) onSent?.();
   }
 
   /**
@@ -54,19 +38,26 @@ export function Composer({ matchId, draft }) {
 
   return (
     <>
-      <Problem message={text.trim() ? error?.issues[0].message : undefined} />
+      <Problem message={draft.trim() ? problem : undefined} />
       <View style={styles.row}>
         <TextInput
+          ref={ref}
           multiline
           aria-label="Message"
           placeholder="Message"
           placeholderTextColor={colors.muted}
-          value={text}
-          onChangeText={setText}
+          value={draft}
+          onChangeText={(text) => dispatch(draftChanged({ matchId, text }))}
           onKeyPress={Platform.OS === 'web' ? sendOnEnter : undefined}
           style={styles.input}
         />
-        <IconButton isFilled icon={ArrowUp} label="Send" disabled={!sendable} onPress={send} />
+        <IconButton
+          isFilled
+          icon={ArrowUp}
+          label="Send"
+          disabled={Boolean(problem)}
+          onPress={send}
+        />
       </View>
     </>
   );
@@ -89,6 +80,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
     color: colors.text,
     // Phones grow the box with its text unasked.
-    ...Platform.select({ web: { fieldSizing: 'content' } }),
+    ...Platform.select({ web: { fieldSizing: 'content', unicodeBidi: 'plaintext' } }),
   },
 }));

@@ -1,106 +1,95 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
+import { useOnline } from '../../components/ui/contexts';
+import { ArrowDown } from '../../components/ui/icons';
 import { Spinner } from '../../components/ui/Spinner';
-import { queueMessage, removeFromOutbox } from '../../utils/chat/outbox';
-import { ListCell } from '../../utils/device/ListCell';
-import { isSameDay } from '../../utils/format/time';
+import { Text } from '../../components/ui/Text';
+import { useSheet } from '../../components/ui/useSheet';
+import { rowsOf } from '../../utils/chat/rows';
+import { useReading } from '../../utils/chat/useReading';
+import { useToday } from '../../utils/format/useToday';
 import { selectUserId } from '../../utils/state/account';
-import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
+import { useAppSelector } from '../../utils/state/hooks';
 import { space } from '../../utils/theme/tokens';
-import { Bubble, timeOf } from './Bubble';
+import { Bubble } from './Bubble';
+import { LinkSheet } from './LinkSheet';
+import { Day, Gap } from './Markers';
+import { Timeline } from './Timeline';
 
-/** @import { Unsent } from '../../utils/chat/outbox' */
-/** @import { Message } from '../../utils/rules/schemas/replies' */
+/** @import { OpenConversation } from '../../utils/chat/useConversation' */
 
-const ANCHOR = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
-  animateAutoScrollToBottom: false,
-};
+/** @param {{conversation: OpenConversation}} props */
+function Earlier({ conversation: { isLoadingOlder, showOlder } }) {
+  const isOnline = useOnline();
+  return (
+    <View style={styles.earlier}>
+      {!isOnline ? (
+        <Text variant="label" color="muted">
+          Earlier messages need a connection.
+        </Text>
+      ) : isLoadingOlder ? (
+        <Spinner />
+      ) : (
+        <Button kind="plain" title="Load earlier messages" onPress={showOlder} />
+      )}
+    </View>
+  );
+}
 
-/** @param {{conversation: ReturnType<typeof import('../../utils/chat/useConversation').useConversation>, name: string}} props */
-export function MessageList({
-  conversation: { messages, unsent, hasOlder, isLoadingOlder, showOlder },
-  name,
-}) {
-  const dispatch = useAppDispatch();
+/** @param {{matchId: string, conversation: OpenConversation, name: string}} props */
+export function MessageList({ matchId, conversation, name }) {
+  const { messages, unsent, readableTo, hasOlder, onNearOldest } = conversation;
   const userId = useAppSelector(selectUserId);
-  const list = useRef(
-    /** @type {import('@shopify/flash-list').FlashListRef<Message | Unsent> | null} */ (null),
-  );
-
-  /** @type {(message: Message | Unsent) => string | undefined} */
-  const senderOf = useCallback(
-    (message) => ('senderId' in message ? message.senderId : userId),
-    [userId],
-  );
-  // The same before and after it is sent, so that its bubble stays put.
-  /** @type {(message: Message | Unsent) => string} */
-  const keyOf = useCallback((message) => `${senderOf(message)} ${message.id}`, [senderOf]);
-
-  const rows = useMemo(() => {
-    const hasArrived = (/** @type {Unsent} */ { id }) =>
-      messages.some((sent) => sent.id === id && sent.senderId === userId);
-    return [...messages, ...unsent.filter((message) => !hasArrived(message))];
-  }, [messages, unsent, userId]);
+  const today = useToday();
+  const timeline = useRef(/** @type {{showNewest: () => void} | null} */ (null));
+  const rows = useMemo(() => rowsOf(messages, unsent, userId), [messages, unsent, userId]);
+  const { unseen, onShown } = useReading(matchId, messages, readableTo);
+  /** @type {ReturnType<typeof useSheet<URL>>} */
+  const linkSheet = useSheet();
+  // It only sets state, so the first will do, and bubbles stay memoised.
+  const [askAboutLink] = useState(() => linkSheet.open);
 
   // Sending brings the member back to the newest message, however far up they were reading.
-  const newestUnsentId = unsent.at(-1)?.id;
+  const sendingId = unsent.findLast(({ status }) => status === 'sending')?.id;
   useEffect(() => {
-    if (newestUnsentId) list.current?.scrollToEnd({ animated: false });
-  }, [newestUnsentId]);
+    if (sendingId) timeline.current?.showNewest();
+  }, [sendingId]);
 
-  const retry = useCallback(
-    (/** @type {Unsent} */ message) => dispatch(queueMessage(message)),
-    [dispatch],
-  );
-  const discard = useCallback(
-    (/** @type {Unsent} */ message) => dispatch(removeFromOutbox(({ id }) => id === message.id)),
-    [dispatch],
-  );
+  /** @param {import('../../utils/chat/rows').Row} row */
+  function renderRow(row) {
+    if (row.kind === 'day') return <Day at={row.at} today={today} />;
+    if (row.kind === 'gap') return <Gap count={row.count} />;
+    const { message, isMine, endsRun } = row;
+    return <Bubble {...{ message, isMine, endsRun, name }} onLink={askAboutLink} />;
+  }
 
   return (
-    <FlashList
-      ref={list}
-      data={rows}
-      keyExtractor={keyOf}
-      CellRendererComponent={ListCell}
-      renderItem={({ item, index }) => (
-        <Bubble
-          message={item}
-          isMine={senderOf(item) === userId}
-          author={senderOf(item) === userId ? 'You' : name}
-          startsDay={index === 0 ? !hasOlder : !isSameDay(timeOf(item), timeOf(rows[index - 1]))}
-          onRetry={retry}
-          onDiscard={discard}
-        />
+    <View style={styles.fill}>
+      <Timeline
+        ref={timeline}
+        rows={rows}
+        renderRow={renderRow}
+        header={hasOlder ? <Earlier conversation={conversation} /> : null}
+        onNearOldest={onNearOldest}
+        onShown={onShown}
+      />
+      {unseen > 0 && (
+        <View aria-live="polite" style={styles.cue}>
+          <Button
+            icon={ArrowDown}
+            title={unseen === 1 ? '1 new message' : `${unseen} new messages`}
+            onPress={() => timeline.current?.showNewest()}
+          />
+        </View>
       )}
-      maintainVisibleContentPosition={ANCHOR}
-      onStartReached={showOlder}
-      onStartReachedThreshold={1}
-      keyboardShouldPersistTaps="handled"
-      // On the web any scroll would count as a drag, and take the focus from the message box.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      tabIndex={0}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        hasOlder ? (
-          <View style={styles.older}>
-            {isLoadingOlder ? (
-              <Spinner />
-            ) : (
-              <Button kind="plain" title="Load earlier messages" onPress={showOlder} />
-            )}
-          </View>
-        ) : null
-      }
-    />
+      <LinkSheet url={linkSheet.step} {...linkSheet.props} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: space.sm },
-  older: { minHeight: 64, justifyContent: 'center' },
+  fill: { flex: 1 },
+  earlier: { minHeight: 64, alignItems: 'center', justifyContent: 'center' },
+  cue: { position: 'absolute', bottom: space.md, alignSelf: 'center' },
 });

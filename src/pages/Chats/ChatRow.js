@@ -1,43 +1,70 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { PersonRow } from '../../components/member/PersonRow';
 import { Badge, briefCount } from '../../components/ui/Badge';
 import { Line } from '../../components/ui/Text';
 import { nameOf } from '../../utils/format/profile';
 import { briefTime } from '../../utils/format/time';
-import { space } from '../../utils/theme/tokens';
+import { inline } from '../../utils/format/typed';
+import { radius, space } from '../../utils/theme/tokens';
+import { themedStyles } from '../../utils/theme/useTheme';
 
+/** @import { Unsent } from '../../utils/chat/outbox' */
 /** @import { Match } from '../../utils/rules/schemas/replies' */
 
 const PREVIEW_LENGTH = 120;
 
-/** @param {Match} match */
-function preview({ lastMessage, profile }) {
-  if (!lastMessage) return 'New match. Say hello.';
-  const start = [...lastMessage.text.replace(/\s+/g, ' ')].slice(0, PREVIEW_LENGTH).join('');
-  return lastMessage.senderId === profile.id ? start : `You: ${start}`;
+/** @param {{text: string}} message */
+const startOf = ({ text }) =>
+  inline([...text.replace(/\s+/g, ' ')].slice(0, PREVIEW_LENGTH).join(''));
+
+/**
+ * @param {Match} match
+ * @param {Unsent} [unsent]
+ */
+function preview({ lastMessage, profile }, unsent) {
+  if (unsent) return `${unsent.status === 'sending' ? 'Sending…' : 'Not sent:'} ${startOf(unsent)}`;
+  if (!lastMessage) return '';
+  return `${lastMessage.senderId === profile.id ? '' : 'You: '}${startOf(lastMessage)}`;
 }
 
-/** @param {{match: Match, hasFailed: boolean, onOpen: (match: Match) => void}} props */
-function Row({ match, hasFailed, onOpen }) {
+/** @param {{match: Match, unsent?: Unsent, today: number, place: number, isCurrent: boolean, onOpen: (match: Match) => void}} props */
+function Row({ match, unsent, today, place, isCurrent, onOpen }) {
+  const styles = useStyles();
   const { profile, lastMessage, unreadCount, createdAt } = match;
-  const detail = hasFailed ? 'A message was not sent.' : preview(match);
-  const time = briefTime(lastMessage?.sentAt ?? createdAt);
-  const unread = unreadCount > 0 ? `, ${briefCount(unreadCount)} unread` : '';
+  const hasFailed = unsent !== undefined && unsent.status !== 'sending';
+  const isMyTurn = lastMessage?.senderId === profile.id && !unsent;
+  const detail = preview(match, unsent);
+  const time = briefTime(unsent?.writtenAt ?? lastMessage?.sentAt ?? createdAt, today);
+  const notes = [
+    time,
+    isMyTurn && 'Your turn',
+    unreadCount > 0 && `${briefCount(unreadCount)} unread`,
+  ];
+
   return (
     <PersonRow
       profile={profile}
       title={nameOf(profile)}
       detail={detail}
-      label={`${nameOf(profile)}. ${detail} ${time}${unread}`}
-      isStrong={hasFailed || unreadCount > 0 || !lastMessage}
+      label={`${nameOf(profile)}. ${detail} ${notes.filter(Boolean).join(', ')}`}
+      tone={hasFailed ? 'danger' : unreadCount > 0 ? 'text' : 'muted'}
+      place={place}
+      isCurrent={isCurrent}
       onPress={() => onOpen(match)}
     >
       <View style={styles.end}>
         <Line variant="caption" color="muted" maxScale={1.3}>
           {time}
         </Line>
-        <Badge count={unreadCount} />
+        <View style={styles.marks}>
+          {isMyTurn && (
+            <Line variant="caption" color="warm" maxScale={1.3} style={styles.turn}>
+              Your turn
+            </Line>
+          )}
+          <Badge count={unreadCount} />
+        </View>
       </View>
     </PersonRow>
   );
@@ -45,4 +72,16 @@ function Row({ match, hasFailed, onOpen }) {
 
 export const ChatRow = memo(Row);
 
-const styles = StyleSheet.create({ end: { alignItems: 'flex-end', gap: space.xs } });
+const useStyles = themedStyles((colors) => ({
+  end: { alignItems: 'flex-end', gap: space.xs + 2 },
+  marks: { minHeight: 20, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  turn: {
+    overflow: 'hidden',
+    paddingLeft: space.sm,
+    paddingRight: space.sm - 3,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.warmFill,
+    fontWeight: '600',
+  },
+}));

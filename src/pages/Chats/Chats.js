@@ -1,55 +1,83 @@
-import { useCallback, useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { Header } from '../../components/navigation/Header';
 import { MessageCircle } from '../../components/ui/icons';
-import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
-import { cacheMatch, useMatchesInfiniteQuery } from '../../utils/api/matches';
-import { usePaging, useRefetchOnReturn } from '../../utils/api/queryHooks';
-import { selectOutbox } from '../../utils/chat/outbox';
+import { StateView } from '../../components/ui/StateView';
+import { cacheMatch, selectChats } from '../../utils/api/matches';
 import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
-import { ChatRow } from './ChatRow';
+import { useIsWide } from '../../utils/theme/useIsWide';
+import { themedStyles } from '../../utils/theme/useTheme';
+import { Conversation } from '../Chat/Conversation';
+import { StalledBanner } from '../Chat/StalledBanner';
+import { ChatList } from './ChatList';
 
-/** @import { Match } from '../../utils/rules/schemas/replies' */
+const LIST_WIDTH = 380;
 
-/** @param {{navigation: import('../../utils/navigation/routes').Navigation}} props */
-export function Chats({ navigation }) {
+/**
+ * On a wide window the open chat, which `matchId` names, is beside the list.
+ * @param {{route: {params?: {matchId?: string}}, navigation: import('../../utils/navigation/routes').Navigation}} props
+ */
+export function Chats({ route, navigation }) {
+  const styles = useStyles();
   const dispatch = useAppDispatch();
-  const query = useMatchesInfiniteQuery();
-  useRefetchOnReturn(query.refetch);
-  const matches = useMemo(() => query.data?.pages.flatMap(({ items }) => items), [query.data]);
-  const outbox = useAppSelector(selectOutbox);
+  const isWide = useIsWide();
+  const isFocused = useIsFocused();
+  const hasMatches = useAppSelector((state) => selectChats(state).matches.length > 0);
+  const matchId = route.params?.matchId;
+
+  // The window has narrowed, so the open chat becomes a page of its own.
+  useEffect(() => {
+    if (isWide || !isFocused || !matchId) return;
+    navigation.setParams({ matchId: undefined });
+    navigation.navigate('Chat', { matchId });
+  }, [isWide, isFocused, matchId, navigation]);
 
   const open = useCallback(
-    /** @param {Match} match */
+    /** @param {import('../../utils/rules/schemas/replies').Match} match */
     (match) => {
       dispatch(cacheMatch(match));
-      navigation.navigate('Chat', { matchId: match.id });
+      if (isWide) navigation.setParams({ matchId: match.id });
+      else navigation.navigate('Chat', { matchId: match.id });
     },
-    [dispatch, navigation],
+    [dispatch, isWide, navigation],
   );
 
-  /** @param {Match} match */
-  const hasFailed = ({ id }) =>
-    outbox.some(({ matchId, status }) => matchId === id && status !== 'sending');
+  const header = <Header title="Chats" />;
+  if (!isWide || !(hasMatches || matchId)) {
+    return (
+      <Screen header={header}>
+        <StalledBanner />
+        <ChatList onOpen={open} />
+      </Screen>
+    );
+  }
 
   return (
-    <Screen header={<Header title="Chats" />}>
-      <PagedList
-        items={matches}
-        paging={usePaging(query)}
-        renderItem={({ item }) => (
-          <ChatRow match={item} hasFailed={hasFailed(item)} onOpen={open} />
-        )}
-        empty={{
-          icon: MessageCircle,
-          title: 'No matches yet',
-          body: 'When you and someone like each other, you can chat here.',
-          action: {
-            title: 'Discover people',
-            onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
-          },
-        }}
-      />
-    </Screen>
+    <View style={styles.panes}>
+      <SafeAreaView role="navigation" aria-label="Chats" edges={['top']} style={styles.list}>
+        {header}
+        <ChatList openId={matchId} onOpen={open} />
+      </SafeAreaView>
+      {matchId ? (
+        <Conversation
+          key={matchId}
+          matchId={matchId}
+          onLeave={() => navigation.setParams({ matchId: undefined })}
+        />
+      ) : (
+        <Screen maxWidth="100%">
+          <StalledBanner />
+          <StateView icon={MessageCircle} title="Choose a chat" body="It opens here." />
+        </Screen>
+      )}
+    </View>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.bg },
+  list: { width: LIST_WIDTH, borderRightWidth: 1, borderColor: colors.divider },
+}));

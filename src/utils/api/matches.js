@@ -1,15 +1,20 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { nameOf } from '../format/profile';
-import { asFailure } from '../session/http';
-import { request } from '../session/request';
-import { selectUserId } from '../state/account';
-import { decided, memberGone } from '../state/decisions';
+import { asFailure, reportFailure } from '../session/http';
+import { find, request } from '../session/request';
+import { write } from '../session/write';
+import { matchEnded, matchMade, memberHidden } from '../state/events';
 import { noticeShown } from '../state/notices';
 import { BY_CURSOR, api, pageRequest } from './api';
+import { keepQuery } from './storedQueries';
 
-/** @import { Match, MatchPage, Message, PublicProfile } from '../rules/schemas/replies' */
-/** @import { Thunk } from '../store' */
+/** @import { Match, MatchPage, PublicProfile } from '../rules/schemas/replies' */
+/** @import { State, Thunk } from '../store' */
 
-const matchesApi = api.injectEndpoints({
+/** @param {string} matchId */
+const urlOf = (matchId) => `/matches/${encodeURIComponent(matchId)}`;
+
+export const matchesApi = api.injectEndpoints({
   endpoints: (build) => ({
     matches: build.infiniteQuery({
       infiniteQueryOptions: BY_CURSOR,
@@ -21,7 +26,7 @@ const matchesApi = api.injectEndpoints({
     }),
     match: build.query({
       /** @param {string} matchId */
-      query: (matchId) => ({ url: `/matches/${encodeURIComponent(matchId)}` }),
+      query: (matchId) => ({ url: urlOf(matchId) }),
       /** @param {Match} match */
       transformResponse: (match) => match,
       providesTags: ['Match'],
@@ -31,120 +36,109 @@ const matchesApi = api.injectEndpoints({
 
 export const { useMatchesInfiniteQuery, useMatchQuery } = matchesApi;
 
-const selectMatches = matchesApi.endpoints.matches.select();
+keepQuery(matchesApi.endpoints.matches);
+
+/** The Chats list, as far as it has been loaded. */
+export const selectChats = createSelector(
+  matchesApi.endpoints.matches.select(),
+  ({ data, isLoading }) => ({
+    // A chat that moves up while the list is being paged can come twice.
+    matches: [
+      ...new Map(
+        data?.pages.flatMap(({ items }) => items.map((match) => [match.id, match])),
+      ).values(),
+    ],
+    unreadTotal: data?.pages[0].unreadTotal ?? 0,
+    isWhole: data?.pages.at(-1)?.nextCursor === null,
+    isLoading,
+  }),
+);
+
+/**
+ * @param {State} state
+ * @param {string} matchId
+ * @returns {Match | undefined}
+ */
+export const selectMatch = (state, matchId) =>
+  selectChats(state).matches.find(({ id }) => id === matchId) ??
+  matchesApi.endpoints.match.select(matchId)(state).data;
 
 /** @param {Match} value */
 export const cacheMatch = (value) =>
   matchesApi.util.upsertQueryEntries([{ endpointName: 'match', arg: value.id, value }]);
 
 /**
- * Changes the Chats list in place, which spares a request for every message.
  * @param {string} matchId
- * @param {(match: Match, pages: MatchPage[]) => boolean} patch Returns false if it cannot be sure of the result.
- * @returns {Thunk<void>}
+ * @returns {Thunk<unknown>}
  */
-const patchChats = (matchId, patch) => (dispatch, getState) => {
-  let isExact = false;
-  dispatch(
-    matchesApi.util.updateQueryData('matches', undefined, ({ pages }) => {
-      const match = pages.flatMap(({ items }) => items).find(({ id }) => id === matchId);
-      isExact = match !== undefined && patch(match, pages);
-    }),
-  );
-  // A reply already on its way may predate this change.
-  if (!isExact || selectMatches(getState()).isLoading)
-    dispatch(api.util.invalidateTags(['Matches']));
-};
+export const endMatch = (matchId) => (dispatch, getState) =>
+  dispatch(matchEnded({ matchId, userId: selectMatch(getState(), matchId)?.profile.id }));
+
+export const announceMatch = matchMade;
 
 /**
- * @param {MatchPage[]} pages
- * @param {string} matchId
+ * Tells the outcome in a notice, since with no reply it may not be known for a long time.
+ * @param {import('axios').AxiosRequestConfig} config
+ * @param {{reread: () => Promise<unknown>, onDone: () => void, done: string, failed: string}} how
+ * @returns {Thunk<Promise<boolean>>} False as soon as it has failed or is in doubt.
  */
-function removeFrom(pages, matchId) {
-  for (const page of pages) page.items = page.items.filter(({ id }) => id !== matchId);
-}
-
-/**
- * @param {Message} message
- * @returns {Thunk<void>}
- */
-export const noteLatestMessage = (message) => (dispatch, getState) => {
-  const unread = Number(message.senderId !== selectUserId(getState()));
-  dispatch(
-    patchChats(message.matchId, (match, pages) => {
-      const knownSeq = match.lastMessage?.seq ?? 0;
-      if (message.seq <= knownSeq) return true;
-      removeFrom(pages, match.id);
-      pages[0].items.unshift({
-        ...match,
-        lastMessage: message,
-        unreadCount: match.unreadCount + unread,
-      });
-      pages[0].unreadTotal += unread;
-      return message.seq === knownSeq + 1;
-    }),
-  );
-};
-
-/**
- * @param {{matchId: string, upTo: number}} mark
- * @param {number} unreadTotal
- */
-export const noteRead = ({ matchId, upTo }, unreadTotal) =>
-  patchChats(matchId, (match, pages) => {
-    pages[0].unreadTotal = unreadTotal;
-    if (upTo >= (match.lastMessage?.seq ?? 0)) match.unreadCount = 0;
-    return match.unreadCount === 0;
-  });
-
-/**
- * @param {string} matchId
- * @returns {Thunk<void>}
- */
-export const noteMatchEnded = (matchId) => (dispatch) => {
-  dispatch(
-    patchChats(matchId, (match, pages) => {
-      removeFrom(pages, matchId);
-      pages[0].unreadTotal -= match.unreadCount;
-      return true;
-    }),
-  );
-  dispatch(api.util.invalidateTags(['Profile', 'Match']));
-};
-
-/**
- * @param {Match} match
- * @returns {Thunk<void>}
- */
-export const announceMatch = (match) => (dispatch) => {
-  dispatch(cacheMatch(match));
-  dispatch(decided({ userId: match.profile.id, verdict: 'liked', confirmedAt: Date.now() }));
-  dispatch(
-    noticeShown(`You matched with ${nameOf(match.profile)}.`, { kind: 'match', matchId: match.id }),
-  );
-  dispatch(api.util.invalidateTags(['Matches', 'Likes', 'Profile']));
-};
+const partWith =
+  (config, { reread, onDone, done, failed }) =>
+  (dispatch) =>
+    new Promise((resolve) => {
+      dispatch(write(config, { reread, onUnsure: () => resolve(false) }))
+        // Not found: they got there first.
+        .catch((error) => asFailure(error).status === 404 || Promise.reject(error))
+        .then(
+          () => {
+            onDone();
+            dispatch(noticeShown(done));
+            resolve(true);
+          },
+          (error) => {
+            dispatch(reportFailure(failed, error));
+            resolve(false);
+          },
+        );
+    });
 
 /**
  * @param {Pick<Match, 'id' | 'profile'>} match
- * @returns {Thunk<Promise<void>>}
+ * @returns {Thunk<Promise<boolean>>}
  */
-export const unmatch = (match) => async (dispatch) => {
-  await dispatch(request({ method: 'DELETE', url: `/matches/${match.id}` })).catch((error) => {
-    // They got there first.
-    if (asFailure(error).status !== 404) throw error;
-  });
-  dispatch(noteMatchEnded(match.id));
-  dispatch(noticeShown(`You unmatched ${nameOf(match.profile)}.`));
-};
+export const unmatch =
+  ({ id, profile }) =>
+  (dispatch) =>
+    dispatch(
+      partWith(
+        { method: 'DELETE', url: urlOf(id) },
+        {
+          reread: async () => !(await dispatch(find(urlOf(id)))),
+          onDone: () => dispatch(matchEnded({ matchId: id, userId: profile.id })),
+          done: `You unmatched ${nameOf(profile)}.`,
+          failed: `You are still matched with ${nameOf(profile)}.`,
+        },
+      ),
+    );
 
 /**
  * @param {PublicProfile} profile
- * @returns {Thunk<Promise<void>>}
+ * @returns {Thunk<Promise<boolean>>}
  */
-export const block = (profile) => async (dispatch) => {
-  await dispatch(request({ method: 'POST', url: '/blocks', data: { userId: profile.id } }));
-  dispatch(memberGone(profile.id));
-  dispatch(api.util.invalidateTags(['Matches', 'Match', 'Likes', 'Profile']));
-  dispatch(noticeShown(`You blocked ${nameOf(profile)}.`));
+export const block = (profile) => (dispatch, getState) => {
+  const userId = profile.id;
+  const config = { method: 'POST', url: '/blocks', data: { userId } };
+  return dispatch(
+    partWith(config, {
+      // No read can tell my block from their hiding, which they can undo. Blocking again is harmless.
+      reread: () => dispatch(request(config)).then(() => true),
+      onDone() {
+        const match = selectChats(getState()).matches.find((one) => one.profile.id === userId);
+        if (match) dispatch(matchEnded({ matchId: match.id, userId }));
+        dispatch(memberHidden({ userId }));
+      },
+      done: `You blocked ${nameOf(profile)}.`,
+      failed: `${nameOf(profile)} was not blocked.`,
+    }),
+  );
 };

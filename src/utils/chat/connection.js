@@ -1,89 +1,104 @@
 import { Platform } from 'react-native';
-import { io } from 'socket.io-client';
 import { api } from '../api/api';
-import { announceMatch } from '../api/matches';
-import { SERVER_URL } from '../device/server';
+import { endMatch } from '../api/matches';
+import { checkSuspension } from '../session/suspension';
 import { renewTokens } from '../session/tokens';
 import { checkServer } from '../session/upkeep';
 import { selectAccessToken, selectUserId } from '../state/account';
+import { chatRead, likeReceived, matchMade, messageArrived, reconnected } from '../state/events';
 import { selectIsForeground, selectIsOnline } from '../state/network';
-import { connected } from './conversations';
+import { rereadChats } from './chatsList';
 import { startCourier } from './courier';
-import { endConversation, receiveMessage, settleOutbox } from './history';
+import { restoreDrafts } from './drafts';
+import { stalledChanged } from './link';
 import { restoreOutbox } from './outbox';
+import { holdSocket } from './socket';
+import './latestPages';
 
-const FIRST_RETRY_MS = 250;
-const LONGEST_RETRY_MS = 5_000;
+/** @import { Socket } from 'socket.io-client' */
+/** @import { Store } from '../store' */
+
+const LONGEST_HEAD_START_MS = 3_000;
+
+/** What each of the server's events becomes. @type {Record<string, (payload: any) => any>} */
+const SERVER_EVENTS = {
+  // Events are not kept for us while we are away, so the first connect and every later one catch up.
+  connect: () => reconnected(),
+  'message:new': messageArrived,
+  'chat:read': chatRead,
+  'like:new': likeReceived,
+  'match:new': matchMade,
+  'match:ended': ({ matchId }) => endMatch(matchId),
+};
+
+/**
+ * The socket's script is fetched on first use, so it lets the first screen's requests go first.
+ * @param {Store} store
+ */
+const firstScreenLoaded = ({ dispatch }) =>
+  new Promise((resolve) => {
+    const timer = setTimeout(resolve, LONGEST_HEAD_START_MS);
+    Promise.all(dispatch(api.util.getRunningQueriesThunk()))
+      .then(resolve)
+      .then(() => clearTimeout(timer));
+  });
 
 /**
  * The one owner of the socket. It is open while this member is signed in, the server is reachable
  * and, on a phone, the app is on screen.
- * @param {import('../store').Store} store
+ * @param {Store} store
  * @param {string} userId
  * @returns {() => void} Stops.
  */
 export function startChat(store, userId) {
   const { dispatch, getState } = store;
   const stopper = new AbortController();
-  const outboxRestored = dispatch(restoreOutbox(userId));
-  let offeredToken = '';
-  let retryMs = FIRST_RETRY_MS;
-  let isWanted = false;
-  /** @type {ReturnType<typeof setTimeout> | undefined} */
-  let retry;
+  let isReady = false;
+  /** @type {Socket | undefined} */
+  let socket;
+  /** @type {(() => void) | undefined} */
+  let close;
 
-  // Socket.IO would not retry after a refusal or a dismissal, so every retry is made here.
-  const socket = io(SERVER_URL, {
-    auth: (offer) => offer({ token: (offeredToken = selectAccessToken(getState()) ?? '') }),
-    transports: ['websocket'],
-    autoConnect: false,
-    reconnection: false,
-    forceNew: true,
-    timeout: 10_000,
-  });
+  const liveSocket = () => (socket?.connected ? socket : undefined);
+  const wakeCourier = startCourier(store, liveSocket, { userId, signal: stopper.signal });
 
-  function retrySoon() {
-    clearTimeout(retry);
-    if (!isWanted) return;
-    // Spread out, so that a restarted server does not meet everyone at once.
-    retry = setTimeout(() => socket.connect(), retryMs * (0.5 + Math.random()));
-    retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
-  }
+  const open = () =>
+    holdSocket({
+      token: () => selectAccessToken(getState()) ?? '',
+      onCreated(created) {
+        socket = created.on('connect', wakeCourier);
+        for (const [name, toAction] of Object.entries(SERVER_EVENTS))
+          created.on(name, (payload) => created.connected && dispatch(toAction(payload)));
+      },
+      onFailure(reason, token) {
+        if (reason === 'unauthorized') return dispatch(renewTokens(token));
+        return dispatch(reason === 'suspended' ? checkSuspension() : checkServer());
+      },
+      onStalled(isStalled) {
+        dispatch(stalledChanged(isStalled));
+        // Reading Chats also fetches what is new in each, so messages still arrive, if late.
+        if (isStalled) dispatch(rereadChats());
+      },
+    });
 
   function follow() {
     const state = getState();
     // Stopping here, not when React unmounts, keeps a late event from reaching the next account.
     if (selectUserId(state) !== userId) stopper.abort();
     const isOnScreen = Platform.OS === 'web' || selectIsForeground(state);
-    const wanted = !stopper.signal.aborted && selectIsOnline(state) && isOnScreen;
-    if (wanted === isWanted) return;
-    isWanted = wanted;
-    clearTimeout(retry);
-    if (wanted) socket.connect();
-    else socket.disconnect();
+    const isWanted = isReady && !stopper.signal.aborted && selectIsOnline(state) && isOnScreen;
+    if (isWanted === Boolean(close)) return;
+    close?.();
+    close = isWanted ? open() : undefined;
   }
 
-  socket.on('connect', () => {
-    retryMs = FIRST_RETRY_MS;
-    // Events are not kept for us while we are away, so the first connect and every later one catch up.
-    dispatch(connected());
-    dispatch(api.util.invalidateTags(['Matches', 'Match', 'Likes', 'Profile']));
-    outboxRestored.then(() => dispatch(settleOutbox()));
-  });
-  socket.on('connect_error', async ({ message }) => {
-    await dispatch(message === 'unauthorized' ? renewTokens(offeredToken) : checkServer()).catch(
-      () => {},
-    );
-    if (!socket.connected) retrySoon();
-  });
-  socket.on('disconnect', retrySoon);
-  socket.on('message:new', (message) => dispatch(receiveMessage(message)));
-  socket.on('match:new', (match) => dispatch(announceMatch(match)));
-  socket.on('match:ended', ({ matchId }) => dispatch(endConversation(matchId)));
-
   const unsubscribe = store.subscribe(follow);
-  startCourier(store, socket, { userId, signal: stopper.signal });
-  follow();
+  Promise.allSettled([dispatch(restoreOutbox(userId)), dispatch(restoreDrafts(userId))])
+    .then(() => firstScreenLoaded(store))
+    .then(() => {
+      isReady = true;
+      follow();
+    });
 
   return () => {
     stopper.abort();

@@ -1,109 +1,96 @@
 import { createSlice, original } from '@reduxjs/toolkit';
+import { matchEnded, matchMade, messageArrived } from '../state/events';
+import { addSlice } from '../state/slices';
+import { PAGE_SIZE, merge } from './messages';
 
 /** @import { Message } from '../rules/schemas/replies' */
 
 /**
- * @typedef {object} Conversation A chat that has been opened.
+ * @typedef {object} Conversation
  * @property {Message[]} messages In order of `seq`.
- * @property {number | null} completeTo Nothing is missing from the first message held up to this
- *   one. Null until the first page arrives.
+ * @property {boolean} isLoaded Whether a page has come, and not just what was heard live.
+ * @property {boolean} wasOpened On this device. Until then a match with no messages counts as new.
  * @property {boolean} hasEnded
- * @property {string} draft
+ * @property {number} endings A chat that a suspension ended can come back, and end again.
  */
+/** @typedef {Record<string, Conversation>} Conversations */
 
 /** @type {Conversation} */
-const UNOPENED = { messages: [], completeTo: null, hasEnded: false, draft: '' };
+const UNKNOWN = { messages: [], isLoaded: false, wasOpened: false, hasEnded: false, endings: 0 };
 
-/**
- * @param {Conversation} conversation
- * @param {Message[]} incoming
- */
-function merge(conversation, incoming) {
-  const bySeq = new Map(
-    [...incoming, ...conversation.messages].map((message) => [message.seq, message]),
-  );
-  let { completeTo } = conversation;
-  while (completeTo !== null && bySeq.has(completeTo + 1)) completeTo++;
-  const isUnchanged = bySeq.size === conversation.messages.length;
-  const messages = isUnchanged
-    ? conversation.messages
-    : [...bySeq.values()].sort((a, b) => a.seq - b.seq);
-  return { ...conversation, messages, completeTo };
-}
-
-const initialState = {
-  byMatch: /** @type {Record<string, Conversation | undefined>} */ ({}),
-  /** Read marks waiting to be sent. */
-  readMarks: /** @type {Record<string, number>} */ ({}),
-  /** Goes up on every connect. Open chats then fetch what they missed. */
-  connections: 0,
-};
+const initialState = /** @type {Conversations} */ ({});
 
 /**
  * @template Payload
- * @typedef {import('../store').Reducer<typeof initialState, Payload>} Reducer
+ * @typedef {import('../store').Reducer<Conversations, Payload>} Reducer
  */
+
+/**
+ * Works on the plain conversation, as drafting thousands of messages would cost more than a merge.
+ * @param {Conversations} state
+ * @param {string} matchId
+ * @param {(conversation: Conversation) => Partial<Conversation>} changesTo
+ */
+function change(state, matchId, changesTo) {
+  const conversation = original(state)?.[matchId] ?? UNKNOWN;
+  state[matchId] = { ...conversation, ...changesTo(conversation) };
+}
 
 export const conversationsSlice = createSlice({
   name: 'conversations',
   initialState,
   reducers: {
-    connected(state) {
-      state.connections++;
-    },
     /** @type {Reducer<string>} */
-    conversationOpened(state, { payload: matchId }) {
-      state.byMatch[matchId] ??= UNOPENED;
-    },
-    /** @type {Reducer<{matchId: string, messages: Message[], isLatestPage?: boolean}>} */
-    messagesArrived(state, { payload: { matchId, messages, isLatestPage } }) {
-      // Drafting thousands of messages would cost more than the merge.
-      const conversation = original(state)?.byMatch[matchId];
-      if (!conversation || conversation.hasEnded) return;
-      const start = isLatestPage ? (messages[0]?.seq ?? 1) - 1 : null;
-      const held =
-        start === null
-          ? conversation.messages
-          : conversation.messages.filter(({ seq }) => seq > start);
-      state.byMatch[matchId] = merge(
-        { ...conversation, messages: held, completeTo: start ?? conversation.completeTo },
-        messages,
-      );
-    },
+    chatOpened: (state, { payload }) => change(state, payload, () => ({ wasOpened: true })),
+    /** @type {Reducer<{matchId: string, messages: Message[]}>} */
+    pageArrived: (state, { payload }) =>
+      change(state, payload.matchId, ({ messages }) => ({
+        messages: merge(messages, payload.messages),
+        isLoaded: true,
+        hasEnded: false,
+      })),
     /** @type {Reducer<string>} */
-    conversationEnded(state, { payload: matchId }) {
-      state.byMatch[matchId] = { ...UNOPENED, hasEnded: true };
-    },
-    /** @type {Reducer<{matchId: string, text: string}>} */
-    draftKept(state, { payload: { matchId, text } }) {
-      const conversation = state.byMatch[matchId];
-      if (conversation) conversation.draft = text;
-    },
-    /** @type {Reducer<{matchId: string, upTo: number}>} */
-    markedRead(state, { payload: { matchId, upTo } }) {
-      state.readMarks[matchId] = upTo;
-    },
-    /** @type {Reducer<{matchId: string, upTo: number}>} */
-    readMarkSent(state, { payload: { matchId, upTo } }) {
-      if (state.readMarks[matchId] === upTo) delete state.readMarks[matchId];
+    olderPagesDropped: (state, { payload }) =>
+      change(state, payload, ({ messages }) => ({ messages: messages.slice(-PAGE_SIZE) })),
+    /** @type {Reducer<Conversations>} */
+    conversationsRestored(state, { payload }) {
+      for (const [matchId, stored] of Object.entries(payload)) {
+        if (state[matchId]?.hasEnded) continue;
+        change(state, matchId, ({ messages, isLoaded, wasOpened }) => ({
+          messages: merge(stored.messages, messages),
+          isLoaded: isLoaded || stored.isLoaded,
+          wasOpened: wasOpened || stored.wasOpened,
+        }));
+      }
     },
   },
+  extraReducers: (builder) =>
+    builder
+      .addCase(messageArrived, (state, { payload }) =>
+        change(state, payload.matchId, ({ messages, hasEnded, isLoaded }) =>
+          hasEnded
+            ? {}
+            : { messages: merge(messages, [payload]), isLoaded: isLoaded || payload.seq === 1 },
+        ),
+      )
+      .addCase(matchMade, (state, { payload }) =>
+        change(state, payload.id, () => ({ hasEnded: false })),
+      )
+      .addCase(matchEnded, (state, { payload }) =>
+        change(state, payload.matchId, ({ wasOpened, endings }) => ({
+          ...UNKNOWN,
+          wasOpened,
+          hasEnded: true,
+          endings: endings + 1,
+        })),
+      ),
   selectors: {
+    selectConversations: (state) => state,
     /** @param {string} matchId */
-    selectConversation: (state, matchId) => state.byMatch[matchId] ?? UNOPENED,
-    selectReadMarks: (state) => state.readMarks,
-    selectConnections: (state) => state.connections,
+    selectConversation: (state, matchId) => state[matchId] ?? UNKNOWN,
   },
 });
 
-export const {
-  connected,
-  conversationOpened,
-  messagesArrived,
-  conversationEnded,
-  draftKept,
-  markedRead,
-  readMarkSent,
-} = conversationsSlice.actions;
-export const { selectConversation, selectReadMarks, selectConnections } =
-  conversationsSlice.selectors;
+export const { chatOpened, pageArrived, olderPagesDropped, conversationsRestored } =
+  conversationsSlice.actions;
+export const { selectConversations, selectConversation } = addSlice(conversationsSlice);

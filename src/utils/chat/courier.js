@@ -1,7 +1,7 @@
-import { noteRead } from '../api/matches';
-import { readMarkSent, selectReadMarks } from './conversations';
-import { receiveMessage } from './history';
+import { chatRead, messageArrived } from '../state/events';
+import { selectConversation } from './conversations';
 import { gaveUp, selectOutbox } from './outbox';
+import { readMarkSent, selectReadMarks } from './readMarks';
 
 /** @import { Socket } from 'socket.io-client' */
 /** @import { SendAck } from '../rules/schemas/chat' */
@@ -15,10 +15,11 @@ const PAUSE_MS = 2_000;
  * Carries the outbox and read marks over the socket, one at a time and in order. It emits only
  * while connected, so that Socket.IO never holds a second queue.
  * @param {Store} store
- * @param {Socket} socket
+ * @param {() => Socket | undefined} liveSocket
  * @param {{userId: string, signal: AbortSignal}} owner
+ * @returns {() => unknown} Tells it that the socket has connected.
  */
-export function startCourier({ dispatch, getState, subscribe }, socket, { userId, signal }) {
+export function startCourier({ dispatch, getState, subscribe }, liveSocket, { userId, signal }) {
   let isBusy = false;
   /** @type {ReturnType<typeof setTimeout> | undefined} */
   let deadline;
@@ -32,6 +33,7 @@ export function startCourier({ dispatch, getState, subscribe }, socket, { userId
    * @param {object} payload
    */
   async function ask(event, payload) {
+    const socket = /** @type {Socket} */ (liveSocket());
     const { id: connectionId } = socket;
     const ack = await socket
       .timeout(ACK_TIMEOUT_MS)
@@ -54,7 +56,7 @@ export function startCourier({ dispatch, getState, subscribe }, socket, { userId
     dispatch(
       'error' in ack
         ? gaveUp({ id, status: 'refused' })
-        : receiveMessage({ ...ack, matchId, text, senderId: userId }),
+        : messageArrived({ ...ack, matchId, text, senderId: userId }),
     );
   }
 
@@ -63,13 +65,18 @@ export function startCourier({ dispatch, getState, subscribe }, socket, { userId
     const ack = await ask('message:read', mark);
     if (!ack) return;
     dispatch(readMarkSent(mark));
-    if (!ack.error) dispatch(noteRead(mark, ack.unreadTotal));
+    if (ack.error) return;
+    const { matchId, upTo } = mark;
+    const { length: unreadCount } = selectConversation(getState(), matchId).messages.filter(
+      ({ seq, senderId }) => seq > upTo && senderId !== userId,
+    );
+    dispatch(chatRead({ matchId, unreadCount, unreadTotal: ack.unreadTotal }));
   }
 
   async function work() {
     if (isBusy) return;
     isBusy = true;
-    while (socket.connected && !signal.aborted) {
+    while (liveSocket() && !signal.aborted) {
       const message = sending().find(({ giveUpAt }) => giveUpAt > Date.now());
       const [mark] = Object.entries(selectReadMarks(getState()));
       if (message) await deliver(message);
@@ -96,8 +103,10 @@ export function startCourier({ dispatch, getState, subscribe }, socket, { userId
     watchDeadline();
     work();
   });
+  watchDeadline();
   signal.addEventListener('abort', () => {
     unsubscribe();
     clearTimeout(deadline);
   });
+  return work;
 }

@@ -2,8 +2,13 @@ import { createSlice } from '@reduxjs/toolkit';
 import { randomUUID } from 'expo-crypto';
 import { readStored, removeStored, storedKeys, writeStored } from '../device/storage';
 import { selectUserId } from '../state/account';
+import { matchEnded, messageArrived } from '../state/events';
+import { on } from '../state/listeners';
+import { addSlice } from '../state/slices';
 import { outboxPrefix } from '../state/storageKeys';
+import { pageArrived, selectConversation } from './conversations';
 
+/** @import { Message } from '../rules/schemas/replies' */
 /** @import { Thunk } from '../store' */
 
 const GIVE_UP_MS = 30_000;
@@ -14,6 +19,8 @@ const GIVE_UP_MS = 30_000;
  * @property {string} matchId
  * @property {string} text
  * @property {number} writtenAt
+ * @property {number} [afterSeq] The newest message held when it was written.
+ * @property {number} [beforeSeq] The first message heard after it failed.
  * @property {number} giveUpAt
  * @property {'sending' | 'failed' | 'refused'} status A refused message cannot be retried.
  */
@@ -42,33 +49,42 @@ export const outboxSlice = createSlice({
     /** @type {Reducer<string[]>} */
     dequeued: (outbox, { payload }) => outbox.filter(({ id }) => !payload.includes(id)),
   },
+  extraReducers: (builder) =>
+    builder.addCase(messageArrived, (outbox, { payload: { matchId, seq } }) => {
+      for (const unsent of outbox) {
+        if (unsent.matchId === matchId && unsent.status !== 'sending') unsent.beforeSeq ??= seq;
+      }
+    }),
   selectors: { selectOutbox: (outbox) => outbox },
 });
 
 const { queued, dequeued } = outboxSlice.actions;
 export const { gaveUp } = outboxSlice.actions;
-export const { selectOutbox } = outboxSlice.selectors;
+export const { selectOutbox } = addSlice(outboxSlice);
 
 /**
  * Saves a message to the device, and only then hands it over for sending. Also serves as Retry.
- * @param {Omit<Unsent, 'giveUpAt' | 'status'>} message
+ * @param {{id?: string, matchId: string, text: string}} message
  * @returns {Thunk<Promise<void>>}
  */
-export const queueMessage = (message) => async (dispatch, getState) => {
-  const userId = selectUserId(getState());
-  if (!userId) return;
-  /** @type {Unsent} */
-  const unsent = { ...message, giveUpAt: Date.now() + GIVE_UP_MS, status: 'sending' };
-  await writeStored(outboxPrefix(userId) + unsent.id, unsent);
-  if (selectUserId(getState()) === userId) dispatch(queued([unsent]));
-};
-
-/**
- * @param {string} matchId
- * @param {string} text
- */
-export const sendMessage = (matchId, text) =>
-  queueMessage({ id: randomUUID(), matchId, text, writtenAt: Date.now() });
+export const queueMessage =
+  ({ id = randomUUID(), matchId, text }) =>
+  async (dispatch, getState) => {
+    const userId = selectUserId(getState());
+    if (!userId) return;
+    /** @type {Unsent} */
+    const unsent = {
+      id,
+      matchId,
+      text,
+      writtenAt: Date.now(),
+      afterSeq: selectConversation(getState(), matchId).messages.at(-1)?.seq,
+      giveUpAt: Date.now() + GIVE_UP_MS,
+      status: 'sending',
+    };
+    await writeStored(outboxPrefix(userId) + id, unsent);
+    if (selectUserId(getState()) === userId) dispatch(queued([unsent]));
+  };
 
 /**
  * @param {(message: Unsent) => boolean} isDone
@@ -92,3 +108,16 @@ export const restoreOutbox = (userId) => async (dispatch, getState) => {
   const stored = await Promise.all((await storedKeys(outboxPrefix(userId))).map(readStored));
   if (selectUserId(getState()) === userId) dispatch(queued(stored.filter(Boolean)));
 };
+
+/**
+ * @param {Message[]} messages
+ * @returns {Thunk<Promise<void>>}
+ */
+const removeDelivered = (messages) => (dispatch, getState) => {
+  const mine = messages.filter(({ senderId }) => senderId === selectUserId(getState()));
+  return dispatch(removeFromOutbox((unsent) => mine.some(({ id }) => id === unsent.id)));
+};
+
+on(messageArrived, (message) => removeDelivered([message]));
+on(pageArrived, ({ messages }) => removeDelivered(messages));
+on(matchEnded, ({ matchId }) => removeFromOutbox((unsent) => unsent.matchId === matchId));

@@ -1,36 +1,49 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { asFailure, reportFailure } from '../session/http';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
-import { selectIsForeground, selectIsOnline } from '../state/network';
-import { markedRead, selectConnections, selectConversation } from './conversations';
-import { catchUp, loadOlder } from './history';
+import { selectIsOnline } from '../state/network';
+import { chatOpened, olderPagesDropped, selectConversation } from './conversations';
+import { catchUp, fetchPage } from './history';
+import { selectReconnections } from './link';
+import { gapsIn, merge } from './messages';
 import { selectOutbox } from './outbox';
 
+/** @import { Message } from '../rules/schemas/replies' */
 /** @import { Failure } from '../session/http' */
 
 const RETRY_MS = 3_000;
 
 /**
- * An open chat: keeps it complete, and marks it read while the member can see it.
+ * An open chat, kept complete.
  * @param {string} matchId
+ * @param {Message | null} [lastMessage] As Chats knows it, which offline may be all we have.
  */
-export function useConversation(matchId) {
+export function useConversation(matchId, lastMessage) {
   const dispatch = useAppDispatch();
-  const { messages, completeTo, hasEnded, draft } = useAppSelector((state) =>
-    selectConversation(state, matchId),
-  );
+  const held = useAppSelector((state) => selectConversation(state, matchId));
   const outbox = useAppSelector(selectOutbox);
-  const connections = useAppSelector(selectConnections);
+  const reconnections = useAppSelector(selectReconnections);
   const isOnline = useAppSelector(selectIsOnline);
-  const isForeground = useAppSelector(selectIsForeground);
-  const isFocused = useIsFocused();
+  const { isLoaded, hasEnded } = held;
+
+  const messages = useMemo(
+    () => merge(held.messages, lastMessage && !hasEnded ? [lastMessage] : []),
+    [held.messages, lastMessage, hasEnded],
+  );
+  const unsent = useMemo(
+    () => outbox.filter((message) => message.matchId === matchId),
+    [outbox, matchId],
+  );
+  const firstGap = useMemo(() => gapsIn(messages).at(0)?.after, [messages]);
 
   const [failure, setFailure] = useState(/** @type {Failure | undefined} */ (undefined));
   const [attempts, setAttempts] = useState(0);
-  const [isLoadingOlder, setIsLoadingOlder] = useState(false);
-  const hasGap = completeTo !== null && (messages.at(-1)?.seq ?? 0) > completeTo;
   const retry = () => setAttempts((count) => count + 1);
+
+  useEffect(() => {
+    dispatch(chatOpened(matchId));
+    return () => void dispatch(olderPagesDropped(matchId));
+  }, [dispatch, matchId]);
 
   useEffect(() => {
     let isCurrent = true;
@@ -39,42 +52,43 @@ export function useConversation(matchId) {
       (error) => isCurrent && setFailure({ ...asFailure(error) }),
     );
     return () => void (isCurrent = false);
-  }, [dispatch, matchId, connections, hasGap, attempts]);
+  }, [dispatch, matchId, reconnections, firstGap, hasEnded, attempts]);
 
   useEffect(() => {
     if (!failure || !isOnline) return undefined;
-    const timer = setTimeout(() => setAttempts((count) => count + 1), RETRY_MS);
+    const timer = setTimeout(retry, RETRY_MS);
     return () => clearTimeout(timer);
   }, [failure, isOnline]);
 
-  useEffect(() => {
-    if (isFocused && isForeground && completeTo)
-      dispatch(markedRead({ matchId, upTo: completeTo }));
-  }, [dispatch, matchId, isFocused, isForeground, completeTo]);
-
-  const hasOlder = completeTo !== null && messages[0]?.seq > 1;
+  const [older, setOlder] = useState(/** @type {'idle' | 'loading' | 'failed'} */ ('idle'));
+  const hasOlder = messages[0]?.seq > 1;
   function showOlder() {
-    if (!hasOlder || isLoadingOlder || !isOnline) return;
-    setIsLoadingOlder(true);
-    dispatch(loadOlder(matchId, messages[0].seq))
-      .catch((error) => dispatch(reportFailure('Earlier messages did not load.', error)))
-      .finally(() => setIsLoadingOlder(false));
+    if (!hasOlder || older === 'loading') return;
+    setOlder('loading');
+    dispatch(fetchPage(matchId, messages[0].seq)).then(
+      () => setOlder('idle'),
+      (error) => {
+        setOlder('failed');
+        dispatch(reportFailure('Earlier messages did not load.', error));
+      },
+    );
   }
 
-  const unsent = useMemo(
-    () => outbox.filter((message) => message.matchId === matchId),
-    [outbox, matchId],
-  );
   return {
     messages,
     unsent,
-    draft,
+    /** A read mark covers all before it, so it must stop short of anything missing. */
+    readableTo: isLoaded ? (firstGap ?? Infinity) : 0,
+    isLoaded,
     hasEnded,
-    isLoaded: completeTo !== null,
     failure,
     retry,
     hasOlder,
-    isLoadingOlder,
+    isLoadingOlder: older === 'loading' || (!isLoaded && !failure),
     showOlder,
+    /** Scrolling asks many times a second, so after a failure only the button tries again. */
+    onNearOldest: () => void (older === 'idle' && isLoaded && isOnline && showOlder()),
   };
 }
+
+/** @typedef {ReturnType<typeof useConversation>} OpenConversation */

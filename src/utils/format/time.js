@@ -3,9 +3,12 @@ import moment from 'moment';
 /** @param {string | number} instant */
 export const clockTime = (instant) => moment(instant).format('LT');
 
-/** @param {string | number} instant */
-export const dayLabel = (instant) =>
-  moment(instant).calendar({
+/**
+ * @param {string | number} instant
+ * @param {number} today From `useToday`.
+ */
+export const dayLabel = (instant, today) =>
+  moment(instant).calendar(today, {
     sameDay: '[Today]',
     nextDay: 'LL',
     nextWeek: 'LL',
@@ -16,10 +19,11 @@ export const dayLabel = (instant) =>
 
 /**
  * As short as a list row needs: a time today, then a day, then a date.
- * @param {string} instant
+ * @param {string | number} instant
+ * @param {number} today From `useToday`.
  */
-export const briefTime = (instant) =>
-  moment(instant).calendar({
+export const briefTime = (instant, today) =>
+  moment(instant).calendar(today, {
     sameDay: 'LT',
     nextDay: 'LT',
     nextWeek: 'll',
@@ -27,9 +31,3 @@ export const briefTime = (instant) =>
     lastWeek: 'ddd',
     sameElse: 'll',
   });
-
-/**
- * @param {string | number} a
- * @param {string | number} b
- */
-export const isSameDay = (a, b) => new Date(a).toDateString() === new Date(b).toDateString();

@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+import { Photo, thumbOf } from '../../components/member/Photo';
+import { SafetyMenu } from '../../components/member/SafetyMenu';
+import { Header } from '../../components/navigation/Header';
+import { Heading } from '../../components/ui/Heading';
+import { Touchable } from '../../components/ui/Touchable';
+import { block, unmatch } from '../../utils/api/matches';
+import { nameOf } from '../../utils/format/profile';
+import { useMemberActions } from '../../utils/navigation/useMemberActions';
+import { useAppDispatch } from '../../utils/state/hooks';
+import { TOUCH_TARGET, radius, space } from '../../utils/theme/tokens';
+import { themedStyles } from '../../utils/theme/useTheme';
+
+/** @import { Match } from '../../utils/rules/schemas/replies' */
+
+/** @param {{match: Match}} props */
+function Partner({ match: { id, profile } }) {
+  const styles = useStyles();
+  const { onOpen } = useMemberActions();
+  return (
+    <Touchable
+      label={`${nameOf(profile)}: view profile`}
+      onPress={() => onOpen(profile, id)}
+      style={styles.partner}
+    >
+      <Photo {...thumbOf(profile)} style={styles.photo} />
+      <Heading level={1} maxScale={1.5} numberOfLines={1} style={styles.name}>
+        {nameOf(profile)}
+      </Heading>
+    </Touchable>
+  );
+}
+
+/**
+ * @param {{match?: Match, onBack?: () => void, onReport: () => void, onLeave: () => void}} props
+ *   A chat that has ended has no `match`, and can only be reported.
+ */
+export function ChatHeader({ match, onBack, onReport, onLeave }) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  return (
+    <View style={styles.bar}>
+      <Header isQuiet title={match ? <Partner match={match} /> : 'Chat'} onBack={onBack}>
+        <SafetyMenu
+          name={match ? nameOf(match.profile) : 'This chat'}
+          onUnmatch={match && (() => dispatch(unmatch(match)))}
+          onBlock={match && (() => dispatch(block(match.profile)))}
+          onReport={onReport}
+          onDone={onLeave}
+        />
+      </Header>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { borderBottomWidth: 1, borderColor: colors.divider },
+  partner: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  photo: { width: 40, borderRadius: radius.pill },
+  name: { flex: 1 },
+}));

@@ -1,0 +1,74 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { UserRoundX } from '../../components/ui/icons';
+import { Screen } from '../../components/ui/Screen';
+import { Pending, StateView } from '../../components/ui/StateView';
+import { selectMatch, useMatchQuery } from '../../utils/api/matches';
+import { useRecovery } from '../../utils/api/queryHooks';
+import { chatHidden, chatShown } from '../../utils/chat/newMatches';
+import { useConversation } from '../../utils/chat/useConversation';
+import { nameOf } from '../../utils/format/profile';
+import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
+import { ChatHeader } from './ChatHeader';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import { StalledBanner } from './StalledBanner';
+import { Starter } from './Starter';
+
+/** @param {{matchId: string, onBack?: () => void, onLeave: () => void}} props */
+export function Conversation({ matchId, onBack, onLeave }) {
+  const dispatch = useAppDispatch();
+  /** @type {import('../../utils/navigation/routes').Navigation} */
+  const navigation = useNavigation();
+  const recovery = useRecovery(useMatchQuery(matchId));
+  const match = useAppSelector((state) => selectMatch(state, matchId));
+  const conversation = useConversation(matchId, match?.lastMessage);
+  const { messages, unsent, hasEnded, failure, retry } = conversation;
+  const input = useRef(/** @type {import('react-native').TextInput | null} */ (null));
+  const report = () => navigation.navigate('Report', { matchId });
+
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(chatShown(matchId));
+      return () => void dispatch(chatHidden(matchId));
+    }, [dispatch, matchId]),
+  );
+
+  function body() {
+    if (hasEnded) {
+      return (
+        <StateView
+          icon={UserRoundX}
+          title="This chat has ended"
+          body="If something was wrong, you can still report it for 30 days."
+          action={{ title: 'Back to Chats', onPress: onLeave }}
+          otherAction={{ title: 'Report this chat', onPress: report }}
+        />
+      );
+    }
+    if (messages.length + unsent.length > 0) {
+      const name = match ? nameOf(match.profile) : 'Your match';
+      return <MessageList matchId={matchId} conversation={conversation} name={name} />;
+    }
+    if (match) return <Starter match={match} onQuoted={() => input.current?.focus()} />;
+    return failure ? <Pending failure={failure} retry={retry} /> : <Pending {...recovery} />;
+  }
+
+  return (
+    <Screen
+      maxWidth="100%"
+      header={
+        <ChatHeader
+          match={hasEnded ? undefined : match}
+          onBack={onBack}
+          onReport={report}
+          onLeave={onLeave}
+        />
+      }
+      footer={!hasEnded && <Composer ref={input} matchId={matchId} />}
+    >
+      <StalledBanner />
+      {body()}
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { Linking } from 'react-native';
+import { Button } from '../../components/ui/Button';
+import { ButtonRow } from '../../components/ui/ButtonRow';
+import { ExternalLink } from '../../components/ui/icons';
+import { Sheet } from '../../components/ui/Sheet';
+import { Text } from '../../components/ui/Text';
+import { useAppDispatch } from '../../utils/state/hooks';
+import { noticeShown } from '../../utils/state/notices';
+
+/**
+ * Says where a link leads before it is opened.
+ * @param {{url?: URL} & Pick<import('../../components/ui/Sheet').SheetProps, 'isOpen' | 'onClose'>} props
+ */
+export function LinkSheet({ url, ...sheet }) {
+  const dispatch = useAppDispatch();
+
+  function open() {
+    sheet.onClose();
+    Linking.openURL(String(url)).catch(() =>
+      dispatch(noticeShown('This device could not open the link.', { kind: 'problem' })),
+    );
+  }
+
+  return (
+    <Sheet
+      {...sheet}
+      title="Open this link?"
+      footer={
+        <ButtonRow>
+          <Button kind="outlined" title="Cancel" onPress={sheet.onClose} />
+          <Button icon={ExternalLink} title="Open" onPress={open} />
+        </ButtonRow>
+      }
+    >
+      <Text variant="quote">{url?.host}</Text>
+      <Text color="muted">
+        This site will see your network address, which can show roughly where you are. Open it only
+        if you trust it.
+      </Text>
+    </Sheet>
+  );
+}

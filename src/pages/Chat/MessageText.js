@@ -1,0 +1,29 @@
+import { Platform, StyleSheet, Text } from 'react-native';
+import { TypedText } from '../../components/ui/TypedText';
+
+/** @param {{text: string, onPress: () => void}} props */
+function Link({ text, onPress }) {
+  // With an `href`, a browser would offer ways to open it that skip our question.
+  const enterKey = Platform.OS === 'web' && {
+    /** @param {KeyboardEvent} event */
+    onKeyUp: ({ key }) => key === 'Enter' && onPress(),
+  };
+  return (
+    <Text role="link" onPress={onPress} style={styles.link} {...enterKey}>
+      {text}
+    </Text>
+  );
+}
+
+/** @param {{parts: import('../../utils/chat/links').Part[], color: 'text' | 'onPrimary', onLink: (url: URL) => void}} props */
+export function MessageText({ parts, color, onLink }) {
+  return (
+    <TypedText selectable color={color}>
+      {parts.map(({ text, url }, index) =>
+        url ? <Link key={index} text={text} onPress={() => onLink(url)} /> : text,
+      )}
+    </TypedText>
+  );
+}
+
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });

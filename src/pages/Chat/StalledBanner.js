@@ -1,0 +1,18 @@
+import { Banner } from '../../components/ui/Banner';
+import { useOnline } from '../../components/ui/contexts';
+import { MessageCircleOff } from '../../components/ui/icons';
+import { selectIsStalled } from '../../utils/chat/link';
+import { useAppSelector } from '../../utils/state/hooks';
+
+/** Offline, the screen's own banner says enough. */
+export function StalledBanner() {
+  const isOnline = useOnline();
+  const isStalled = useAppSelector(selectIsStalled);
+  if (!isOnline || !isStalled) return null;
+  return (
+    <Banner
+      icon={MessageCircleOff}
+      text="Chat cannot connect, so messages arrive late and yours cannot be sent. If this lasts, try another network."
+    />
+  );
+}

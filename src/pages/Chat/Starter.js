@@ -1,0 +1,60 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { Photo, thumbOf } from '../../components/member/Photo';
+import { Words } from '../../components/member/Words';
+import { Button } from '../../components/ui/Button';
+import { Heading } from '../../components/ui/Heading';
+import { Quote } from '../../components/ui/icons';
+import { Text } from '../../components/ui/Text';
+import { draftChanged, selectDraft } from '../../utils/chat/drafts';
+import { answersOf, nameOf } from '../../utils/format/profile';
+import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
+import { COLUMN_WIDTH, radius, space } from '../../utils/theme/tokens';
+
+/**
+ * An empty chat, with some of their own words to start from.
+ * @param {{match: import('../../utils/rules/schemas/replies').Match, onQuoted: () => void}} props
+ */
+export function Starter({ match: { id: matchId, profile }, onQuoted }) {
+  const dispatch = useAppDispatch();
+  const draft = useAppSelector((state) => selectDraft(state, matchId));
+  const words = answersOf(profile).at(0);
+
+  function quote() {
+    const line = `“${words?.answer}”\n`;
+    if (!draft.includes(line)) dispatch(draftChanged({ matchId, text: line + draft }));
+    onQuoted();
+  }
+
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.page}
+    >
+      <Photo {...thumbOf(profile)} style={styles.photo} />
+      <Heading style={styles.centred}>{`You matched with ${nameOf(profile)}`}</Heading>
+      <Text color="muted" style={styles.centred}>
+        {words || profile.bio
+          ? 'Say hello, or start from what they wrote.'
+          : 'Say hello, or ask about something on their profile.'}
+      </Text>
+      {words || profile.bio ? <Words {...(words ?? { answer: profile.bio })} /> : null}
+      {words && <Button kind="tonal" icon={Quote} title="Start from this" onPress={quote} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    padding: space.xl,
+  },
+  photo: { width: 112, borderRadius: radius.pill },
+  centred: { textAlign: 'center' },
+});

@@ -1,0 +1,60 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useImperativeHandle, useMemo, useRef } from 'react';
+
+/** @import { Row } from '../../utils/chat/rows' */
+
+/**
+ * @typedef {object} TimelineProps
+ * @property {Row[]} rows Oldest first.
+ * @property {(row: Row) => import('react').ReactElement} renderRow
+ * @property {import('react').ReactElement | null} header Above the oldest row.
+ * @property {() => void} onNearOldest
+ * @property {(rows: Row[]) => void} onShown The rows that are now on screen.
+ * @property {import('react').Ref<{showNewest: () => void}>} ref
+ */
+
+// The list is upside down, so its "top" is the newest row.
+const FOLLOW_NEWEST = { autoscrollToTopThreshold: 48 };
+// A share of the list's height, not of the row's, as a long message can be taller than the screen.
+const ON_SCREEN = { viewAreaCoveragePercentThreshold: 5 };
+
+/** @param {Row} row */
+const keyOf = ({ key }) => key;
+/** @param {Row} row */
+const kindOf = ({ kind }) => kind;
+
+/**
+ * A list that is measured from its newest row, so that adding older rows moves nothing. It follows
+ * new rows while it is at that end, and otherwise keeps its place.
+ * @param {TimelineProps} props
+ */
+export function Timeline({ rows, renderRow, header, onNearOldest, onShown, ref }) {
+  const list = useRef(/** @type {import('@shopify/flash-list').FlashListRef<Row> | null} */ (null));
+  const newestFirst = useMemo(() => [...rows].reverse(), [rows]);
+  useImperativeHandle(ref, () => ({
+    showNewest: () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+  }));
+  // FlashList reports a change of indexes, and a new row can take the place of the last without one.
+  useEffect(() => list.current?.recomputeViewableItems(), [rows]);
+
+  return (
+    <FlashList
+      ref={list}
+      inverted
+      data={newestFirst}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={({ item }) => renderRow(item)}
+      ListFooterComponent={header}
+      maintainVisibleContentPosition={FOLLOW_NEWEST}
+      onEndReached={onNearOldest}
+      onEndReachedThreshold={1}
+      viewabilityConfig={ON_SCREEN}
+      onViewableItemsChanged={({ viewableItems }) =>
+        onShown(viewableItems.flatMap(({ item }) => item ?? []))
+      }
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}

@@ -1,0 +1,87 @@
+// In a browser an inverted list reverses the wheel, the keys and text selection. A reversed column
+// is also measured from its end, and leaves all three alone.
+import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+
+const FOLLOW_WITHIN_PX = 48;
+
+/** @type {import('react').CSSProperties} */
+const SCROLLER = {
+  flex: '1 1 0',
+  display: 'flex',
+  flexDirection: 'column-reverse',
+  overflow: 'hidden auto',
+  overscrollBehavior: 'contain',
+  // Not every browser anchors, so none is left to.
+  overflowAnchor: 'none',
+};
+
+// It holds its row's margins.
+const CELL = { display: 'flow-root' };
+
+/** @param {Element} element */
+const boxOf = (element) => element.getBoundingClientRect();
+
+/** @param {import('./Timeline').TimelineProps} props */
+export function Timeline({ rows, renderRow, header, onNearOldest, onShown, ref }) {
+  const scroller = useRef(/** @type {HTMLDivElement} */ (/** @type {unknown} */ (null)));
+  const list = useRef(/** @type {HTMLDivElement} */ (/** @type {unknown} */ (null)));
+  /** The rows last seen on screen, each with its distance from the list's end. */
+  const anchors = useRef(/** @type {{cell: Element, depth: number}[]} */ ([]));
+  useImperativeHandle(ref, () => ({ showNewest: () => void (scroller.current.scrollTop = 0) }));
+
+  /** @param {Element} cell */
+  const depthOf = (cell) => boxOf(list.current).bottom - boxOf(cell).top;
+
+  function look() {
+    const view = boxOf(scroller.current);
+    if (view.height === 0) return;
+    const cells = [...list.current.children];
+    const last = cells.findLastIndex((cell) => boxOf(cell).top < view.bottom);
+    const first = cells.findLastIndex((cell) => boxOf(cell).bottom <= view.top) + 1;
+    anchors.current = cells.slice(first, last + 1).map((cell) => ({ cell, depth: depthOf(cell) }));
+
+    const isCutOff = last >= 0 && boxOf(cells[last]).bottom > view.bottom + FOLLOW_WITHIN_PX / 2;
+    onShown(rows.slice(first, isCutOff ? last : last + 1));
+    if (view.top - boxOf(list.current).top < view.height) onNearOldest();
+  }
+
+  const keepPlace = useEffectEvent(() => {
+    const anchor = anchors.current.find(({ cell }) => cell.isConnected);
+    const growth = anchor ? depthOf(anchor.cell) - anchor.depth : 0;
+    // `scrollTop` is 0 at the newest row, and negative above. Writing to it would stop a fling.
+    const { scrollTop } = scroller.current;
+    if (Math.abs(growth) >= 1)
+      scroller.current.scrollTop = scrollTop > -FOLLOW_WITHIN_PX ? 0 : scrollTop - growth;
+    look();
+  });
+
+  useLayoutEffect(() => keepPlace(), [rows]);
+  useEffect(() => {
+    const observer = new ResizeObserver(() => keepPlace());
+    observer.observe(scroller.current);
+    observer.observe(list.current);
+    return () => observer.disconnect();
+  }, []);
+
+  return (
+    <div
+      ref={scroller}
+      role="group"
+      aria-label="Messages"
+      tabIndex={0}
+      onScroll={look}
+      style={SCROLLER}
+    >
+      <div>
+        {header}
+        <div ref={list}>
+          {rows.map((row) => (
+            <div key={row.key} style={CELL}>
+              {renderRow(row)}
+            </div>
+          ))}
+        </div>
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,37 @@
+import { PagedList } from '../../components/ui/PagedList';
+import { useMatchesInfiniteQuery } from '../../utils/api/matches';
+import { usePaging, useRefetchOnReturn } from '../../utils/api/queryHooks';
+import { selectOverview } from '../../utils/chat/overview';
+import { nameOf } from '../../utils/format/profile';
+import { useToday } from '../../utils/format/useToday';
+import { useAppSelector } from '../../utils/state/hooks';
+import { ChatRow } from './ChatRow';
+import { NewMatches } from './NewMatches';
+import { useEmptyChats } from './useEmptyChats';
+
+/** @param {{openId?: string, onOpen: (match: import('../../utils/rules/schemas/replies').Match) => void}} props */
+export function ChatList({ openId, onOpen }) {
+  const query = useMatchesInfiniteQuery();
+  useRefetchOnReturn(query.refetch);
+  const paging = usePaging(query);
+  const { newMatches, chats } = useAppSelector(selectOverview);
+  const today = useToday();
+  const newest = newMatches.at(0);
+  const empty = useEmptyChats(
+    newest && { name: nameOf(newest.profile), onOpen: () => onOpen(newest) },
+  );
+
+  return (
+    <>
+      {newest && <NewMatches matches={newMatches} onOpen={onOpen} onEndReached={paging.loadMore} />}
+      <PagedList
+        items={query.data && chats}
+        paging={paging}
+        renderItem={({ item: { id, match, unsent }, index }) => (
+          <ChatRow {...{ match, unsent, today, onOpen }} place={index} isCurrent={id === openId} />
+        )}
+        empty={empty}
+      />
+    </>
+  );
+}

@@ -1,0 +1,121 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { IdentityChips } from '../../components/member/IdentityChips';
+import { Photo, thumbOf } from '../../components/member/Photo';
+import { Button } from '../../components/ui/Button';
+import { Sheet } from '../../components/ui/Sheet';
+import { Text } from '../../components/ui/Text';
+import { useMeQuery } from '../../utils/api/profile';
+import {
+  matchSheetDismissed,
+  selectIsSheetDue,
+  selectSheetMatch,
+} from '../../utils/chat/newMatches';
+import { nameOf, sharedBy } from '../../utils/format/profile';
+import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
+import { radius, space } from '../../utils/theme/tokens';
+import { themedStyles } from '../../utils/theme/useTheme';
+import { Composer } from '../Chat/Composer';
+
+/** @import { PublicProfile } from '../../utils/rules/schemas/replies' */
+
+const BOTH_WANT = {
+  romance: 'You are both open to romance.',
+  friendship: 'You are both open to friendship.',
+  both: 'You are both open to romance and friendship.',
+};
+
+/**
+ * @param {PublicProfile['intent']} theirs
+ * @param {PublicProfile['intent']} [mine]
+ */
+function sharedIntent(theirs, mine) {
+  if (theirs === 'both') return mine && BOTH_WANT[mine];
+  return mine === 'both' || mine === theirs ? BOTH_WANT[theirs] : undefined;
+}
+
+/** Tells of a new match. It waits until a tab is on screen, with no chat open. */
+export function MatchSheet() {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  /** @type {import('../../utils/navigation/routes').Navigation} */
+  const navigation = useNavigation();
+  const match = useAppSelector(selectSheetMatch);
+  const isDue = useAppSelector(selectIsSheetDue);
+  const isOnTab = useIsFocused();
+  const mine = useMeQuery().data?.profile;
+  const writtenTo = useRef(/** @type {string | undefined} */ (undefined));
+  if (!match) return null;
+
+  const { id: matchId, profile } = match;
+  const dismiss = () => dispatch(matchSheetDismissed());
+
+  function handleSent() {
+    writtenTo.current = matchId;
+    dismiss();
+  }
+  function handleClosed() {
+    if (writtenTo.current) navigation.navigate('Chat', { matchId: writtenTo.current });
+    writtenTo.current = undefined;
+  }
+
+  return (
+    <Sheet
+      title={`You matched with ${nameOf(profile)}`}
+      isOpen={isDue && isOnTab}
+      onClose={dismiss}
+      onClosed={handleClosed}
+      footer={
+        <>
+          <Composer matchId={matchId} onSent={handleSent} />
+          <Button kind="plain" title="Later" onPress={dismiss} />
+        </>
+      }
+    >
+      <View style={styles.pair}>
+        <Photo
+          {...thumbOf(mine ?? { photos: [] })}
+          label="You"
+          style={[styles.photo, styles.mine]}
+        />
+        <Photo
+          {...thumbOf(profile)}
+          label={nameOf(profile)}
+          style={[styles.photo, styles.theirs]}
+        />
+      </View>
+      <View style={styles.shared}>
+        <Text>{sharedIntent(profile.intent, mine?.intent) ?? 'You like each other.'}</Text>
+        {sharedBy(profile, mine).length > 0 && (
+          <>
+            <Text variant="label" color="muted">
+              What you share
+            </Text>
+            <IdentityChips profile={profile} mine={mine} only={({ isShared }) => isShared} />
+          </>
+        )}
+      </View>
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  pair: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    paddingVertical: space.xl,
+    borderRadius: radius.card,
+    backgroundColor: colors.warmFill,
+  },
+  photo: {
+    width: 132,
+    maxWidth: '44%',
+    borderWidth: 4,
+    borderRadius: radius.card + space.xs,
+    borderColor: colors.surface,
+  },
+  mine: { marginRight: -space.sm, transform: [{ rotate: '-5deg' }] },
+  theirs: { marginLeft: -space.sm, transform: [{ rotate: '5deg' }] },
+  shared: { gap: space.sm },
+}));

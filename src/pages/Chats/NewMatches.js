@@ -1,0 +1,67 @@
+import { FlatList, View } from 'react-native';
+import { Photo, thumbOf } from '../../components/member/Photo';
+import { Heading } from '../../components/ui/Heading';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { selectUnopenedIds } from '../../utils/chat/newMatches';
+import { nameOf } from '../../utils/format/profile';
+import { useAppSelector } from '../../utils/state/hooks';
+import { radius, space } from '../../utils/theme/tokens';
+import { themedStyles } from '../../utils/theme/useTheme';
+
+/** @import { Match } from '../../utils/rules/schemas/replies' */
+
+/**
+ * The matches that nobody has written to yet. One that I have not opened is ringed.
+ * @param {{matches: Match[], onOpen: (match: Match) => void, onEndReached: () => void}} props
+ */
+export function NewMatches({ matches, onOpen, onEndReached }) {
+  const styles = useStyles();
+  const unopenedIds = useAppSelector(selectUnopenedIds);
+
+  /** @type {import('react-native').ListRenderItem<Match>} */
+  function renderItem({ item, index }) {
+    const name = nameOf(item.profile);
+    const isUnopened = unopenedIds.includes(item.id);
+    return (
+      <Touchable
+        label={`${name}. ${isUnopened ? 'New match' : 'Say hello'}`}
+        place={index}
+        onPress={() => onOpen(item)}
+        style={styles.match}
+      >
+        <View style={[styles.ring, isUnopened && styles.unopened]}>
+          <Photo {...thumbOf(item.profile)} style={styles.photo} />
+        </View>
+        <Text variant="label" maxScale={1.5} numberOfLines={1}>
+          {name}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={styles.strip}>
+      <Heading variant="label" color="muted" style={styles.heading}>
+        New matches
+      </Heading>
+      <FlatList
+        horizontal
+        data={matches}
+        renderItem={renderItem}
+        onEndReached={onEndReached}
+        contentContainerStyle={styles.matches}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  strip: { marginBottom: space.sm, borderBottomWidth: 1, borderColor: colors.divider },
+  heading: { paddingHorizontal: space.lg, paddingTop: space.xs },
+  matches: { paddingHorizontal: space.sm, paddingTop: space.sm, paddingBottom: space.md },
+  match: { width: 88, alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
+  ring: { padding: 3, borderWidth: 2.5, borderRadius: radius.pill, borderColor: 'transparent' },
+  unopened: { borderColor: colors.primary },
+  photo: { width: 68, borderRadius: radius.pill },
+}));

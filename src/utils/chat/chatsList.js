@@ -1,0 +1,81 @@
+// Keeps the Chats list true as events arrive, without a request for each.
+import { api } from '../api/api';
+import { cacheMatch, matchesApi, selectChats } from '../api/matches';
+import { selectUserId } from '../state/account';
+import { chatRead, matchEnded, matchMade, memberHidden, messageArrived } from '../state/events';
+import { on } from '../state/listeners';
+
+/** @import { Match, MatchPage } from '../rules/schemas/replies' */
+/** @import { Thunk } from '../store' */
+
+export const rereadChats = () => api.util.invalidateTags(['Matches']);
+
+/**
+ * @param {string} matchId
+ * @param {(match: Match, pages: MatchPage[]) => boolean} patch Returns false if it cannot be sure of the result.
+ * @returns {Thunk<void>}
+ */
+const patchChats = (matchId, patch) => (dispatch, getState) => {
+  let isExact = false;
+  dispatch(
+    matchesApi.util.updateQueryData('matches', undefined, ({ pages }) => {
+      const match = pages.flatMap(({ items }) => items).find(({ id }) => id === matchId);
+      isExact = match !== undefined && patch(match, pages);
+    }),
+  );
+  // A reply already on its way may predate this change.
+  if (!isExact || selectChats(getState()).isLoading) dispatch(rereadChats());
+};
+
+/**
+ * @param {MatchPage[]} pages
+ * @param {string} matchId
+ */
+function removeFrom(pages, matchId) {
+  for (const page of pages) page.items = page.items.filter(({ id }) => id !== matchId);
+}
+
+on(messageArrived, (message) => (dispatch, getState) => {
+  const unread = Number(message.senderId !== selectUserId(getState()));
+  dispatch(
+    patchChats(message.matchId, (match, pages) => {
+      const knownSeq = match.lastMessage?.seq ?? 0;
+      if (message.seq <= knownSeq) return true;
+      removeFrom(pages, match.id);
+      pages[0].items.unshift({
+        ...match,
+        lastMessage: message,
+        unreadCount: match.unreadCount + unread,
+      });
+      pages[0].unreadTotal += unread;
+      return message.seq === knownSeq + 1;
+    }),
+  );
+});
+
+on(chatRead, ({ matchId, unreadCount, unreadTotal }) =>
+  patchChats(matchId, (match, pages) => {
+    const expectedTotal = pages[0].unreadTotal - match.unreadCount + unreadCount;
+    match.unreadCount = unreadCount;
+    pages[0].unreadTotal = unreadTotal;
+    return unreadTotal === expectedTotal;
+  }),
+);
+
+on(matchEnded, ({ matchId }) =>
+  patchChats(matchId, (match, pages) => {
+    removeFrom(pages, matchId);
+    pages[0].unreadTotal -= match.unreadCount;
+    return true;
+  }),
+);
+
+on(matchMade, (match) => (dispatch) => {
+  dispatch(cacheMatch(match));
+  dispatch(rereadChats());
+});
+
+on(memberHidden, ({ userId }) => (dispatch, getState) => {
+  if (selectChats(getState()).matches.some(({ profile }) => profile.id === userId))
+    dispatch(rereadChats());
+});

@@ -1,0 +1,99 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { readStored, removeStored, storedKeys, writeStored } from '../device/storage';
+import { LIMITS } from '../rules/limits';
+import { textProblem, tidyText } from '../rules/text';
+import { selectUserId } from '../state/account';
+import { matchEnded } from '../state/events';
+import { on } from '../state/listeners';
+import { noticeShown } from '../state/notices';
+import { addSlice } from '../state/slices';
+import { memberKey } from '../state/storageKeys';
+import { queueMessage } from './outbox';
+
+/** @import { Thunk } from '../store' */
+
+/** What has been typed and not sent, by match. */
+const initialState = /** @type {Record<string, string>} */ ({});
+
+/**
+ * @template Payload
+ * @typedef {import('../store').Reducer<typeof initialState, Payload>} Reducer
+ */
+
+const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState,
+  reducers: {
+    /** @type {Reducer<{matchId: string, text: string}>} */
+    draftChanged(drafts, { payload: { matchId, text } }) {
+      if (text) drafts[matchId] = text;
+      else delete drafts[matchId];
+    },
+    /** @type {Reducer<typeof initialState>} */
+    draftsRestored: (drafts, { payload }) => ({ ...payload, ...drafts }),
+  },
+  selectors: {
+    selectDrafts: (drafts) => drafts,
+    /** @param {string} matchId */
+    selectDraft: (drafts, matchId) => drafts[matchId] ?? '',
+  },
+});
+
+export const { draftChanged } = draftsSlice.actions;
+export const { selectDrafts, selectDraft } = addSlice(draftsSlice);
+
+/**
+ * One key per chat, so that two tabs keep each other's.
+ * @param {string} userId
+ */
+const draftPrefix = (userId) => memberKey(userId, 'drafts/');
+
+on(matchEnded, ({ matchId }) => draftChanged({ matchId, text: '' }));
+on(draftChanged, ({ matchId, text }) => async (_dispatch, getState) => {
+  const userId = selectUserId(getState());
+  if (!userId) return;
+  const key = draftPrefix(userId) + matchId;
+  // On a full device it is still in the message box, and Send says what is wrong.
+  await (text ? writeStored(key, text) : removeStored([key])).catch(() => {});
+});
+
+/**
+ * @param {string} userId
+ * @returns {Thunk<Promise<void>>}
+ */
+export const restoreDrafts = (userId) => async (dispatch, getState) => {
+  const prefix = draftPrefix(userId);
+  const entries = await Promise.all(
+    (await storedKeys(prefix)).map(async (key) => [
+      key.slice(prefix.length),
+      await readStored(key),
+    ]),
+  );
+  if (selectUserId(getState()) === userId)
+    dispatch(draftsSlice.actions.draftsRestored(Object.fromEntries(entries)));
+};
+
+/**
+ * Why a draft cannot be sent, if it cannot.
+ * @param {string} draft
+ */
+export const problemWith = (draft) => textProblem(tidyText(draft), LIMITS.message);
+
+/**
+ * @param {string} matchId
+ * @returns {Thunk<Promise<boolean>>} Whether it went into the outbox.
+ */
+export const sendDraft = (matchId) => async (dispatch, getState) => {
+  const draft = selectDraft(getState(), matchId);
+  if (problemWith(draft)) return false;
+  dispatch(draftChanged({ matchId, text: '' }));
+  try {
+    await dispatch(queueMessage({ matchId, text: tidyText(draft) }));
+    return true;
+  } catch {
+    dispatch(draftChanged({ matchId, text: draft + selectDraft(getState(), matchId) }));
+    const problem = 'Your message was not sent, because this device is out of storage.';
+    dispatch(noticeShown(problem, { kind: 'problem' }));
+    return false;
+  }
+};

@@ -1,0 +1,29 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { reconnected } from '../state/events';
+import { addSlice } from '../state/slices';
+
+const initialState = {
+  /** The server answers requests, but no socket to it lasts. */
+  isStalled: false,
+  /** An open chat fetches what it missed each time this goes up. */
+  reconnections: 0,
+};
+
+const linkSlice = createSlice({
+  name: 'link',
+  initialState,
+  reducers: {
+    /** @type {import('../store').Reducer<typeof initialState, boolean>} */
+    stalledChanged(state, { payload }) {
+      state.isStalled = payload;
+    },
+  },
+  extraReducers: (builder) => builder.addCase(reconnected, (state) => void state.reconnections++),
+  selectors: {
+    selectIsStalled: (state) => state.isStalled,
+    selectReconnections: (state) => state.reconnections,
+  },
+});
+
+export const { stalledChanged } = linkSlice.actions;
+export const { selectIsStalled, selectReconnections } = addSlice(linkSlice);

@@ -1,0 +1,29 @@
+// A chat's messages are numbered from 1 with no gaps, so a gap in what we hold is something missed.
+
+/** @import { Message } from '../rules/schemas/replies' */
+
+export const PAGE_SIZE = 50;
+
+/**
+ * Both lists, in order. Messages already held keep their identity, and so does a list that gains nothing.
+ * @param {Message[]} held
+ * @param {Message[]} incoming
+ */
+export function merge(held, incoming) {
+  const bySeq = new Map(held.map((message) => [message.seq, message]));
+  const fresh = incoming.filter(({ seq, id }) => bySeq.get(seq)?.id !== id);
+  if (fresh.length === 0) return held;
+  for (const message of fresh) bySeq.set(message.seq, message);
+  return [...bySeq.values()].sort((a, b) => a.seq - b.seq);
+}
+
+/**
+ * Each run of missing messages, as the numbers on either side of it.
+ * @param {Message[]} messages
+ */
+export const gapsIn = (messages) =>
+  messages.flatMap(({ seq }, index) =>
+    index > 0 && seq > messages[index - 1].seq + 1
+      ? { after: messages[index - 1].seq, before: seq }
+      : [],
+  );

@@ -1,0 +1,27 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { selectChats } from '../api/matches';
+import { selectOutbox } from './outbox';
+
+/** @import { Match } from '../rules/schemas/replies' */
+/** @import { Unsent } from './outbox' */
+
+/** @typedef {{id: string, match: Match, unsent?: Unsent}} ChatEntry */
+
+/** @param {ChatEntry} entry */
+const sendingSince = ({ unsent }) => (unsent?.status === 'sending' ? unsent.writtenAt : 0);
+
+/** What Chats shows. A chat with a message still sending is already where that will put it. */
+export const selectOverview = createSelector([selectChats, selectOutbox], ({ matches }, outbox) => {
+  /** @type {ChatEntry[]} */
+  const entries = matches.map((match) => ({
+    id: match.id,
+    match,
+    unsent: outbox.findLast(({ matchId }) => matchId === match.id),
+  }));
+  /** @param {ChatEntry} entry */
+  const hasBegun = ({ match, unsent }) => Boolean(match.lastMessage ?? unsent);
+  return {
+    newMatches: entries.filter((entry) => !hasBegun(entry)).map(({ match }) => match),
+    chats: entries.filter(hasBegun).sort((a, b) => sendingSince(b) - sendingSince(a)),
+  };
+});

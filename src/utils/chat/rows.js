@@ -1,0 +1,98 @@
+// What a chat draws, from oldest to newest.
+
+/** @import { Message } from '../rules/schemas/replies' */
+/** @import { Unsent } from './outbox' */
+
+const RUN_MS = 5 * 60_000;
+
+/**
+ * @typedef {{kind: 'message', key: string, message: Message | Unsent, isMine: boolean, endsRun: boolean}} MessageRow
+ *   A run is one person's messages in quick succession. They share a time and a status.
+ * @typedef {MessageRow | {kind: 'day', key: string, at: number} | {kind: 'gap', key: string, count: number}} Row
+ */
+
+/** @param {Message | Unsent} message */
+export const timeOf = (message) =>
+  'sentAt' in message ? Date.parse(message.sentAt) : message.writtenAt;
+
+/** @param {Message | Unsent} message */
+export const statusOf = (message) => ('status' in message ? message.status : 'sent');
+
+/** @param {Message | Unsent} message */
+const dayOf = (message) => new Date(timeOf(message)).toDateString();
+
+/**
+ * A message that is still sending will be numbered last. One that failed stays where it was
+ * written: by the clock, but the device's may be wrong, so within what it is known to lie between.
+ * @param {Unsent} unsent
+ * @param {Message} message
+ */
+const comesBefore = ({ status, writtenAt, afterSeq = 0, beforeSeq = Infinity }, message) =>
+  status !== 'sending' &&
+  message.seq > afterSeq &&
+  (message.seq >= beforeSeq || writtenAt < timeOf(message));
+
+/**
+ * @param {Message[]} messages
+ * @param {Unsent[]} unsent
+ */
+function interleave(messages, unsent) {
+  let waiting = unsent;
+  const placed = messages.flatMap((message) => {
+    const due = waiting.filter((one) => comesBefore(one, message));
+    if (due.length > 0) waiting = waiting.filter((one) => !due.includes(one));
+    return [...due, message];
+  });
+  return [...placed, ...waiting];
+}
+
+/**
+ * @param {Message[]} messages
+ * @param {Unsent[]} unsent
+ * @param {string | undefined} userId
+ */
+export function rowsOf(messages, unsent, userId) {
+  /** @param {Message | Unsent} message */
+  const senderOf = (message) => ('senderId' in message ? message.senderId : userId);
+  // The same before and after it is sent, so that its bubble stays put.
+  /** @param {Message | Unsent} message */
+  const keyOf = (message) => `${senderOf(message)} ${message.id}`;
+
+  /** @type {(earlier: Message | Unsent, later: Message | Unsent) => boolean} */
+  const isOneRun = (earlier, later) =>
+    senderOf(earlier) === senderOf(later) &&
+    statusOf(earlier) === statusOf(later) &&
+    ['sent', 'sending'].includes(statusOf(later)) &&
+    timeOf(later) - timeOf(earlier) < RUN_MS;
+
+  const arrived = new Set(messages.map(keyOf));
+  const all = interleave(
+    messages,
+    unsent.filter((message) => !arrived.has(keyOf(message))),
+  );
+
+  /** @type {Row[]} */
+  const rows = [];
+  let nextSeq = messages[0]?.seq;
+  all.forEach((message, index) => {
+    const key = keyOf(message);
+    if ('seq' in message) {
+      if (message.seq > nextSeq)
+        rows.push({ kind: 'gap', key: `gap ${nextSeq}`, count: message.seq - nextSeq });
+      nextSeq = message.seq + 1;
+    }
+    if (index === 0 || dayOf(all[index - 1]) !== dayOf(message))
+      rows.push({ kind: 'day', key: `day ${key}`, at: timeOf(message) });
+
+    const above = rows.at(-1);
+    if (above?.kind === 'message') above.endsRun = !isOneRun(above.message, message);
+    rows.push({
+      kind: 'message',
+      key,
+      message,
+      isMine: senderOf(message) === userId,
+      endsRun: true,
+    });
+  });
+  return rows;
+}
