@@ -31,6 +31,9 @@ export const STATEMENTS = [
     using gin (ace_identities, romantic_identities, sex_attitudes, genders, open_to, touch)
     with (fastupdate = off)`,
 
+  // An id counts within its chat, so that sending an old one elsewhere says nothing of the old chat.
+  `alter table messages drop constraint messages_sender_id_id_key, add unique (match_id, sender_id, id)`,
+
   `create index passes_by_time on passes (from_id, created_at, to_id)`,
 
   // Activity that has yet to take effect.

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { unavailable } from '../../errors.js';
 import { assertRefused } from '../../testing/client.js';
+import { eventually } from '../../testing/eventually.js';
 import { startTestServer } from '../../testing/testServer.js';
 
 const server = await startTestServer();
@@ -29,8 +31,8 @@ test("a message reaches the recipient and the sender's other devices", async () 
   assert.deepEqual(await history(), { items: [message], hasMore: false });
 });
 
-test('a repeat gets the first acknowledgement, even at the same instant or after an unmatch', async () => {
-  const { a, b, matchId, aSocket, bSocket, history } = await chat();
+test('a repeat gets the first acknowledgement, even at the same instant', async () => {
+  const { a, matchId, aSocket, bSocket, history } = await chat();
   const otherDevice = await a.connect();
   const [first, second] = await Promise.all([
     aSocket.say(matchId, 'hi', 'same'),
@@ -44,13 +46,69 @@ test('a repeat gets the first acknowledgement, even at the same instant or after
   );
   assert.deepEqual(await bSocket.settle(), { unreadTotal: 2 });
   assert.equal(bSocket.payloads('message:new').length, 2);
+});
 
-  await b.ok('DELETE', `/matches/${matchId}`);
-  assert.deepEqual(await aSocket.say(matchId, 'hi', 'same'), first);
-  assert.deepEqual(await aSocket.say(matchId, 'hi', 'new'), {
-    id: 'new',
-    error: 'match_not_active',
+test('an old id tells nothing of how its chat ended', async () => {
+  const endings = [
+    ({ b, matchId }) => b.ok('DELETE', `/matches/${matchId}`),
+    ({ a, b }) => b.block(a),
+    ({ b }) => b.deleteAccount(),
+  ];
+  for (const end of endings) {
+    const pair = await chat();
+    const { a, matchId, aSocket } = pair;
+    await aSocket.say(matchId, 'hi', 'old');
+    await end(pair);
+    assert.deepEqual(await aSocket.say(matchId, 'hi', 'old'), {
+      id: 'old',
+      error: 'match_not_active',
+    });
+    const elsewhere = await a.matchWith(await server.join());
+    assert.equal((await aSocket.say(elsewhere, 'hi', 'old')).seq, 1);
+  }
+});
+
+test("a read mark reaches the reader's other devices, and nobody else", async () => {
+  const { b, matchId, aSocket, bSocket } = await chat();
+  for (const text of ['one', 'two', 'three']) await aSocket.say(matchId, text);
+  const otherDevice = await b.connect();
+  await bSocket.ask('message:read', { matchId, upTo: 2 });
+  const sockets = [otherDevice, bSocket, aSocket];
+  await Promise.all(sockets.map((socket) => socket.settle()));
+  assert.deepEqual(
+    sockets.map((socket) => socket.payloads('chat:read')),
+    [[{ matchId, unreadCount: 1, unreadTotal: 1 }], [], []],
+  );
+});
+
+test('a message that commits after its sender was told "unavailable" is delivered once', async (t) => {
+  const { matchId, aSocket, bSocket } = await chat();
+  const { db } = server.services;
+  const execute = db.executeQuery.bind(db);
+  let commit;
+  const loseReply = async (query) => {
+    commit = () => execute(query);
+    throw unavailable('The reply was lost.');
+  };
+  t.mock.method(db, 'executeQuery', loseReply, { times: 1 });
+
+  assert.deepEqual(await aSocket.say(matchId, 'late', 'id'), { id: 'id', error: 'unavailable' });
+  await commit();
+  const [heard] = await eventually(() => {
+    assert.equal(bSocket.payloads('message:new').length, 1);
+    return bSocket.payloads('message:new');
   });
+  const { sentAt, seq } = await aSocket.say(matchId, 'late', 'id');
+  assert.deepEqual(heard, {
+    id: 'id',
+    matchId,
+    senderId: heard.senderId,
+    text: 'late',
+    sentAt,
+    seq,
+  });
+  await bSocket.settle();
+  assert.equal(bSocket.payloads('message:new').length, 1);
 });
 
 test('two senders may use the same id', async () => {

@@ -1,6 +1,7 @@
 import { outgoingMessage, readMark } from '../../../src/utils/rules/schemas/chat.js';
 import { id } from '../../http/schemas.js';
 import { countUnread } from '../../people/matches.js';
+import { inTransaction } from '../../services/database/transaction.js';
 import { markRead, storeMessage } from './messages.js';
 
 /** @import { Socket } from 'socket.io' */
@@ -11,7 +12,7 @@ import { markRead, storeMessage } from './messages.js';
  * @typedef {object} ClientEvent
  * @property {Schema} schema
  * @property {'messages' | 'requests'} limit
- * @property {(payload: import('zod').infer<Schema>, from: {services: Services, socket: Socket, userId: string}) => Promise<object>} handle
+ * @property {(payload: import('zod').infer<Schema>, from: {services: Services, socket: Socket, userId: string, lateCommits: ReturnType<typeof import('./lateCommits.js').watchLateCommits>}) => Promise<object>} handle
  *   Returns the acknowledgement.
  */
 
@@ -22,8 +23,20 @@ const readSchema = readMark.extend({ matchId: id });
 const send = {
   schema: sendSchema,
   limit: 'messages',
-  async handle(message, { services, socket, userId }) {
-    const stored = await storeMessage(services, userId, message);
+  async handle(message, { services, socket, userId, lateCommits }) {
+    const sentAt = services.clock();
+    const stored = await storeMessage(services.db, userId, { ...message, sentAt }).catch(
+      (error) => {
+        const { id: sentId, matchId } = message;
+        lateCommits.add(socket, {
+          id: sentId,
+          matchId,
+          senderId: userId,
+          sentAt: sentAt.toISOString(),
+        });
+        throw error;
+      },
+    );
     if (!stored) return { id: message.id, error: 'match_not_active' };
 
     const ack = { id: message.id, sentAt: stored.sentAt.toISOString(), seq: stored.seq };
@@ -42,9 +55,12 @@ const send = {
 const read = {
   schema: readSchema,
   limit: 'requests',
-  async handle(mark, { services: { db }, userId }) {
-    await markRead(db, userId, mark);
-    return { unreadTotal: await countUnread(db, userId) };
+  async handle(mark, { services, socket, userId }) {
+    const unreadCount = await inTransaction(services, (tx) => markRead(tx, userId, mark));
+    const unreadTotal = await countUnread(services.db, userId);
+    if (unreadCount !== undefined)
+      services.live.chatRead(socket, userId, { matchId: mark.matchId, unreadCount, unreadTotal });
+    return { unreadTotal };
   },
 };
 

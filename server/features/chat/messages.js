@@ -6,7 +6,7 @@ import { UNIQUE_VIOLATION } from '../../services/database/database.js';
 /** @import { OutgoingMessage } from '../../../src/utils/rules/schemas/chat.js' */
 /** @import { MessagePage } from '../../../src/utils/rules/schemas/replies.js' */
 /** @import { Database } from '../../services/database/database.js' */
-/** @import { Services } from '../../services/services.js' */
+/** @import { Transaction } from '../../services/database/transaction.js' */
 
 const HISTORY_PAGE = 50;
 
@@ -29,20 +29,20 @@ const STORE_MESSAGE = `
 
 /**
  * Commits a message in one statement.
- * @param {Services} services
+ * @param {Database} db
  * @param {string} senderId
- * @param {OutgoingMessage} message
+ * @param {OutgoingMessage & {sentAt: Date}} message
  * @returns {Promise<{seq: number, sentAt: Date, recipientId?: string} | undefined>}
  *   Has no recipient for a repeat, and is undefined if the match is not active.
  */
-export async function storeMessage({ db, clock }, senderId, { id, matchId, text }) {
-  const sentAt = clock();
+export async function storeMessage(db, senderId, { id, matchId, text, sentAt }) {
   try {
     const { rows } = await db.executeQuery(
       CompiledQuery.raw(STORE_MESSAGE, [senderId, matchId, id, text, sentAt]),
     );
     const [stored] = /** @type {{seq: number, recipientId: string}[]} */ (rows);
-    if (stored) return { ...stored, sentAt };
+    // Even a repeat is refused once the match has ended, so that every ending looks the same.
+    return stored && { ...stored, sentAt };
   } catch (error) {
     // A repeat. The whole statement was undone, so the numbers have no gap.
     if (codeOf(error) !== UNIQUE_VIOLATION) throw error;
@@ -50,6 +50,7 @@ export async function storeMessage({ db, clock }, senderId, { id, matchId, text 
   return db
     .selectFrom('messages')
     .select(['seq', 'sentAt'])
+    .where('matchId', '=', matchId)
     .where('senderId', '=', senderId)
     .where('id', '=', id)
     .executeTakeFirst();
@@ -90,27 +91,30 @@ export async function readMessages(db, userId, { matchId, before, after }) {
 
 /**
  * Lowers the reader's unread count. The sender is never told.
- * @param {Database} db
+ * @param {Transaction} tx
  * @param {string} userId
  * @param {{matchId: string, upTo: number}} mark
+ * @returns {Promise<number | undefined>} The new count, if there was anything unread.
  */
-export const markRead = (db, userId, { matchId, upTo }) =>
-  db.transaction().execute(async (trx) => {
-    // Locked before counting, or a message committed in between would be counted as read.
-    const match = await trx
-      .selectFrom('matches')
-      .select('userA')
-      .where('id', '=', matchId)
-      .where(involves(userId))
-      .forNoKeyUpdate()
-      .executeTakeFirst();
-    if (!match) return;
+export async function markRead({ db }, userId, { matchId, upTo }) {
+  // Locked before counting, or a message committed in between would be counted as read.
+  const match = await db
+    .selectFrom('matches')
+    .select('userA')
+    .where('id', '=', matchId)
+    .where(involves(userId))
+    .where('endedAt', 'is', null)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!match) return undefined;
 
-    const unread = sql.ref(match.userA === userId ? 'unreadA' : 'unreadB');
-    await sql`
-      update matches set ${unread} = least(${unread}, (
-        select count(*) from messages
-        where match_id = ${matchId} and seq > ${upTo} and sender_id <> ${userId}
-      ))
-      where id = ${matchId} and ${unread} > 0`.execute(trx);
-  });
+  const unread = sql.ref(match.userA === userId ? 'unreadA' : 'unreadB');
+  const { rows } = await sql`
+    update matches set ${unread} = least(${unread}, (
+      select count(*) from messages
+      where match_id = ${matchId} and seq > ${upTo} and sender_id <> ${userId}
+    ))
+    where id = ${matchId} and ${unread} > 0
+    returning ${unread} as count`.execute(db);
+  return /** @type {{count: number} | undefined} */ (rows[0])?.count;
+}

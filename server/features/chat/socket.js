@@ -1,13 +1,21 @@
-import { ApiError } from '../../errors.js';
+import { messageId } from '../../../src/utils/rules/schemas/chat.js';
+import { ApiError, suspended } from '../../errors.js';
 import { authenticate } from '../auth/accessTokens.js';
 import { CLIENT_EVENTS } from './events.js';
+import { watchLateCommits } from './lateCommits.js';
+import { closeIfUnread, createPlaces } from './socketLimits.js';
 
 /** @import { Socket } from 'socket.io' */
 /** @import { Member } from '../auth/accessTokens.js' */
 
+/** A client that sends this many in a row past its limit is not waiting as it was told to. */
+const MOST_REFUSALS = 1000;
+
 /** @type {import('../../http/types.js').Routes} */
 export function chatSocket(app, services) {
   const { live, limits, clock } = services;
+  const lateCommits = watchLateCommits(services);
+  const takePlace = createPlaces();
   /** @type {Set<Promise<unknown>>} */
   const inFlight = new Set();
 
@@ -18,6 +26,13 @@ export function chatSocket(app, services) {
     return 'unavailable';
   }
 
+  /** @param {Socket} socket */
+  async function admit(socket) {
+    const member = await authenticate(services, socket.handshake.auth.token);
+    if (member.suspendedFor !== null) throw suspended(member.suspendedFor);
+    return member;
+  }
+
   /**
    * Handles a socket's events one at a time, so that its messages are numbered as they were sent.
    * @param {Socket} socket
@@ -26,39 +41,57 @@ export function chatSocket(app, services) {
   function listen(socket, userId) {
     /** @type {Promise<unknown>} */
     let previous = Promise.resolve();
+    let refusals = 0;
 
-    socket.onAny(async (name, ...args) => {
-      if (!Object.hasOwn(CLIENT_EVENTS, name)) return;
-      const { schema, limit, handle } = CLIENT_EVENTS[name];
+    /**
+     * @param {(typeof CLIENT_EVENTS)[string] | undefined} event
+     * @param {unknown} data Undefined if it was not valid.
+     */
+    async function answer(event, data) {
+      await limits[event?.limit ?? 'requests'].spend(userId);
+      refusals = 0;
+      if (!event || data === undefined) return undefined;
+      const turn = previous.then(() =>
+        event.handle(data, { services, socket, userId, lateCommits }),
+      );
+      const settled = (previous = turn.catch(() => {}).then(() => void inFlight.delete(settled)));
+      inFlight.add(settled);
+      return turn;
+    }
+
+    // Only what has been checked waits its turn or is sent back, so a large payload is let go at once.
+    socket.onAny((name, ...args) => {
+      const event = Object.hasOwn(CLIENT_EVENTS, name) ? CLIENT_EVENTS[name] : undefined;
       const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
-      /** @param {string} error */
-      const refuse = (error) =>
-        acknowledge?.({ id: typeof args[0]?.id === 'string' ? args[0].id : undefined, error });
+      const { data } = event?.schema.safeParse(args[0]) ?? {};
+      const id = data ? data.id : messageId.safeParse(args[0]?.id).data;
 
-      try {
-        await limits[limit].spend(userId);
-        const { success, data } = schema.safeParse(args[0]);
-        if (!success) return refuse('invalid');
-
-        const turn = previous.then(() => handle(data, { services, socket, userId }));
-        const settled = (previous = turn.catch(() => {}).then(() => void inFlight.delete(settled)));
-        inFlight.add(settled);
-        const ack = await turn;
-        acknowledge?.(ack);
-      } catch (error) {
-        refuse(refusal(error));
-      }
+      answer(event, data).then(
+        (ack) => acknowledge?.(ack ?? { id, error: 'invalid' }),
+        (error) => {
+          const ack = { id, error: refusal(error) };
+          acknowledge?.(ack);
+          if (++refusals > MOST_REFUSALS) socket.disconnect(true);
+        },
+      );
     });
   }
 
-  live.io.use((socket, next) => {
-    authenticate(services, socket.handshake.auth.token).then(
-      (member) => {
-        socket.data = member;
-        next();
-      },
-      (error) => next(new Error(refusal(error))),
-    );
+  live.io.use(async (socket, next) => {
+    /** @param {string} why */
+    function refuse(why) {
+      next(new Error(why));
+      // After the refusal has been written. Left open, the connection would cost as much as a socket.
+      setImmediate(() => socket.conn.close());
+    }
+    try {
+      const member = (socket.data = await admit(socket));
+      await limits.requests.spend(member.userId);
+      if (takePlace(socket, member.userId)) next();
+      else refuse('rate_limited');
+    } catch (error) {
+      refuse(refusal(error));
+    }
   });
 
   live.io.on('connection', (socket) => {
@@ -66,7 +99,7 @@ export function chatSocket(app, services) {
     const drop = () => socket.disconnect(true);
     live.enrol(socket, member);
     // A sign-out between the check above and joining its room would have missed this socket.
-    authenticate(services, socket.handshake.auth.token).catch(drop);
+    admit(socket).catch(drop);
 
     const expiry = setTimeout(drop, member.expiresAt - clock().getTime());
     socket.on('disconnect', () => clearTimeout(expiry));
@@ -74,8 +107,9 @@ export function chatSocket(app, services) {
   });
 
   live.io.attach(app.server);
+  live.io.engine.on('connection', closeIfUnread);
   app.addHook('preClose', async () => {
-    await Promise.all(inFlight);
+    await Promise.all([...inFlight, lateCommits.stop()]);
     live.io.engine.close();
   });
 }

@@ -129,3 +129,54 @@ test('a request without a member names the field', async () => {
     assertRefused(await me.request('POST', path, { userId: me.id }), 'userId', /your own/);
   }
 });
+
+test('a new match is never announced after its end', async () => {
+  await Promise.all(
+    Array.from({ length: 40 }, async () => {
+      const [a, b] = await server.joinMany(2);
+      await b.like(a);
+      const socket = await a.connect();
+      await Promise.all([a.request('POST', '/likes', { userId: b.id }), b.block(a)]);
+      await socket.settle();
+      assert.notEqual(socket.heard.at(-1)?.event, 'match:new');
+      socket.close();
+    }),
+  );
+});
+
+test('a like is counted and announced once, unless I have passed its sender', async () => {
+  const [me, first, second, passed] = await server.joinMany(4);
+  await me.pass(passed);
+  const socket = await me.connect();
+  for (const other of [first, first, passed, second]) await other.like(me);
+  await socket.settle();
+  assert.deepEqual(socket.payloads('like:new'), [{ total: 1 }, { total: 2 }]);
+  assert.equal((await me.get('/likes/received')).total, 2);
+});
+
+test('withdrawing a like hides an incognito member again, and leaves a match alone', async () => {
+  const [me, them] = [await server.join({ incognito: true }), await server.join()];
+  await me.like(them);
+  await me.ok('DELETE', `/likes/${them.id}`);
+  assert.equal((await them.request('GET', `/profiles/${me.id}`)).status, 404);
+  assert.deepEqual(
+    [await me.ids('/likes/sent'), (await them.get('/likes/received')).total],
+    [[], 0],
+  );
+
+  const matchId = await me.matchWith(them);
+  await me.ok('DELETE', `/likes/${them.id}`);
+  assert.equal((await them.get(`/matches/${matchId}`)).profile.relation, 'matched');
+});
+
+test('my passes are listed, newest first, until I take them back', async () => {
+  const [me, first, second] = await server.joinMany(3);
+  await me.pass(first);
+  server.advanceClock(5);
+  await me.pass(second);
+  assert.deepEqual(await me.ids('/passes'), [second.id, first.id]);
+  await me.ok('DELETE', `/passes/${second.id}`);
+  assert.deepEqual(await me.ids('/passes'), [first.id]);
+  const { items, passedIds } = await me.get(`/profiles?ids=${second.id},nobody,${first.id}`);
+  assert.deepEqual([items.map(({ id }) => id), passedIds], [[second.id, first.id], [first.id]]);
+});

@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { eventually } from '../../testing/eventually.js';
+import { startTestServer } from '../../testing/testServer.js';
+
+const server = await startTestServer();
+after(server.close);
+const { engine } = server.services.live.io;
+
+test('a member may have 20 sockets, and closing one frees its place', async () => {
+  const [member, other] = await server.joinMany(2);
+  const before = engine.clientsCount;
+  const attempts = await Promise.allSettled(Array.from({ length: 60 }, () => member.connect()));
+  const sockets = attempts.flatMap(({ value }) => value ?? []);
+  assert.equal(sockets.length, 20);
+  assert.deepEqual(
+    new Set(attempts.flatMap(({ reason }) => reason?.message ?? [])),
+    new Set(['rate_limited']),
+  );
+  await eventually(() => assert.equal(engine.clientsCount - before, 20));
+
+  await other.connect();
+  sockets[0].close();
+  await eventually(() => member.connect());
+});
+
+test('a refusal does not repeat an id that is not one', async () => {
+  const { a, matchId } = await server.matchedPair();
+  assert.deepEqual(await (await a.connect()).say(matchId, 'hi', 'x'.repeat(60_000)), {
+    error: 'invalid',
+  });
+});
+
+test('a socket that stops reading is closed before its backlog grows', async () => {
+  const member = await server.join();
+  const socket = await member.connect();
+  const { conn } = server.services.live.io.sockets.sockets.get(socket.id);
+  socket.io.engine.transport.ws.pause();
+
+  // Far more than the kernel's buffers hold.
+  for (let sent = 0; sent < 5000 && conn.readyState === 'open'; sent++) {
+    server.services.live.matchMade(member.id, 'x'.repeat(20_000));
+    await new Promise(setImmediate);
+  }
+  assert.notEqual(conn.readyState, 'open');
+  socket.io.engine.transport.ws.terminate();
+});
+
+test('a socket that ignores its rate limit is closed', async () => {
+  const socket = await (await server.join()).connect();
+  for (let sent = 0; sent < 2500; sent++) socket.emit('anything');
+  await socket.closed();
+});
+
+test('a suspended member cannot connect', async () => {
+  const member = await server.join();
+  await server.query(
+    `insert into suspensions (mailbox, reason, created_at) select mailbox, 'Spam', now() from users where id = '${member.id}'`,
+  );
+  await assert.rejects(member.connect(), { message: 'suspended' });
+});
