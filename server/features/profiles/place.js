@@ -2,12 +2,8 @@ import { cityLabel } from '../../../src/utils/rules/cityLabel.js';
 import { snapToGrid } from '../../../src/utils/rules/grid.js';
 import { invalid } from '../../errors.js';
 import { resolveCity } from '../../services/cities/cities.js';
+import { describeCity } from '../../services/cities/cityData.js';
 import { cityById } from '../../services/cities/cityIndex.js';
-
-/** @import { CityRecord } from '../../services/cities/cityData.js' */
-
-/** @param {CityRecord} city */
-export const publicCity = ({ id, name, region, country }) => ({ id, name, region, country });
 
 /**
  * What is stored of a location. The exact position goes no further than this.
@@ -19,7 +15,7 @@ export function toPlace({ lat, lng, cityId, city: typed = '' }, field) {
 
   const { city, candidates } =
     cityId === undefined ? resolveCity(typed) : { city: cityById(cityId), candidates: [] };
-  if (city) return { ...snapToGrid(city), city: cityLabel(city) };
+  if (city) return { ...snapToGrid(city), city: cityLabel(describeCity(city)) };
 
   const message =
     candidates.length > 0
@@ -27,6 +23,6 @@ export function toPlace({ lat, lng, cityId, city: typed = '' }, field) {
       : 'We could not find that city. Try the nearest larger one.';
   throw invalid(
     { [field ?? (cityId === undefined ? 'city' : 'cityId')]: message },
-    { candidates: candidates.map(publicCity) },
+    { candidates: candidates.map(describeCity) },
   );
 }

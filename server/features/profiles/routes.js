@@ -1,16 +1,18 @@
 import * as z from 'zod';
 import { LIMITS } from '../../../src/utils/rules/limits.js';
 import { text } from '../../../src/utils/rules/schemas/fields.js';
-import { location, profileInput } from '../../../src/utils/rules/schemas/profile.js';
+import { basedOn, location, profileInput } from '../../../src/utils/rules/schemas/profile.js';
 import * as replies from '../../../src/utils/rules/schemas/replies.js';
 import { notFound } from '../../errors.js';
 import { id, noContent, otherMember } from '../../http/schemas.js';
 import { readPublicProfiles } from '../../people/publicProfile.js';
 import { searchCities } from '../../services/cities/cities.js';
+import { describeCity } from '../../services/cities/cityData.js';
 import { inTransaction } from '../../services/database/transaction.js';
 import { passedAmong } from '../likes/lists.js';
+import { mergeWithSaved } from './merge.js';
 import { createProfile, readMe, updateProfile } from './ownProfile.js';
-import { publicCity, toPlace } from './place.js';
+import { toPlace } from './place.js';
 
 const idList = z
   .string('Send ids, separated by commas.')
@@ -52,18 +54,17 @@ export function profileRoutes(app, services) {
     {
       schema: {
         summary: 'Change any part of my profile',
-        body: input.partial(),
+        body: input.partial().extend({ basedOn: basedOn.optional() }),
         response: { 200: replies.me },
       },
     },
-    async ({ member, body: { location: where, ...fields } }) => {
-      await inTransaction(services, (tx) =>
-        updateProfile(tx, member.userId, {
-          ...fields,
-          place: where && toPlace(where, 'location'),
-        }),
-      );
-      return readMe(services, member.userId);
+    async ({ member: { userId }, body: { location: where, basedOn: before, ...fields } }) => {
+      const place = where && toPlace(where, 'location');
+      await inTransaction(services, async (tx) => {
+        const lists = before && (await mergeWithSaved(tx, userId, fields, before));
+        await updateProfile(tx, userId, { ...fields, ...lists, place });
+      });
+      return readMe(services, userId);
     },
   );
 
@@ -87,7 +88,7 @@ export function profileRoutes(app, services) {
         response: { 200: z.object({ items: z.array(replies.city) }) },
       },
     },
-    async ({ query }) => ({ items: searchCities(query.q).map(publicCity) }),
+    async ({ query }) => ({ items: searchCities(query.q).map(describeCity) }),
   );
 
   app.get(

@@ -1,89 +1,84 @@
-import { foldName } from './cityData.js';
-import { cityAt, namesStarting } from './cityIndex.js';
-
-/** @import { CityRecord } from './cityData.js' */
+import { isTown } from './cityData.js';
+import { placesNamed } from './cityIndex.js';
+import { foldName } from './foldName.js';
+import { readQualifiers } from './qualifiers.js';
 
 const MOST_RESULTS = 10;
+const MOST_WORDS = 8;
+/** Of the places whose names only begin with what was typed, just the largest are looked at. */
+const MOST_CONSIDERED = 400;
+/** Below this, a place's other names are too little known to count against another's usual one. */
+const FAMOUS_POPULATION = 100_000;
 
-/** @type {Record<string, string[]>} */
-const COUNTRY_NICKNAMES = {
-  US: ['usa', 'united states of america'],
-  GB: ['uk', 'great britain'],
-  AE: ['uae'],
-  CZ: ['czech republic'],
-  TR: ['turkey'],
-};
-
-/** @type {Map<string, string[]>} */
-const areaCache = new Map();
+/** @param {string} text Postcodes and house numbers say nothing that the files could use. */
+const wordsOf = (text) =>
+  foldName(text)
+    .split(' ')
+    .filter((word) => word && !/\d/.test(word));
 
 /**
- * What people call the region and country that a city is in.
- * @param {CityRecord} city
+ * Every place that the query could mean, with any number of its first words as the name.
+ * @param {string} query "city", or "city, region, country"; the commas may be left out.
  */
-function areaNames({ region, regionCode, country, countryCode }) {
-  const key = `${countryCode}.${regionCode}`;
-  const names =
-    areaCache.get(key) ??
-    [region, regionCode, country, countryCode, ...(COUNTRY_NICKNAMES[countryCode] ?? [])].map(
-      foldName,
+function findFits(query) {
+  const [first = [], ...parts] = query
+    .split(/[,，、،(]/)
+    .map(wordsOf)
+    .filter((words) => words.length > 0);
+
+  return first.slice(0, MOST_WORDS).flatMap((_, last) => {
+    const typed = first.slice(0, last + 1).join(' ');
+    const judge = readQualifiers([...first.slice(last + 1), ...parts.flat()].slice(0, MOST_WORDS));
+    // Only the last word before a comma may be unfinished.
+    const start = last === first.length - 1 && typed.length > 1 ? typed : `${typed} `;
+    return [...placesNamed(`${typed}\t`, Infinity), ...placesNamed(start, MOST_CONSIDERED)].map(
+      ({ name, isAlias, city }) => ({ city, isAlias, isWhole: name === typed, ...judge(city) }),
     );
-  areaCache.set(key, names);
-  return names;
+  });
 }
 
 /**
- * A whole name ranks the same in any language: "Roma" is Rome before it is Roma, Queensland.
- * @param {{isWhole: boolean, isAlias: boolean}} name
+ * How likely it is that this is the place meant. "Roma" is Rome before it is Roma, Queensland.
+ * @param {ReturnType<typeof findFits>[number]} fit
  */
-const rank = ({ isWhole, isAlias }) => (isWhole ? 0 : 1 + Number(isAlias));
+const weight = ({ city, isWhole, isAlias, isGuess }) =>
+  ((city.population + 500) * (isWhole ? 1000 : 1)) / (isAlias ? 10 : 1) / (isGuess ? 100 : 1);
 
 /**
- * @param {string} name
- * @param {string[]} areas Each must begin a name of the city's region or country.
+ * The fits that leave the fewest words unexplained, so an unknown word never discards a good name.
+ * @param {string} query
  */
-function findFits(name, areas) {
-  /** @type {Map<number, {city: CityRecord, isWhole: boolean}>} */
-  const fits = new Map();
-  for (const { offset, isWhole } of namesStarting(name).sort((a, b) => rank(a) - rank(b))) {
-    if (fits.size === MOST_RESULTS) break;
-    const city = cityAt(offset);
-    const isInArea = areas.every((area) => areaNames(city).some((full) => full.startsWith(area)));
-    if (isInArea && !fits.has(offset)) fits.set(offset, { city, isWhole });
-  }
-  return [...fits.values()];
+function bestFits(query) {
+  const fits = findFits(query);
+  const fewest = Math.min(...fits.map(({ unexplained }) => unexplained));
+  const best = fits
+    .filter(({ unexplained }) => unexplained === fewest)
+    .sort((a, b) => weight(b) - weight(a));
+  const seen = new Set();
+  return best.filter(({ city }) => !seen.has(city.id) && seen.add(city.id));
 }
 
-/** @param {string} query "city", or "city, region or country"; the comma may be left out. */
-function interpret(query) {
-  const [name = '', ...areas] = query
-    .split(/[,，、]/)
-    .map(foldName)
-    .filter(Boolean);
-  const words = name.split(' ');
-  for (let length = words.length; length > 0; length--) {
-    const rest = length < words.length ? [words.slice(length).join(' ')] : [];
-    const fits = findFits(words.slice(0, length).join(' '), [...rest, ...areas]);
-    if (fits.length > 0) return fits;
-  }
-  return [];
-}
+/** @param {ReturnType<typeof findFits>} fits */
+const results = (fits) => fits.slice(0, MOST_RESULTS).map(({ city }) => city);
 
 /**
  * Best match first, then largest.
  * @param {string} query
  */
-export const searchCities = (query) => interpret(query).map(({ city }) => city);
+export const searchCities = (query) => results(bestFits(query));
 
 /**
- * The city that typed text names, if it names exactly one.
+ * The place that typed text names, if it names exactly one. Villages do not count against a town.
  * @param {string} query
  */
 export function resolveCity(query) {
-  const fits = interpret(query);
-  const named = fits.filter(({ isWhole }) => isWhole);
-  return {
-    city: named.length === 1 ? named[0].city : undefined,
-    candidates: fits.map(({ city }) => city),
-  };
+  const fits = bestFits(query);
+  const whole = fits.filter(({ isWhole, unexplained }) => isWhole && unexplained === 0);
+  const exact = whole.filter(({ isGuess }) => !isGuess);
+  const named = exact.length > 0 ? exact : whole;
+  const known = named.filter(({ city, isAlias }) =>
+    isAlias ? city.population >= FAMOUS_POPULATION : isTown(city),
+  );
+  const meant = known.length > 0 ? known : named;
+  return { city: meant.length === 1 ? meant[0].city : undefined, candidates: results(fits) };
 }

@@ -1,64 +1,51 @@
-import { readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
+// An extract of GeoNames (https://www.geonames.org, CC BY 4.0), written by scripts/build-cities.js.
+import { openLineFile } from './lineFile.js';
 
-/** An extract of GeoNames (https://www.geonames.org, CC BY 4.0), written by scripts/build-cities.js. */
-export const CITIES_FILE = new URL('cities.tsv.gz', import.meta.url);
+/** A line for each place, largest first. */
+export const PLACES_FILE = new URL('places.tsv.br', import.meta.url);
+/** A line for each folded name, sorted: the name, its place's line, and a mark if it is not the usual one. */
+export const NAMES_FILE = new URL('names.tsv.br', import.meta.url);
 
-/**
- * Letters that Unicode does not split into a base letter and an accent.
- * @type {Record<string, string>}
- */
-const PLAIN_LETTERS = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ð: 'd',
-  þ: 'th',
-  ı: 'i',
-};
-
-/**
- * A name without case, accents or punctuation, so that spellings of one place compare equal.
- * @param {string} name
- */
-export const foldName = (name) =>
-  name
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\p{M}'’‘ʻ`.]/gu, '')
-    .replace(/[ßæœøłđðþı]/g, (letter) => PLAIN_LETTERS[letter])
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .replace(/\bsaint /g, 'st ')
-    .trim();
+const TOWN_POPULATION = 5_000;
 
 const countries = new Intl.DisplayNames('en', { type: 'region' });
 /** @type {Record<string, string>} */
 const countryNames = {};
 
+/**
+ * What a client is told of a place. `within` tells it from namesakes in the same region.
+ * @param {{id: string, name: string, within: string, region: string, countryCode: string}} city
+ */
+export const describeCity = ({ id, name, within, region, countryCode }) => ({
+  id,
+  name,
+  region: [...new Set([within, region])].filter(Boolean).join(', '),
+  country: (countryNames[countryCode] ??= countries.of(countryCode) ?? countryCode),
+});
+
 /** @param {string} line */
 export function parseCity(line) {
-  const [id, name, region, regionCode, countryCode, lat, lng, population, aliases] =
-    line.split('\t');
+  const [id, name, within, region, regionCode, countryCode, lat, lng, people] = line.split('\t');
   return {
-    id,
-    name,
-    region,
-    regionCode,
-    country: (countryNames[countryCode] ??= countries.of(countryCode) ?? countryCode),
-    countryCode,
+    ...{ id, name, within, region, regionCode, countryCode },
     lat: Number(lat),
     lng: Number(lng),
-    population: Number(population),
-    aliases: aliases ? aliases.split(',') : [],
+    population: Number(people),
   };
 }
 
-/** A line for each city, largest first. */
-export const readCityText = () => gunzipSync(readFileSync(CITIES_FILE)).toString();
-
-export const readCities = () => readCityText().split('\n').map(parseCity);
-
 /** @typedef {ReturnType<typeof parseCity>} CityRecord */
+
+/** @param {CityRecord} city */
+export const isTown = ({ population }) => population >= TOWN_POPULATION;
+
+/** Every town and city, largest first. */
+export function readCities() {
+  const places = openLineFile(PLACES_FILE);
+  return places
+    .slice(
+      0,
+      places.firstWhere((line) => !isTown(parseCity(line))),
+    )
+    .map(parseCity);
+}

@@ -1,0 +1,58 @@
+import { readFileSync } from 'node:fs';
+import { brotliDecompressSync } from 'node:zlib';
+
+const NEWLINE = 10;
+
+/**
+ * A compressed text file, read by line number. It is held as bytes, outside the heap: a million
+ * strings would lengthen every full garbage collection, and that shows in chat's slowest deliveries.
+ * @param {URL} file
+ */
+export function openLineFile(file) {
+  const bytes = brotliDecompressSync(readFileSync(file));
+  const starts = Uint32Array.from(lineStarts(bytes));
+  const count = starts.length - 1;
+
+  /** @param {number} number */
+  const at = (number) => bytes.toString('utf8', starts[number], starts[number + 1] - 1);
+
+  return {
+    at,
+
+    /**
+     * @param {number} from
+     * @param {number} to
+     */
+    slice: (from, to) =>
+      from < to ? bytes.toString('utf8', starts[from], starts[to] - 1).split('\n') : [],
+
+    /**
+     * A binary search, for a test that every later line passes too.
+     * @param {(line: string) => boolean} test
+     */
+    firstWhere(test) {
+      let [low, high] = [0, count];
+      while (low < high) {
+        const middle = (low + high) >>> 1;
+        if (test(at(middle))) high = middle;
+        else low = middle + 1;
+      }
+      return low;
+    },
+
+    /** @param {string} start */
+    lineStarting(start) {
+      if (at(0).startsWith(start)) return at(0);
+      const offset = bytes.indexOf(`\n${start}`) + 1;
+      return offset > 0
+        ? bytes.toString('utf8', offset, bytes.indexOf(NEWLINE, offset))
+        : undefined;
+    },
+  };
+}
+
+/** @param {Buffer} bytes */
+function* lineStarts(bytes) {
+  yield 0;
+  for (let at = 0; at < bytes.length; at++) if (bytes[at] === NEWLINE) yield at + 1;
+}
