@@ -5,3 +5,7 @@ import { ensureWebBuild } from './lib/webBuild.js';
 checkNodeVersion();
 ensureInstalled();
 ensureWebBuild();
+
+// Loaded only now, since its dependencies may have just been installed.
+const { ensureEmptyDatabase } = await import('../server/services/database/emptyDatabase.js');
+await ensureEmptyDatabase();
