@@ -7,6 +7,10 @@ import { PhotoTokenContext, useOnline } from '../ui/contexts';
 import { Icon } from '../ui/Icon';
 import { ImageOff, UserRound } from '../ui/icons';
 
+let noteShown = () => {};
+/** @type {Promise<void>} Until then, downloads that can wait should. */
+export const firstPhotoShown = new Promise((resolve) => (noteShown = resolve));
+
 /**
  * The props that show a member's first photo, small.
  * @param {{photos: import('../../utils/rules/schemas/replies').Photo[]}} profile
@@ -18,30 +22,37 @@ export const thumbOf = ({ photos: [first] }) => ({
 
 /**
  * One of the server's photos. It is kept in memory only, so none outlives a sign-out.
- * @param {{path?: string, placeholder?: string | null, label?: string, style?: import('../ui/Touchable').TouchableProps['style']}} props
+ * @param {{path?: string, placeholder?: string | null, label?: string, isWhole?: boolean, isOverAnother?: boolean, style?: import('../ui/Touchable').TouchableProps['style']}} props
  *   Leave out `label` where the text beside it says who this is, and `path` for a member with no photo.
+ *   It is cropped to a square, unless `isWhole`.
  */
-export function Photo({ path, placeholder, label = '', style }) {
+export function Photo({ path, placeholder, label = '', isWhole, isOverAnother, style }) {
   const styles = useStyles();
-  const { source, failed, onError } = usePhotoSource(
+  const { source, failed, onLoad, onError } = usePhotoSource(
     path,
     useContext(PhotoTokenContext),
     useOnline(),
   );
+  const fit = isWhole ? 'contain' : 'cover';
   return (
-    <View style={[styles.frame, style]}>
-      {!path || (failed && !placeholder) ? (
+    <View style={[styles.frame, !isWhole && styles.square, isOverAnother && styles.clear, style]}>
+      {!path || (failed && !placeholder && !isOverAnother) ? (
         <Icon glyph={path ? ImageOff : UserRound} color="muted" />
       ) : (
         <Image
           source={source}
           placeholder={placeholder ? { thumbhash: placeholder } : undefined}
-          placeholderContentFit="cover"
+          contentFit={fit}
+          placeholderContentFit={fit}
           recyclingKey={path}
           cachePolicy="memory"
           draggable={false}
           accessible={Boolean(label)}
           accessibilityLabel={label}
+          onLoad={() => {
+            onLoad?.();
+            noteShown();
+          }}
           onError={onError}
           style={StyleSheet.absoluteFill}
         />
@@ -52,10 +63,10 @@ export function Photo({ path, placeholder, label = '', style }) {
 
 const useStyles = themedStyles((colors) => ({
   frame: {
-    aspectRatio: 1,
     overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.sunken,
   },
+  square: { aspectRatio: 1, backgroundColor: colors.sunken },
+  clear: { backgroundColor: 'transparent' },
 }));

@@ -1,38 +1,46 @@
 import { memo, useRef, useState } from 'react';
 import { Animated, Platform, View } from 'react-native';
-import { distanceAndIntent, nameAndAge } from '../../utils/format/profile';
-import { MOTION_MS, radius, space } from '../../utils/theme/tokens';
+import { answersOf, distanceAndIntent, nameAndAge, pronounsOf } from '../../utils/format/profile';
+import { radius, space } from '../../utils/theme/tokens';
 import { themedStyles, useTheme } from '../../utils/theme/useTheme';
-import { Line } from '../ui/Text';
+import { Icon } from '../ui/Icon';
+import { Images } from '../ui/icons';
+import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { noteUncovered } from '../ui/useTapGuard';
 import { DecisionButtons } from './DecisionButtons';
 import { IdentityChips } from './IdentityChips';
+import { NameLines } from './NameLines';
 import { Photo, thumbOf } from './Photo';
+import { Words } from './Words';
 
 /** @import { PublicProfile } from '../../utils/rules/schemas/replies' */
 
 /** @typedef {(profile: PublicProfile) => void} Handler */
 
-/** @param {{profile: PublicProfile, index?: number, mine?: import('../../utils/format/profile').Identities, onOpen: Handler, onLike: Handler, onPass: Handler}} props */
-function Card({ profile, index, mine, onOpen, onLike, onPass }) {
+/**
+ * @param {object} props
+ * @param {PublicProfile} props.profile
+ * @param {number} [props.index] Its place in the list.
+ * @param {import('../../utils/format/profile').Identities | null} [props.mine]
+ * @param {boolean} [props.asksFirst] Like leads to a question, so the card stays for now.
+ * @param {Handler} props.onOpen
+ * @param {Handler} props.onLike
+ * @param {Handler} props.onPass
+ */
+function Card({ profile, index, mine, asksFirst, onOpen, onLike, onPass }) {
   const styles = useStyles();
   const { motionMs } = useTheme();
   const [opacity] = useState(() => new Animated.Value(1));
   const isLeaving = useRef(false);
 
-  /**
-   * The card holds its place while it fades, so a double tap cannot land on the next member.
-   * @param {Handler} decide
-   */
+  /** @param {Handler} decide */
   function leave(decide) {
     if (isLeaving.current) return;
     isLeaving.current = true;
-    Animated.timing(opacity, {
-      toValue: 0,
-      duration: motionMs,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
+    const useNativeDriver = Platform.OS !== 'web';
+    Animated.timing(opacity, { toValue: 0, duration: motionMs, useNativeDriver }).start();
+    // A timer, because a hidden tab runs no animations and the decision must still be sent.
     setTimeout(() => {
       noteUncovered();
       decide(profile);
@@ -41,32 +49,48 @@ function Card({ profile, index, mine, onOpen, onLike, onPass }) {
         opacity.setValue(1);
         isLeaving.current = false;
       });
-    }, MOTION_MS);
+    }, motionMs);
   }
 
-  const summary = distanceAndIntent(profile);
+  const photoCount = profile.photos.length + profile.gallery.length;
+  const words = answersOf(profile)[0] ?? (profile.bio && { answer: profile.bio, isProse: true });
+  const label = [
+    nameAndAge(profile),
+    pronounsOf(profile),
+    distanceAndIntent(profile),
+    photoCount > 1 && `${photoCount} photos`,
+  ];
+
   return (
     <Animated.View
       role="article"
       aria-label={nameAndAge(profile)}
       style={[styles.card, { opacity }]}
     >
-      <Touchable label={`${nameAndAge(profile)}. ${summary}`} onPress={() => onOpen(profile)}>
-        <Photo {...thumbOf(profile)} />
-        <View style={styles.words}>
-          <Line variant="title">{nameAndAge(profile)}</Line>
-          <Line variant="label" color="muted">
-            {summary}
-          </Line>
+      <Touchable label={label.filter(Boolean).join('. ')} onPress={() => onOpen(profile)}>
+        <Photo {...thumbOf(profile)} style={styles.photo} />
+        <View style={styles.name}>
+          <NameLines profile={profile} />
         </View>
+        {photoCount > 1 && (
+          <View style={styles.count}>
+            <Icon glyph={Images} color="onScrim" size={14} />
+            <Text variant="label" color="onScrim" maxScale={1.5}>
+              {photoCount}
+            </Text>
+          </View>
+        )}
       </Touchable>
       <View style={styles.rest}>
+        {words ? <Words isBrief {...words} /> : null}
         <IdentityChips profile={profile} mine={mine} />
+      </View>
+      <View style={styles.buttons}>
         <DecisionButtons
           key={profile.id}
           place={index}
           profile={profile}
-          onLike={() => leave(onLike)}
+          onLike={() => (asksFirst ? onLike(profile) : leave(onLike))}
           onPass={() => leave(onPass)}
         />
       </View>
@@ -78,15 +102,30 @@ export const ProfileCard = memo(Card);
 
 const useStyles = themedStyles((colors) => ({
   card: {
+    flexGrow: 1,
     overflow: 'hidden',
-    marginHorizontal: space.lg,
+    marginHorizontal: space.md,
     marginTop: space.xs,
-    marginBottom: space.md,
+    marginBottom: space.lg,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  words: { gap: 2, padding: space.lg, paddingBottom: space.md },
-  rest: { gap: space.lg, padding: space.lg, paddingTop: 0 },
+  photo: { aspectRatio: 6 / 5 },
+  count: {
+    position: 'absolute',
+    top: space.md,
+    right: space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm + 2,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.scrim,
+  },
+  name: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  rest: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg },
+  buttons: { padding: space.lg },
 }));

@@ -1,54 +1,99 @@
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { distanceAndIntent, identitiesOf, nameAndAge, nameOf } from '../../utils/format/profile';
-import { GROUPS, GROUP_NAMES } from '../../utils/rules/identities';
-import { space } from '../../utils/theme/tokens';
-import { Chip } from '../ui/Chip';
+import { answersOf, nameOf } from '../../utils/format/profile';
+import { radius, space } from '../../utils/theme/tokens';
 import { Heading } from '../ui/Heading';
-import { Text } from '../ui/Text';
-import { PhotoCarousel } from './PhotoCarousel';
+import { Touchable } from '../ui/Touchable';
+import { useSheet } from '../ui/useSheet';
+import { IdentityPanel } from './IdentityPanel';
+import { NameLines } from './NameLines';
+import { Photo } from './Photo';
+import { PhotoViewer } from './PhotoViewer';
+import { Words } from './Words';
+
+/** @import { Photo as Picture, PublicProfile } from '../../utils/rules/schemas/replies' */
 
 /**
- * A whole profile, for Profile Detail and Preview alike.
- * @param {{profile: import('../../utils/rules/schemas/replies').PublicProfile}} props
+ * A whole profile, for Profile Detail and Preview alike. Photos and words take turns.
+ * @param {{profile: PublicProfile, mine?: import('../../utils/format/profile').Identities | null}} props
  */
-export function ProfileView({ profile }) {
-  const identities = identitiesOf(profile);
+export function ProfileView({ profile, mine }) {
+  /** @type {ReturnType<typeof useSheet<number>>} */
+  const viewer = useSheet();
+  const name = nameOf(profile);
+  const [first, ...others] = profile.photos;
+  const everyPhoto = [...profile.photos, ...profile.gallery];
+  const words = [
+    ...answersOf(profile),
+    ...(profile.bio ? [{ question: 'About me', answer: profile.bio, isProse: true }] : []),
+  ];
+
+  /**
+   * @param {Picture} photo
+   * @param {boolean} [isSmall]
+   */
+  function opening(photo, isSmall) {
+    const index = everyPhoto.indexOf(photo);
+    return (
+      <Touchable
+        label={`Open photo ${index + 1} of ${everyPhoto.length}`}
+        onPress={() => viewer.open(index)}
+        style={[styles.photo, isSmall && styles.small]}
+      >
+        {/* The list has usually loaded this already, so there is something sharp to see at once. */}
+        {index === 0 && (
+          <Photo path={photo.thumbUrl} placeholder={photo.placeholder} style={styles.under} />
+        )}
+        <Photo
+          path={isSmall ? photo.thumbUrl : photo.url}
+          placeholder={index === 0 ? undefined : photo.placeholder}
+          isOverAnother={index === 0}
+        />
+      </Touchable>
+    );
+  }
+
   return (
-    <>
-      <PhotoCarousel photos={profile.photos} name={nameOf(profile)} />
-      <View style={styles.tight}>
-        <Heading variant="title">{nameAndAge(profile)}</Heading>
-        <Text variant="label" color="muted">
-          {distanceAndIntent(profile)}
-        </Text>
-        {profile.bio ? (
-          <Text selectable style={styles.bio}>
-            {profile.bio}
-          </Text>
-        ) : null}
-      </View>
-      {GROUP_NAMES.filter((group) => profile[group].length > 0).map((group) => (
-        <View key={group} style={styles.section}>
-          <Heading>{GROUPS[group].title}</Heading>
-          {identities
-            .filter((identity) => identity.group === group)
-            .map(({ key, label, meaning }) => (
-              <View key={key} style={styles.tight}>
-                <Chip label={label} />
-                <Text variant="label" color="muted" style={styles.meaning}>
-                  {meaning}
-                </Text>
+    <View style={styles.page}>
+      {first && opening(first)}
+      <NameLines isHeading profile={profile} />
+      {words[0] && <Words {...words[0]} />}
+      <IdentityPanel profile={profile} mine={mine} />
+      {Array.from({ length: Math.max(others.length, words.length - 1) }, (_, turn) => (
+        <Fragment key={turn}>
+          {others[turn] && opening(others[turn])}
+          {words[turn + 1] && <Words {...words[turn + 1]} />}
+        </Fragment>
+      ))}
+      {profile.gallery.length > 0 && (
+        <View role="group" aria-label="Gallery" style={styles.gallery}>
+          <Heading>Gallery</Heading>
+          <View style={styles.grid}>
+            {profile.gallery.map((photo) => (
+              <View key={photo.id} style={styles.cell}>
+                {opening(photo, true)}
               </View>
             ))}
+          </View>
         </View>
-      ))}
-    </>
+      )}
+      <PhotoViewer
+        isOpen={viewer.props.isOpen}
+        onClose={viewer.props.onClose}
+        photos={everyPhoto}
+        name={name}
+        first={viewer.step ?? 0}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tight: { gap: space.xs },
-  section: { gap: space.md },
-  bio: { marginTop: space.md },
-  meaning: { fontWeight: '400' },
+  page: { gap: space.lg },
+  photo: { overflow: 'hidden', borderRadius: radius.card },
+  small: { borderRadius: radius.input },
+  under: { position: 'absolute', width: '100%' },
+  gallery: { gap: space.md, marginTop: space.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  cell: { width: '33.33%', padding: space.xs },
 });

@@ -4,20 +4,27 @@ import { themedStyles } from '../../utils/theme/useTheme';
 import { Text } from '../ui/Text';
 import { TypedText } from '../ui/TypedText';
 
+const BRIEF_LINES = 3;
+
 /**
  * A member's own words, under the prompt that they answer.
- * @param {{question?: string, answer: string}} props
+ * @param {{question?: string, answer: string, isProse?: boolean, isBrief?: boolean}} props
+ *   Prose, such as a bio, is too long for the heading face. Brief shows only the start.
  */
-export function Words({ question, answer }) {
+export function Words({ question, answer, isProse, isBrief }) {
   const styles = useStyles();
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, isBrief && styles.brief]}>
       {question ? (
         <Text variant="label" color="warm">
           {question}
         </Text>
       ) : null}
-      <TypedText selectable variant="quote">
+      <TypedText
+        selectable={!isBrief}
+        variant={isProse ? 'body' : isBrief ? 'heading' : 'quote'}
+        numberOfLines={isBrief ? BRIEF_LINES : undefined}
+      >
         {answer}
       </TypedText>
     </View>
@@ -32,5 +39,11 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.xl,
     borderRadius: radius.card,
     backgroundColor: colors.warmFill,
+  },
+  brief: {
+    gap: 2,
+    paddingHorizontal: space.md,
+    paddingVertical: space.md,
+    borderRadius: radius.input,
   },
 }));

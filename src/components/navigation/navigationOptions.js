@@ -29,6 +29,8 @@ export function useStackOptions() {
     cardStyle: styles.fill,
     detachPreviousScreen: !isWeb,
     animation: isWeb || isStill ? 'none' : 'default',
+    // Left to itself, the stack turns swipe-back off along with the animation.
+    gestureEnabled: Platform.OS === 'ios',
   };
 }
 

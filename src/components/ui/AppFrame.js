@@ -1,5 +1,6 @@
 import { StatusBar, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { KeyboardProvider } from '../../utils/device/keyboard';
 import { ThemeContext, useSystemTheme } from '../../utils/theme/useTheme';
 import { ErrorBoundary } from './ErrorBoundary';
 
@@ -14,7 +15,9 @@ export function AppFrame({ children }) {
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
       <View style={{ flex: 1, backgroundColor: theme.colors.bg }}>
         <SafeAreaProvider>
-          <ErrorBoundary>{children}</ErrorBoundary>
+          <KeyboardProvider>
+            <ErrorBoundary>{children}</ErrorBoundary>
+          </KeyboardProvider>
         </SafeAreaProvider>
       </View>
     </ThemeContext>

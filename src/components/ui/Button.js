@@ -10,6 +10,7 @@ const INK = /** @type {const} */ ({
   outlined: 'text',
   tonal: 'ace',
   plain: 'primary',
+  quiet: 'muted',
   danger: 'bg',
 });
 
@@ -50,7 +51,11 @@ export function Button({
       {...control}
     >
       {isBusy ? <Spinner color={ink} /> : icon && <Icon glyph={icon} color={ink} size={18} />}
-      <Text color={ink} style={styles.title}>
+      <Text
+        variant={kind === 'quiet' ? 'label' : 'body'}
+        color={ink}
+        style={[styles.title, kind === 'quiet' && styles.link]}
+      >
         {title}
       </Text>
     </Touchable>
@@ -75,6 +80,8 @@ const useStyles = themedStyles((colors) => ({
   outlined: { borderColor: colors.outline },
   tonal: { backgroundColor: colors.aceFill },
   plain: {},
+  quiet: { paddingHorizontal: space.md },
   danger: { backgroundColor: colors.danger },
+  link: { fontWeight: '500', textDecorationLine: 'underline' },
   title: { flexShrink: 1, fontWeight: '600', textAlign: 'center' },
 }));

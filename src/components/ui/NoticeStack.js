@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { TOUCH_TARGET, radius, space } from '../../utils/theme/tokens';
+import { KeyboardStickyView } from '../../utils/device/keyboard';
+import { COLUMN_WIDTH, TOUCH_TARGET, radius, space } from '../../utils/theme/tokens';
 import { themedStyles } from '../../utils/theme/useTheme';
 import { useOnline } from './contexts';
 import { Text } from './Text';
@@ -10,7 +11,8 @@ import { useAnnouncement } from './useAnnouncement';
 
 /** @import { Notice } from '../../utils/state/notices' */
 
-const SHOWN_MS = { info: 4_000, passed: 5_000, match: 7_000, problem: 7_000 };
+/** @type {Record<string, number>} */
+const SHOWN_MS = { info: 4_000, passed: 5_000, problem: 7_000 };
 // Clear of the tab bar and of a page's footer.
 const LIFT = 80;
 
@@ -24,7 +26,7 @@ function NoticeBar({ notice, action, onDismiss }) {
   useAnnouncement(notice.text);
 
   useEffect(() => {
-    const timer = setTimeout(() => expire(), SHOWN_MS[notice.kind]);
+    const timer = setTimeout(() => expire(), SHOWN_MS[notice.kind] ?? SHOWN_MS.info);
     return () => clearTimeout(timer);
   }, [notice]);
 
@@ -61,7 +63,7 @@ function NoticeBar({ notice, action, onDismiss }) {
 export function NoticeStack({ notices, actionFor, onDismiss }) {
   const styles = useStyles();
   return (
-    <View
+    <KeyboardStickyView
       role="log"
       aria-label="Notices"
       aria-live="polite"
@@ -75,7 +77,7 @@ export function NoticeStack({ notices, actionFor, onDismiss }) {
           onDismiss={() => onDismiss(notice.id)}
         />
       ))}
-    </View>
+    </KeyboardStickyView>
   );
 }
 
@@ -84,11 +86,14 @@ const useStyles = themedStyles((colors) => ({
     position: 'absolute',
     left: space.lg,
     right: space.lg,
+    alignItems: 'center',
     gap: space.sm,
     pointerEvents: 'box-none',
   },
   // It takes taps, so that one cannot fall through to a Like button hidden beneath it.
   notice: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',

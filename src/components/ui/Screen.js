@@ -1,7 +1,8 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView } from '../../utils/device/keyboard';
 import { COLUMN_WIDTH, space } from '../../utils/theme/tokens';
 import { themedStyles } from '../../utils/theme/useTheme';
 import { Banner } from './Banner';
@@ -36,10 +37,7 @@ export function Screen({ header, footer, scrolls, maxWidth = COLUMN_WIDTH, child
         },
       ]}
     >
-      <KeyboardAvoidingView
-        behavior={Platform.OS === 'web' ? undefined : 'padding'}
-        style={styles.fill}
-      >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={column}>{header}</View>
         {!isOnline && <Banner icon={WifiOff} text="You are offline. Reconnecting…" />}
         {scrolls ? (

@@ -1,12 +1,14 @@
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { Text as NativeText, Platform, StyleSheet } from 'react-native';
 import { textSize } from '../../utils/device/textSize';
-import { typeScale } from '../../utils/theme/tokens';
+import { SERIF, typeScale } from '../../utils/theme/tokens';
 import { themedStyles } from '../../utils/theme/useTheme';
 
 /** @import { TextProps } from 'react-native' */
 /** @import { ColorName } from '../../utils/theme/tokens' */
 
 /** @typedef {keyof typeof typeScale} Variant */
+
+const SERIF_STACK = Platform.OS === 'web' ? `${SERIF}, Georgia, serif` : SERIF;
 
 /**
  * @param {Variant} variant
@@ -18,6 +20,7 @@ export function typeStyle(variant, maxScale) {
     fontSize: textSize(size, maxScale),
     lineHeight: textSize(line, maxScale),
     fontWeight: weight,
+    ...('isSerif' in typeScale[variant] && { fontFamily: SERIF_STACK }),
   };
 }
 

@@ -1,57 +1,69 @@
-import { useState } from 'react';
 import { Header } from '../../components/navigation/Header';
-import { Button } from '../../components/ui/Button';
-import { useOnline } from '../../components/ui/contexts';
 import { FieldGroup } from '../../components/ui/FieldGroup';
-import { Trash } from '../../components/ui/icons';
-import { Problem } from '../../components/ui/Problem';
+import { Icon } from '../../components/ui/Icon';
+import {
+  Ban,
+  Bell,
+  BookOpen,
+  ChevronRight,
+  KeyRound,
+  LifeBuoy,
+  Lock,
+  MessageCircleOff,
+  UserRound,
+} from '../../components/ui/icons';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
-import { TextField } from '../../components/ui/TextField';
-import { useAction } from '../../utils/forms/useAction';
-import { deleteConfirmation } from '../../utils/rules/schemas/account';
-import { deleteAccount } from '../../utils/session/auth';
-import { useAppDispatch } from '../../utils/state/hooks';
 
 /** @param {import('../../utils/navigation/routes').PageProps<'Settings'>} props */
 export function Settings({ navigation }) {
-  const dispatch = useAppDispatch();
-  const isOnline = useOnline();
-  const [confirm, setConfirm] = useState('');
-  const { run, isBusy, failure } = useAction(() => dispatch(deleteAccount(confirm)));
-  const isConfirmed = deleteConfirmation.safeParse({ confirm }).success;
+  /** @param {'Notifications' | 'Passkeys' | 'Account' | 'Blocked' | 'EndedChats'} page */
+  const open = (page) => () => navigation.navigate(page);
+  /** @param {'rules' | 'privacy' | 'safety'} topic */
+  const read = (topic) => () => navigation.navigate('Reading', { topic });
+
+  const sections = {
+    You: [
+      { icon: Bell, title: 'Notifications', onPress: open('Notifications') },
+      { icon: KeyRound, title: 'Passkeys', onPress: open('Passkeys') },
+      {
+        icon: UserRound,
+        title: 'Account',
+        detail: 'Your data, other devices, and deleting your account',
+        onPress: open('Account'),
+      },
+    ],
+    Safety: [
+      { icon: Ban, title: 'Blocked', onPress: open('Blocked') },
+      {
+        icon: MessageCircleOff,
+        title: 'Ended chats',
+        detail: 'You can still report one for 30 days',
+        onPress: open('EndedChats'),
+      },
+      { icon: LifeBuoy, title: 'Safety advice', onPress: read('safety') },
+    ],
+    'This community': [
+      { icon: BookOpen, title: 'Community rules', onPress: read('rules') },
+      { icon: Lock, title: 'Privacy notice', onPress: read('privacy') },
+    ],
+  };
 
   return (
     <Screen scrolls header={<Header title="Settings" onBack={() => navigation.goBack()} />}>
-      <FieldGroup title="What others see">
-        <Text color="muted">
-          Your name, age, photos, bio, identities, what you are looking for, and a rough distance.
-          Never your email, birth date, city, position or when you were last here.
-        </Text>
-      </FieldGroup>
-      <FieldGroup title="Delete account">
-        <Text color="muted">
-          This erases your profile, photos, likes, matches and messages at once. It cannot be
-          undone.
-        </Text>
-        <TextField
-          label="Type DELETE to confirm"
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          value={confirm}
-          onChangeText={setConfirm}
-        />
-        <Button
-          kind="danger"
-          icon={Trash}
-          title="Delete account"
-          isBusy={isBusy}
-          disabled={!isConfirmed || !isOnline}
-          onPress={run}
-        />
-        <Problem message={failure?.message} />
-      </FieldGroup>
+      {Object.entries(sections).map(([title, rows]) => (
+        <FieldGroup key={title} title={title}>
+          <RowGroup>
+            {rows.map((row) => (
+              <Row key={row.title} {...row}>
+                <Icon glyph={ChevronRight} color="muted" size={18} />
+              </Row>
+            ))}
+          </RowGroup>
+        </FieldGroup>
+      ))}
       <Text variant="caption" color="muted">
         City data from GeoNames (geonames.org), under CC BY 4.0.
       </Text>

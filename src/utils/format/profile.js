@@ -17,6 +17,9 @@ export const nameOf = ({ displayName }) => inline(displayName);
 /** @param {{displayName: string, age: number}} profile */
 export const nameAndAge = (profile) => `${nameOf(profile)}, ${profile.age}`;
 
+/** @param {{pronouns: string | null}} profile */
+export const pronounsOf = ({ pronouns }) => inline(pronouns ?? '');
+
 /** @param {(string | null | undefined)[]} parts */
 export const dotted = (parts) => parts.filter(Boolean).join(' · ');
 

@@ -28,14 +28,15 @@ import { Platform } from 'react-native';
 
 /**
  * Addresses make the browser's Back and Reload work. Phones take no links.
- * @type {import('@react-navigation/native').LinkingOptions<any>}
+ * @param {keyof Routes} home Back leads there from an address that was opened directly.
+ * @returns {import('@react-navigation/native').LinkingOptions<any>}
  */
-export const linking = {
+export const linkingFrom = (home) => ({
   enabled: Platform.OS === 'web',
   prefixes: [],
   config: {
     path: 'app',
-    initialRouteName: 'Tabs',
+    initialRouteName: home,
     screens: {
       Welcome: 'welcome',
       Onboarding: { path: 'join', screens: { Step: ':number' } },
@@ -58,10 +59,27 @@ export const linking = {
       Suspended: 'suspended',
     },
   },
+});
+
+/** @type {Record<string, string>} Where a route's name will not do. */
+const TITLES = {
+  ProfileDetail: 'Profile',
+  EditProfile: 'Edit profile',
+  EndedChats: 'Ended chats',
+  Passed: 'Not for me',
+  Reading: 'About',
+  Suspended: 'Account',
+  Tabs: 'Discover',
 };
 
-// A browser's history keeps titles, so they name neither the app nor anyone in it.
-/** @type {import('@react-navigation/native').DocumentTitleOptions} */
-export const documentTitle = {
-  formatter: (options, route) => options?.title ?? route?.name ?? 'Welcome',
-};
+/**
+ * A browser's history keeps titles, so they name neither the app nor anyone in it.
+ * @param {number} count Of things that wait for the member.
+ * @returns {import('@react-navigation/native').DocumentTitleOptions}
+ */
+export const documentTitle = (count) => ({
+  formatter(options, { name } = { key: '', name: 'Welcome' }) {
+    const title = options?.title ?? TITLES[name] ?? name;
+    return count > 0 ? `(${count}) ${title}` : title;
+  },
+});

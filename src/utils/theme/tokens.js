@@ -5,15 +5,20 @@ export const TOUCH_TARGET = 48;
 export const MOTION_MS = 200;
 /** A page's content is a centred column, no wider than this. */
 export const COLUMN_WIDTH = 560;
+/** For pages that spread out on a wide window. */
+export const PAGE_WIDTH = 1120;
 /** From this window width, there is a side rail, and pages may use several columns. */
 export const WIDE_FROM = 900;
 
+/** The bundled face for headings. It has one weight. */
+export const SERIF = 'YoungSerif-Regular';
+
 export const typeScale = /** @type {const} */ ({
-  display: { size: 32, line: 38, weight: '700' },
-  title: { size: 24, line: 30, weight: '700' },
-  heading: { size: 18, line: 24, weight: '600' },
+  display: { size: 34, line: 42, weight: '400', isSerif: true },
+  title: { size: 26, line: 34, weight: '400', isSerif: true },
+  heading: { size: 19, line: 26, weight: '400', isSerif: true },
   /** A member's answer to a prompt. */
-  quote: { size: 20, line: 28, weight: '500' },
+  quote: { size: 21, line: 30, weight: '400', isSerif: true },
   body: { size: 16, line: 24, weight: '400' },
   label: { size: 14, line: 20, weight: '500' },
   caption: { size: 12, line: 16, weight: '400' },
@@ -71,7 +76,6 @@ const dark = {
 };
 
 export const palettes = { light, dark };
-export const ACE_FLAG = ['#000000', '#A3A3A3', '#FFFFFF', '#800080'];
 
 /** @typedef {typeof light} Colors */
 /** @typedef {keyof Colors} ColorName */

@@ -1,0 +1,55 @@
+import { Platform, StyleSheet } from 'react-native';
+import Modal from 'react-native-modal';
+import { useTheme } from '../../utils/theme/useTheme';
+import { noteUncovered, useTapGuard } from './useTapGuard';
+import { useTurn } from './useTurn';
+
+// On iOS, `onModalHide` comes before the native modal has gone. Android has no `onDismiss`.
+const GONE = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
+
+/**
+ * @typedef {object} OverlayProps
+ * @property {boolean} isOpen
+ * @property {() => void} onClose Asks for it to close.
+ * @property {() => void} [onClosed] It has gone. Navigate only then.
+ * @property {import('react').ReactNode} children
+ */
+
+/**
+ * The modal under a sheet or a full-screen photo. It waits while another is open.
+ * @param {OverlayProps & {label: string, fades?: boolean}} props It slides up unless it `fades`.
+ */
+export function Overlay({ label, fades, isOpen, onClose, onClosed, children }) {
+  const { isShown, endTurn } = useTurn(isOpen);
+  const isMeant = useTapGuard(label, isShown);
+  // The library takes 0 to mean its default.
+  const duration = useTheme().motionMs || 1;
+
+  function handleGone() {
+    noteUncovered();
+    endTurn();
+    onClosed?.();
+  }
+
+  return (
+    <Modal
+      aria-label={label}
+      isVisible={isShown}
+      onBackdropPress={(/** @type {any} */ event = undefined) => isMeant(event) && onClose()}
+      onBackButtonPress={onClose}
+      {...{ [GONE]: handleGone }}
+      animationIn={fades ? 'fadeIn' : 'slideInUp'}
+      animationOut={fades ? 'fadeOut' : 'slideOutDown'}
+      animationInTiming={duration}
+      animationOutTiming={duration}
+      backdropTransitionInTiming={duration}
+      backdropTransitionOutTiming={1}
+      backdropOpacity={0.55}
+      style={styles.modal}
+    >
+      {children}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ modal: { margin: 0 } });

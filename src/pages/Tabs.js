@@ -1,0 +1,59 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
+import { keepPlace } from '../components/navigation/navigationOptions';
+import { TabBar } from '../components/navigation/TabBar';
+import { briefCount } from '../components/ui/Badge';
+import { Compass, EyeOff, Heart, MessageCircle, UserRound } from '../components/ui/icons';
+import { useMatchesInfiniteQuery } from '../utils/api/matches';
+import { refreshLocation, useMeQuery } from '../utils/api/profile';
+import { useAppDispatch, useAppSelector } from '../utils/state/hooks';
+import { selectIsForeground } from '../utils/state/network';
+import { useIsWide } from '../utils/theme/useIsWide';
+import { Discover } from './Discover/Discover';
+import { LaterPage } from './later';
+
+const Tab = createBottomTabNavigator();
+
+/** @param {{onCount: (count: number) => void}} props It is told the sum of the badges. */
+export function Tabs({ onCount }) {
+  const dispatch = useAppDispatch();
+  const isWide = useIsWide();
+  const isForeground = useAppSelector(selectIsForeground);
+  const { unread } = useMatchesInfiniteQuery(undefined, {
+    selectFromResult: ({ data }) => ({ unread: data?.pages[0].unreadTotal ?? 0 }),
+  });
+  const chats = { count: unread, note: unread > 0 ? `${briefCount(unread)} unread` : undefined };
+  const likes = { count: 0 };
+  const isIncognito = useMeQuery().data?.profile?.incognito;
+
+  useEffect(() => {
+    if (isForeground) dispatch(refreshLocation());
+  }, [dispatch, isForeground]);
+
+  const count = likes.count + chats.count;
+  useEffect(() => {
+    onCount(count);
+    return () => onCount(0);
+  }, [count, onCount]);
+
+  const tabs = {
+    Discover: { icon: Compass },
+    Likes: { icon: Heart, ...likes },
+    Chats: { icon: MessageCircle, ...chats },
+    Profile: isIncognito ? { icon: EyeOff, note: 'incognito is on' } : { icon: UserRound },
+  };
+  return (
+    <>
+      <Tab.Navigator
+        {...keepPlace}
+        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+        tabBar={(bar) => <TabBar {...bar} tabs={tabs} isRail={isWide} />}
+      >
+        <Tab.Screen name="Discover" component={Discover} />
+        <Tab.Screen name="Likes" component={LaterPage} />
+        <Tab.Screen name="Chats" component={LaterPage} />
+        <Tab.Screen name="Profile" component={LaterPage} />
+      </Tab.Navigator>
+    </>
+  );
+}

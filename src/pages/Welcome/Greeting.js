@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/ui/Button';
+import { Heading } from '../../components/ui/Heading';
+import { Icon } from '../../components/ui/Icon';
+import { EyeOff, MapPin } from '../../components/ui/icons';
+import { Mark } from '../../components/ui/Mark';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { PAGE_WIDTH, radius, space } from '../../utils/theme/tokens';
+import { useIsWide } from '../../utils/theme/useIsWide';
+import { Hillside } from './Hillside';
+
+const PROMISES = [
+  { icon: EyeOff, text: 'Go incognito, and be seen only by those you like' },
+  { icon: MapPin, text: 'Your exact location is never stored' },
+];
+
+/**
+ * What a visitor sees first, around the ways to sign in.
+ * @param {{children: import('react').ReactNode}} props
+ */
+export function Greeting({ children }) {
+  const isWide = useIsWide();
+  /** @type {import('../../utils/navigation/routes').Navigation} */
+  const navigation = useNavigation();
+  /** @param {'rules' | 'privacy'} topic */
+  const read = (topic) => () => navigation.navigate('Reading', { topic });
+
+  return (
+    <Screen scrolls maxWidth={isWide ? PAGE_WIDTH : undefined}>
+      <View style={[styles.page, isWide && styles.spread]}>
+        <View style={[styles.picture, isWide && styles.widePicture]}>
+          <View style={StyleSheet.absoluteFill}>
+            <Hillside />
+          </View>
+        </View>
+        <View style={[styles.words, isWide && styles.wideWords]}>
+          <View style={styles.tight}>
+            <View style={styles.line}>
+              <Mark size={32} />
+              <Heading level={1} style={styles.fill}>
+                Asexual Dating
+              </Heading>
+            </View>
+            <Text variant={isWide ? 'display' : 'title'}>
+              Romance, friendship or both, with people who already understand.
+            </Text>
+          </View>
+          <View style={styles.tight}>
+            {PROMISES.map(({ icon, text }) => (
+              <View key={text} style={styles.line}>
+                <Icon glyph={icon} color="warm" size={18} />
+                <Text variant="label" color="muted" style={styles.fill}>
+                  {text}
+                </Text>
+              </View>
+            ))}
+          </View>
+          {children}
+          <View style={styles.links}>
+            <Button kind="quiet" title="Community rules" onPress={read('rules')} />
+            <Button kind="quiet" title="Privacy notice" onPress={read('privacy')} />
+          </View>
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, gap: space.lg, marginTop: space.sm, marginBottom: -space.lg },
+  spread: { flexDirection: 'row', alignItems: 'center', gap: space.xxxl, margin: space.lg },
+  picture: {
+    flexGrow: 1,
+    minHeight: 160,
+    maxHeight: 400,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+  },
+  widePicture: { height: 560, maxHeight: 560 },
+  words: { gap: space.lg, paddingHorizontal: space.xs },
+  wideWords: { width: 420, gap: space.xl },
+  tight: { gap: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  fill: { flex: 1 },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginTop: -space.sm },
+});
