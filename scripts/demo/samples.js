@@ -1,8 +1,10 @@
+import { arrangePhotos } from '../../server/features/photos/arrange.js';
 import { renderPhoto } from '../../server/features/photos/images.js';
-import { attachPhotos, storePhoto } from '../../server/features/photos/storage.js';
-import { ROMANTIC_IDENTITIES, SEX_ATTITUDES } from '../../src/utils/rules/vocabulary.js';
+import { storePhoto } from '../../server/features/photos/storage.js';
+import { inTransaction } from '../../server/services/database/transaction.js';
 import { insertMembers, memberMaker } from '../lib/syntheticMembers.js';
 import { drawLandscape } from './landscapes.js';
+import { sampleProfile } from './sampleProfile.js';
 
 /** @import { Services } from '../../server/services/services.js' */
 
@@ -10,25 +12,6 @@ const SAMPLES = 300;
 const PICTURES = 40;
 const NEIGHBOURS = 30;
 const ADMIRER_EVERY = 5;
-
-const NAMES =
-  'Alder Ash Aspen Bay Birch Briar Brook Cedar Clover Cove Dune Ember Fen Fern Flint Glen Hazel Heath Indigo Ivy Juniper Lark Linden Maple Moss Olive Pike Rain Reed River Robin Rowan Sage Sky Sorrel Tansy Vale Willow Wren Yarrow'.split(
-    ' ',
-  );
-const PASTIMES = [
-  'baking far too much cake',
-  'long train rides',
-  'board games',
-  'second-hand bookshops',
-  'hill walks',
-  'bad puns',
-  'stargazing',
-  'growing tomatoes',
-  'cold swims',
-  'sketching in cafés',
-  'choir practice',
-  'old films',
-];
 
 /** @param {Services} services */
 const selectSamples = ({ db }) =>
@@ -46,22 +29,21 @@ export async function addSamples(services) {
   const pictures = await Promise.all(
     Array.from({ length: PICTURES }, async () => renderPhoto(await drawLandscape(random))),
   );
-  const members = Array.from({ length: SAMPLES }, (_, index) => ({
-    ...member(),
-    romanticIdentities: [pick(['romantic', ...ROMANTIC_IDENTITIES.slice(0, -1)])],
-    sexAttitudes: [pick(SEX_ATTITUDES)],
-    displayName: `${NAMES[index % NAMES.length]} (sample)`,
-    bio: `A sample profile, not a real person. Fond of ${pick(PASTIMES.slice(0, 6))} and ${pick(PASTIMES.slice(6))}.`,
-  }));
+  const members = Array.from({ length: SAMPLES }, member);
 
-  await services.db.transaction().execute(async (db) => {
-    await insertMembers(db, members);
+  await inTransaction(services, async (tx) => {
+    await insertMembers(tx.db, members);
     for (const [index, { userId }] of members.entries()) {
-      const ids = [];
-      for (let count = 0; count <= index % 3; count++) {
-        ids.push(await storePhoto({ ...services, db }, userId, pick(pictures)));
-      }
-      await attachPhotos({ ...services, db }, userId, ids);
+      await tx.db
+        .updateTable('profiles')
+        .set(sampleProfile(index, { pick, random }))
+        .where('userId', '=', userId)
+        .execute();
+      /** @param {number} length */
+      const store = (length) =>
+        Promise.all(Array.from({ length }, () => storePhoto(tx, userId, pick(pictures))));
+      const photoIds = await store(1 + (index % 3));
+      await arrangePhotos(tx, userId, { photoIds, galleryIds: await store(index % 4 ? 0 : 3) });
     }
   });
 }

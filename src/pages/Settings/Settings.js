@@ -16,9 +16,11 @@ import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
+import { useAboutQuery } from '../../utils/api/about';
 
 /** @param {import('../../utils/navigation/routes').PageProps<'Settings'>} props */
 export function Settings({ navigation }) {
+  const about = useAboutQuery().data;
   /** @param {'Notifications' | 'Passkeys' | 'Account' | 'Blocked' | 'EndedChats'} page */
   const open = (page) => () => navigation.navigate(page);
   /** @param {'rules' | 'privacy' | 'safety'} topic */
@@ -64,6 +66,11 @@ export function Settings({ navigation }) {
           </RowGroup>
         </FieldGroup>
       ))}
+      {about?.contact ? (
+        <FieldGroup title="Contact" hint="For help, or to appeal a decision.">
+          <Text selectable>{about.contact}</Text>
+        </FieldGroup>
+      ) : null}
       <Text variant="caption" color="muted">
         City data from GeoNames (geonames.org), under CC BY 4.0.
       </Text>

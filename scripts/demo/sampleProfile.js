@@ -1,0 +1,52 @@
+import {
+  ATTITUDE_TERMS,
+  OPEN_TO_TERMS,
+  ROMANTIC_TERMS,
+  TOUCH_TERMS,
+} from '../../src/utils/rules/terms.js';
+import { ANSWERS, BIOS, NAMES } from './sampleWords.js';
+
+const GENDERS = [
+  { genders: ['woman'], pronouns: 'she/her' },
+  { genders: ['woman'], pronouns: null },
+  { genders: ['man'], pronouns: 'he/him' },
+  { genders: ['man'], pronouns: 'he/they' },
+  { genders: ['nonbinary'], pronouns: 'they/them' },
+  { genders: ['woman', 'nonbinary'], pronouns: 'she/they' },
+  { genders: ['nonbinary'], pronouns: 'any pronouns', genderOther: 'Agender' },
+];
+
+/**
+ * How one sample describes themselves.
+ * @param {number} index
+ * @param {Pick<ReturnType<typeof import('../lib/syntheticMembers.js').memberMaker>, 'pick' | 'random'>} maker
+ */
+export function sampleProfile(index, { pick, random }) {
+  /**
+   * @param {object} options
+   * @param {number} draws
+   */
+  const some = (options, draws) => [
+    ...new Set(Array.from({ length: draws }, () => pick(Object.keys(options)))),
+  ];
+  /** @param {number} most */
+  const upTo = (most) => Math.floor(random() * (most + 1));
+  const touch = some(TOUCH_TERMS, upTo(2));
+  const romantic = Object.keys(ROMANTIC_TERMS).filter((code) => code !== 'other');
+
+  return {
+    displayName: `${NAMES[index % NAMES.length]} (sample)`,
+    bio: `${pick(BIOS)}\n\nA sample profile, not a real person.`,
+    ...pick(GENDERS),
+    romanticIdentities: [pick(romantic)],
+    sexAttitudes: some(ATTITUDE_TERMS, 1),
+    openTo: some(OPEN_TO_TERMS, upTo(1)),
+    touch: touch.includes('little-touch') ? ['little-touch'] : touch,
+    prompts: JSON.stringify(
+      some(ANSWERS, index % 7 === 6 ? 0 : 2 + upTo(1)).map((code) => ({
+        code,
+        answer: pick(ANSWERS[code]),
+      })),
+    ),
+  };
+}
