@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import {
   ATTITUDE_TERMS,
   OPEN_TO_TERMS,
@@ -33,6 +34,10 @@ export function sampleProfile(index, { pick, random }) {
   const upTo = (most) => Math.floor(random() * (most + 1));
   const touch = some(TOUCH_TERMS, upTo(2));
   const romantic = Object.keys(ROMANTIC_TERMS).filter((code) => code !== 'other');
+  const prompts = some(ANSWERS, index % 7 === 6 ? 0 : 2 + upTo(1)).map((code) => ({
+    code,
+    answer: pick(ANSWERS[code]),
+  }));
 
   return {
     displayName: `${NAMES[index % NAMES.length]} (sample)`,
@@ -42,11 +47,6 @@ export function sampleProfile(index, { pick, random }) {
     sexAttitudes: some(ATTITUDE_TERMS, 1),
     openTo: some(OPEN_TO_TERMS, upTo(1)),
     touch: touch.includes('little-touch') ? ['little-touch'] : touch,
-    prompts: JSON.stringify(
-      some(ANSWERS, index % 7 === 6 ? 0 : 2 + upTo(1)).map((code) => ({
-        code,
-        answer: pick(ANSWERS[code]),
-      })),
-    ),
+    prompts: sql`${JSON.stringify(prompts)}::text::jsonb`.$castTo(),
   };
 }

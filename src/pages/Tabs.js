@@ -2,15 +2,14 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
 import { keepPlace } from '../components/navigation/navigationOptions';
 import { TabBar } from '../components/navigation/TabBar';
-import { briefCount } from '../components/ui/Badge';
 import { Compass, EyeOff, Heart, MessageCircle, UserRound } from '../components/ui/icons';
-import { useMatchesInfiniteQuery } from '../utils/api/matches';
 import { refreshLocation, useMeQuery } from '../utils/api/profile';
+import { useChatsBadge } from '../utils/chat/useChatsBadge';
 import { useAppDispatch, useAppSelector } from '../utils/state/hooks';
 import { selectIsForeground } from '../utils/state/network';
 import { useIsWide } from '../utils/theme/useIsWide';
 import { Discover } from './Discover/Discover';
-import { LaterPage } from './later';
+import { LaterPage, useLaterPages } from './later';
 
 const Tab = createBottomTabNavigator();
 
@@ -19,10 +18,8 @@ export function Tabs({ onCount }) {
   const dispatch = useAppDispatch();
   const isWide = useIsWide();
   const isForeground = useAppSelector(selectIsForeground);
-  const { unread } = useMatchesInfiniteQuery(undefined, {
-    selectFromResult: ({ data }) => ({ unread: data?.pages[0].unreadTotal ?? 0 }),
-  });
-  const chats = { count: unread, note: unread > 0 ? `${briefCount(unread)} unread` : undefined };
+  const later = useLaterPages();
+  const chats = useChatsBadge();
   const likes = { count: 0 };
   const isIncognito = useMeQuery().data?.profile?.incognito;
 
@@ -54,6 +51,7 @@ export function Tabs({ onCount }) {
         <Tab.Screen name="Chats" component={LaterPage} />
         <Tab.Screen name="Profile" component={LaterPage} />
       </Tab.Navigator>
+      {later && <later.MatchSheet />}
     </>
   );
 }

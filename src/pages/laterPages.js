@@ -4,6 +4,7 @@ export { Account } from './Account/Account';
 export { Blocked } from './Blocked/Blocked';
 export { Chat } from './Chat/Chat';
 export { Chats } from './Chats/Chats';
+export { MatchSheet } from './Chats/MatchSheet';
 export { EditProfile } from './EditProfile/EditProfile';
 export { EndedChats } from './EndedChats/EndedChats';
 export { Likes } from './Likes/Likes';

@@ -11,7 +11,6 @@ import { useAnnouncement } from './useAnnouncement';
 
 /** @import { Notice } from '../../utils/state/notices' */
 
-/** @type {Record<string, number>} */
 const SHOWN_MS = { info: 4_000, passed: 5_000, problem: 7_000 };
 // Clear of the tab bar and of a page's footer.
 const LIFT = 80;
@@ -26,7 +25,7 @@ function NoticeBar({ notice, action, onDismiss }) {
   useAnnouncement(notice.text);
 
   useEffect(() => {
-    const timer = setTimeout(() => expire(), SHOWN_MS[notice.kind] ?? SHOWN_MS.info);
+    const timer = setTimeout(() => expire(), SHOWN_MS[notice.kind]);
     return () => clearTimeout(timer);
   }, [notice]);
 

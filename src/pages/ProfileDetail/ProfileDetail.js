@@ -38,6 +38,7 @@ export function ProfileDetail({ route, navigation }) {
           isAvailable={!isGone}
           onBlock={() => dispatch(block(profile))}
           onUnmatch={matchId ? () => dispatch(unmatch({ id: matchId, profile })) : undefined}
+          onReport={() => navigation.navigate('Report', { userId })}
           onDone={() => navigation.popToTop()}
         />
       )}
