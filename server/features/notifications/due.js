@@ -1,0 +1,86 @@
+// Which queued notifications to send now, and which never.
+import { sql } from 'kysely';
+import { NOTIFICATIONS } from '../../../src/utils/rules/notifications.js';
+import { suspensionReason } from '../../people/standing.js';
+import { visibleTo } from '../../people/visibility.js';
+import { isWaitingOn } from '../likes/lists.js';
+import { QUIET_MINUTES } from './queue.js';
+
+/** @import { Selectable } from 'kysely' */
+/** @import { ChannelRow, NotificationRow } from '../../services/database/tables/notifications.js' */
+/** @import { Services } from '../../services/services.js' */
+
+/**
+ * @typedef {Selectable<NotificationRow> & Pick<ChannelRow, 'userId' | 'type' | 'address' | 'keys'> & {
+ *   dueAt: Date,
+ *   email: string,
+ *   isSuspended: boolean,
+ *   settings: Record<string, unknown> | null,
+ *   otherId: string | null,
+ *   unread: number | null,
+ * }} Due Its `dueAt` is when the lease ends. `otherId` and `unread` are of its match, while that lasts.
+ */
+
+/** Twice as long as a push service is waited for. */
+const LEASE_MS = 20_000;
+const GIVE_UP_MS = 3 * 24 * 60 * 60_000;
+
+/**
+ * Leases the rows that have waited longest.
+ * @param {Services} services
+ * @param {number} limit
+ */
+export async function takeDue({ db, clock }, limit) {
+  const now = clock();
+  const { rows } = await sql`
+    with taken as (
+      update notifications set due_at = ${new Date(now.getTime() + LEASE_MS)}, tries = tries + 1
+      where id = any(array(
+        select id from notifications where due_at <= ${now} order by due_at limit ${limit}
+        for update skip locked
+      ))
+      returning *
+    )
+    select taken.*, channels.user_id, type, address, keys, users.email, side.other_id, side.unread,
+      ${suspensionReason} is not null as is_suspended,
+      (select to_jsonb(chosen) from notification_settings as chosen where user_id = users.id) as settings
+    from taken
+    join channels on channels.id = channel_id
+    join users on users.id = channels.user_id
+    left join lateral (
+      select other_id, unread from match_sides
+      where id = match_id and user_id = users.id and ended_at is null offset 0
+    ) as side on true
+    order by queued_at`.execute(db);
+  return /** @type {Due[]} */ (rows);
+}
+
+/**
+ * Whether the member wants this, and would find it if they opened the app now.
+ * @param {Services} services
+ * @param {Due} due
+ */
+export async function isStillNews(services, due) {
+  const { kind, userId, likerId, otherId } = due;
+  const now = services.clock();
+  if (due.isSuspended || due.settings?.[NOTIFICATIONS[kind].setting] === false) return false;
+  if (now.getTime() - due.queuedAt.getTime() > GIVE_UP_MS) return false;
+  if (likerId) return isWaitingOn(services, userId, likerId);
+  if (!otherId || (kind === 'message' && due.unread === 0)) return false;
+
+  const other = await services.db
+    .selectFrom('profiles')
+    .select('userId')
+    .where('userId', '=', otherId)
+    .where(visibleTo(userId, now))
+    .executeTakeFirst();
+  return Boolean(other);
+}
+
+/** @param {Services} services */
+export const forgetSent = ({ db, clock }) =>
+  sql`delete from notifications where id in (
+    select id from notifications
+    where sent_at < ${clock()}::timestamptz - ${QUIET_MINUTES} * interval '1 minute'
+    for update skip locked
+  )`.execute(db);

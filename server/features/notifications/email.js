@@ -1,0 +1,78 @@
+import { sql } from 'kysely';
+import { DISCREET_NAME, NOTIFICATIONS } from '../../../src/utils/rules/notifications.js';
+
+/** @import { Config } from '../../config.js' */
+/** @import { Services } from '../../services/services.js' */
+
+const DAY_MS = 24 * 60 * 60_000;
+
+/** @param {Config} config */
+export const canEmail = ({ smtpUrl, publicUrl }) => Boolean(smtpUrl && publicUrl);
+
+/**
+ * @param {Config} config
+ * @param {import('./due.js').Due} due
+ * @param {string} token
+ */
+function compose({ publicUrl }, { email, kind }, token) {
+  const unsubscribe = `${publicUrl}/unsubscribe/${token}`;
+  return {
+    to: email,
+    subject: `Something new on ${DISCREET_NAME}`,
+    text: `${NOTIFICATIONS[kind].text}\n\n${publicUrl}\n\nTo stop these emails:\n${unsubscribe}\n`,
+    headers: {
+      'List-Unsubscribe': `<${unsubscribe}>`,
+      'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+    },
+  };
+}
+
+/**
+ * @param {Services} services
+ * @returns {import('./pushService.js').Sender}
+ */
+export const createEmail =
+  ({ config, db, clock, mail }) =>
+  async (due) => {
+    if (!canEmail(config)) return { result: 'done' };
+    const now = clock();
+    const settings = db.updateTable('notificationSettings').where('userId', '=', due.userId);
+
+    // The day's one email is claimed first, so that two servers cannot both send it.
+    const claimed = await settings
+      .set({ emailedAt: now })
+      .where(sql`coalesce(emailed_at, '-infinity')`, '<=', new Date(now.getTime() - DAY_MS))
+      .returning('unsubscribeToken')
+      .executeTakeFirst();
+    if (!claimed) {
+      const last = Date.parse(String(due.settings?.emailedAt));
+      return { result: 'later', waitMs: last + DAY_MS - now.getTime() || 0 };
+    }
+
+    try {
+      await mail.send(compose(config, due, claimed.unsubscribeToken));
+    } catch (error) {
+      await settings.set({ emailedAt: null }).execute();
+      throw error;
+    }
+    // It stands for everything that was waiting.
+    await db
+      .updateTable('notifications')
+      .set({ dueAt: null, sentAt: now })
+      .where('channelId', '=', due.channelId)
+      .where('queuedAt', '<=', now)
+      .execute();
+    return { result: 'done' };
+  };
+
+/**
+ * Cancels the emails about things of a kind that the member's app has now shown.
+ * @param {Services} services
+ * @param {string} userId
+ * @param {'like' | 'match'} kind
+ */
+export const cancelEmails = ({ db }, userId, kind) =>
+  sql`delete from notifications where kind = ${kind} and due_at is not null
+    and channel_id = (select id from channels where user_id = ${userId} and type = 'email')`.execute(
+    db,
+  );

@@ -1,0 +1,120 @@
+// Firebase Cloud Messaging's HTTP v1 API.
+import { createPrivateKey } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { SignJWT } from 'jose';
+import * as z from 'zod';
+import { StartupError, codeOf } from '../../errors.js';
+import { LIFETIME_SECONDS, describePush, outcomeOf, withDeadline } from './pushService.js';
+
+/** @import { Config } from '../../config.js' */
+/** @import { Services } from '../../services/services.js' */
+
+const SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
+
+const serviceAccount = z.object({
+  project_id: z.string().min(1),
+  client_email: z.string().min(1),
+  token_uri: z.url({ protocol: /^https?$/ }),
+  private_key: z.string().transform((pem) => createPrivateKey(pem)),
+});
+
+/** @param {string} file */
+export function readServiceAccount(file) {
+  let text;
+  try {
+    text = readFileSync(file, 'utf8');
+  } catch (error) {
+    throw new StartupError(`FCM_CREDENTIALS ${file} cannot be read (${codeOf(error)}).`);
+  }
+  try {
+    return serviceAccount.parse(JSON.parse(text));
+  } catch {
+    throw new StartupError(
+      `FCM_CREDENTIALS ${file} is not a service-account file: JSON with a project_id, client_email, private_key and token_uri.`,
+    );
+  }
+}
+
+/** @typedef {ReturnType<typeof readServiceAccount>} ServiceAccount */
+
+/**
+ * Trades a signed claim for an access token.
+ * @param {ServiceAccount} account
+ * @param {AbortSignal} signal
+ */
+export async function requestAccess(account, signal) {
+  const assertion = await new SignJWT({ scope: SCOPE })
+    .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })
+    .setIssuer(account.client_email)
+    .setAudience(account.token_uri)
+    .setIssuedAt()
+    .setExpirationTime('1h')
+    .sign(account.private_key);
+  const grant = { grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer', assertion };
+  return fetch(account.token_uri, { method: 'POST', body: new URLSearchParams(grant), signal });
+}
+
+/**
+ * @param {Config} config
+ * @param {ServiceAccount} account
+ * @param {{accessToken: string, body: object, signal: AbortSignal}} request
+ */
+export const postMessage = ({ fcmUrl }, account, { accessToken, body, signal }) =>
+  fetch(`${fcmUrl.replace(/\/+$/, '')}/v1/projects/${account.project_id}/messages:send`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${accessToken}`, 'content-type': 'application/json' },
+    body: JSON.stringify(body),
+    signal,
+  });
+
+/** @param {import('./due.js').Due} due */
+function messageFor(due) {
+  const { title, body, tag, data } = describePush(due);
+  return {
+    token: due.address,
+    notification: { title, body },
+    data,
+    android: { priority: 'high', ttl: `${LIFETIME_SECONDS}s`, notification: { tag } },
+    apns: { headers: { 'apns-collapse-id': tag }, payload: { aps: { sound: 'default' } } },
+  };
+}
+
+/**
+ * @param {Services} services
+ * @returns {import('./pushService.js').Sender}
+ */
+export function createFcm({ config, clock }) {
+  if (!config.fcmCredentials) return async () => ({ result: 'done' });
+  const account = readServiceAccount(config.fcmCredentials);
+
+  /** @type {Promise<string> | undefined} Shared by the sends that wait for it. */
+  let access;
+  let renewAt = Infinity;
+
+  /** @param {AbortSignal} signal */
+  async function signIn(signal) {
+    renewAt = Infinity;
+    try {
+      const response = await requestAccess(account, signal);
+      const grant = /** @type {{access_token: string, expires_in: number}} */ (
+        await response.json()
+      );
+      if (!response.ok)
+        throw Object.assign(new Error('FCM sign-in failed'), { code: `HTTP ${response.status}` });
+      renewAt = clock().getTime() + (grant.expires_in - 60) * 1000;
+      return grant.access_token;
+    } catch (error) {
+      access = undefined;
+      throw error;
+    }
+  }
+
+  return (due, stop) =>
+    withDeadline(stop, async (signal) => {
+      if (!access || clock().getTime() >= renewAt) access = signIn(signal);
+      const request = { accessToken: await access, body: { message: messageFor(due) }, signal };
+      const response = await postMessage(config, account, request);
+      if (response.status === 401) access = undefined;
+      return outcomeOf(response, clock());
+    });
+}

@@ -1,0 +1,32 @@
+import * as z from 'zod';
+
+const toggle = z.boolean('Send true or false.');
+
+export const notificationSettings = z.object({
+  matches: toggle,
+  messages: toggle,
+  likes: toggle,
+  email: toggle,
+});
+
+/** @param {string} message */
+const address = (message) => z.string(message).regex(/^[!-~]{1,2048}$/, message);
+
+const KEY_MESSAGE = 'Send the keys that the browser gave.';
+const key = z.string(KEY_MESSAGE).regex(/^[\w+/-]{1,100}={0,2}$/, KEY_MESSAGE);
+
+export const device = z.object({
+  token: address('Send an FCM token.').optional(),
+  subscription: z
+    .object(
+      {
+        endpoint: address("Send the push service's address."),
+        keys: z.object({ p256dh: key, auth: key }, KEY_MESSAGE),
+      },
+      'Send a Web Push subscription.',
+    )
+    .optional(),
+});
+
+/** @typedef {z.infer<typeof notificationSettings>} NotificationSettings */
+/** @typedef {z.infer<typeof device>} Device */
