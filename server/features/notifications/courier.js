@@ -1,5 +1,6 @@
 // Sends what is due. Any number of servers may run one: each takes rows under a lease, so a row
 // whose server dies is taken again. A notification may then arrive twice, and replaces itself.
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { isStillNews, takeDue } from './due.js';
@@ -20,6 +21,7 @@ const LONGEST_RETRY_MS = 10 * 60_000;
 export function createCourier(services) {
   const { db, clock, log } = services;
   const stopping = new AbortController();
+  setMaxListeners(MOST_IN_FLIGHT + 1, stopping.signal);
   const senders = {
     fcm: createFcm(services),
     web: createWebPush(services),

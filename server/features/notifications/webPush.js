@@ -1,5 +1,5 @@
 import { ECDH, createECDH } from 'node:crypto';
-import webPush from 'web-push';
+import { generateRequestDetails } from 'web-push';
 import { invalid } from '../../errors.js';
 import { LIFETIME_SECONDS, describePush, outcomeOf, withDeadline } from './pushService.js';
 
@@ -89,7 +89,7 @@ export function createWebPush(services) {
     if (!endpoint || !keys || !isAllowedEndpoint(config, endpoint)) return { result: 'done' };
     keyPair ??= await readKeyPair(services);
     // The library's own sender has no way to be cut short, and always speaks TLS.
-    const { method, headers, body } = webPush.generateRequestDetails(
+    const { method, headers, body } = generateRequestDetails(
       { endpoint, keys },
       JSON.stringify(describePush(due)),
       { vapidDetails: { subject, ...keyPair }, TTL: LIFETIME_SECONDS, urgency: 'high' },
