@@ -55,17 +55,18 @@
     <noscript>This site needs JavaScript.</noscript>
     <div id="root">
       <svg id="opening" role="img" aria-label="Loading" viewBox="0 0 64 64">
+        <path d="M4 29l56-6v27q0 4-4 4.5L8 60q-4 .4-4-3.6z" fill="#F7C59F" />
+        <path d="M5.5 31.5l49-5.3v5.6l-49 5.3z" fill="#2B2230" />
+        <path d="M5.5 38.5l49-5.3v5.6l-49 5.3z" fill="#A3A3A3" />
+        <path d="M5.5 45.5l49-5.3v5.6l-49 5.3z" fill="#FFFFFF" />
+        <path d="M5.5 52.5l49-5.3v5.6l-49 5.3z" fill="#8E1A8E" />
         <path
-          d="M4 31q0-2.6 2.4-3.7L38 13.4q2-.8 4-.3C52 15.5 60 21.5 60 30v23q0 5-5 5H8q-4 0-4-4z"
-          fill="#F7C59F"
+          d="M4 29q0-2 2-3.2L35 10q2-1 4-.8C50 10 60 15 60 23v10a2.7 2.7 0 0 1-5.4 0v-3a2.6 2.6 0 0 0-5.2.5 3 3 0 0 1-6 .4q-.4-2.4-3-2.1L6 32.4Q4 32.5 4 31z"
+          fill="#F2A872"
         />
-        <path d="M9 28.5 39.3 15.3q1-.4 2-.2C49 17 55.5 21.5 57.3 28.5z" fill="#FFE9D6" />
-        <path d="M6.5 32H55v5.8H6.5z" fill="#1D1A20" />
-        <path d="M6.5 37.8H55v5.8H6.5z" fill="#A3A3A3" />
-        <path d="M6.5 43.6H55v5.8H6.5z" fill="#FFFFFF" />
-        <path d="M6.5 49.4H55v5.8H6.5z" fill="#800080" />
-        <path d="M39 10a6 6 0 1 1 0 12 6 6 0 0 1 0-12z" fill="#D9583B" />
-        <path d="M39.4 10.6q.6-5.6 7.2-5.8-.8 6.2-7.2 5.8z" fill="#4E8A4B" />
+        <path d="M6.5 27.5 35.7 11.6q1.5-.8 3.2-.6c9 .7 17.5 4.6 18.8 11z" fill="#FFE3CB" />
+        <path d="M38 8.5a5.5 5.5 0 1 1 0 11 5.5 5.5 0 0 1 0-11z" fill="#D9503B" />
+        <path d="M38.4 9q.6-5.6 7.2-5.8-.8 6.2-7.2 5.8z" fill="#5C9C58" />
       </svg>
     </div>
   </body>

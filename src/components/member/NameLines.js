@@ -12,10 +12,7 @@ export function NameLines({ profile, isHeading }) {
   return (
     <View style={styles.lines}>
       <View style={styles.name}>
-        <Line
-          variant={isHeading ? 'display' : 'title'}
-          {...(isHeading && { role: 'heading', 'aria-level': 2 })}
-        >
+        <Line variant="title" {...(isHeading && { role: 'heading', 'aria-level': 2 })}>
           {nameAndAge(profile)}
         </Line>
         {pronouns ? (

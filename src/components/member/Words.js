@@ -14,7 +14,7 @@ const BRIEF_LINES = 3;
 export function Words({ question, answer, isProse, isBrief }) {
   const styles = useStyles();
   return (
-    <View style={[styles.panel, isBrief && styles.brief]}>
+    <View style={[styles.panel, isBrief && styles.brief, isProse && !isBrief && styles.prose]}>
       {question ? (
         <Text variant="label" color="warm">
           {question}
@@ -40,6 +40,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.warmFill,
   },
+  prose: { borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
   brief: {
     gap: 2,
     paddingHorizontal: space.md,

@@ -8,7 +8,12 @@ import { themedStyles } from '../../utils/theme/useTheme';
 
 /** @typedef {keyof typeof typeScale} Variant */
 
-const SERIF_STACK = Platform.OS === 'web' ? `${SERIF}, Georgia, serif` : SERIF;
+/** @type {import('react-native').TextStyle} */
+const serif = {
+  fontFamily: Platform.OS === 'web' ? `${SERIF}, Georgia, serif` : SERIF,
+  // Its own zero looks like the letter o.
+  fontVariant: ['lining-nums'],
+};
 
 /**
  * @param {Variant} variant
@@ -20,7 +25,7 @@ export function typeStyle(variant, maxScale) {
     fontSize: textSize(size, maxScale),
     lineHeight: textSize(line, maxScale),
     fontWeight: weight,
-    ...('isSerif' in typeScale[variant] && { fontFamily: SERIF_STACK }),
+    ...('isSerif' in typeScale[variant] && serif),
   };
 }
 

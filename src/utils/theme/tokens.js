@@ -67,7 +67,7 @@ const dark = {
   romantic: '#A7D379',
   romanticFill: '#1C3320',
   warm: '#FFBC92',
-  warmFill: '#38251B',
+  warmFill: '#35252A',
   notice: '#F2D58A',
   noticeFill: '#3A2F12',
   inversePrimary: '#800080',
