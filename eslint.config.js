@@ -8,6 +8,9 @@ import globals from 'globals';
 const forbid = (target, from, except) => ({ target, from, except });
 const utils = (...folders) => folders.map((folder) => `src/utils/${folder}`);
 
+/** On a wide window, Chats shows the open chat beside its list. */
+const SHOWS = { Chats: ['./Chat'] };
+
 const IMPORT_RULES = [
   forbid('src', 'server'),
   forbid('server', 'src', ['./utils/rules']),
@@ -26,7 +29,7 @@ const IMPORT_RULES = [
   // Only Navigator.js imports pages, so each folder keeps to itself.
   ...readdirSync(new URL('src/pages', import.meta.url))
     .filter((name) => !name.endsWith('.js'))
-    .map((page) => forbid(`src/pages/${page}`, 'src/pages', [`./${page}`])),
+    .map((page) => forbid(`src/pages/${page}`, 'src/pages', [`./${page}`, ...(SHOWS[page] ?? [])])),
 ];
 
 export default defineConfig([

@@ -1,9 +1,11 @@
+import { accountOpened } from '../state/events';
+import { on } from '../state/listeners';
 import { keepStored } from '../state/stored';
 import { api } from './api';
 
 /**
- * Names a query to show at once, and offline, at the next launch.
- * @param {{name: string, select: (arg: any) => (state: any) => {data?: any}}} endpoint
+ * Names a query to keep loaded, in view or not, and to show at once at the next launch.
+ * @param {{name: string, select: (arg: any) => (state: any) => {data?: any}, initiate: (arg: any, options: {forceRefetch: true}) => any}} endpoint
  * @param {string} [arg]
  * @param {(data: any) => any} [trim]
  */
@@ -17,4 +19,5 @@ export function keepQuery(endpoint, arg, trim) {
         /** @type {never} */ ([{ endpointName: endpoint.name, arg, value }]),
       ),
   });
+  on(accountOpened, () => endpoint.initiate(arg, { forceRefetch: true }));
 }

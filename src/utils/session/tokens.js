@@ -13,7 +13,7 @@ import { asFailure, send } from './http';
 const RENEW_AFTER = 0.8;
 
 /** @returns {Promise<Account | null>} */
-const readAccount = () => readStored(ACCOUNT_KEY);
+export const readAccount = () => readStored(ACCOUNT_KEY);
 
 /**
  * @param {Tokens} tokens
@@ -38,7 +38,7 @@ export const saveAccount = (account) => async (dispatch) => {
 };
 
 /**
- * Takes up whatever is stored: at launch, or after another tab changed it.
+ * Takes up whatever is stored: another tab has changed it.
  * @returns {Thunk<Promise<void>>}
  */
 export const restoreAccount = () => async (dispatch) => {

@@ -60,7 +60,7 @@ export function startUpkeep({ dispatch, getState }) {
     }
   }
 
-  dispatch(restoreAccount()).then(tend);
+  tend();
   const timer = setInterval(tend, EVERY_MS);
   const stopTabs = watchOtherTabs(ACCOUNT_KEY, () => dispatch(restoreAccount()));
   const stopConnectivity = watchConnectivity((isConnected) =>

@@ -49,6 +49,9 @@ const accountSlice = createSlice({
       }),
   selectors: {
     selectSuspension: (state) => state.current?.suspension ?? null,
+    /** Of a member who has joined, and is not suspended. */
+    selectActiveUserId: ({ current }) =>
+      current?.hasProfile && !current.suspension ? current.userId : undefined,
     selectIsRestored: (state) => state.isRestored,
     selectIsRevokeDue: (state) => state.isRevokeDue,
     selectAccount: (state) => state.current,
@@ -67,4 +70,5 @@ export const {
   selectAccessToken,
   selectHasProfile,
   selectSuspension,
+  selectActiveUserId,
 } = addSlice(accountSlice);

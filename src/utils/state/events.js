@@ -41,5 +41,8 @@ export const suspended = createAction('suspended');
 
 export const reinstated = createAction('reinstated');
 
+/** @type {Event<{userId: string}>} A member with a profile is in: at launch, sign-in, Finish or reinstatement. */
+export const accountOpened = createAction('accountOpened');
+
 /** @type {Event<{userId: string}>} The store is now empty, and this member's work is cancelled. */
 export const accountClosed = createAction('accountClosed');

@@ -1,0 +1,91 @@
+import { randomInt } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer, request } from 'node:http';
+import { connect } from 'node:net';
+
+/**
+ * The network between one device and the test server. Each fault strikes once, on the next request
+ * whose "METHOD /path?query" matches, and gives a promise of that moment.
+ */
+export async function openLink(server) {
+  const { hostname: host, port } = new URL(server.url);
+  // Only a header value, from the range kept for documentation, so that devices do not share a limit.
+  const address = `2001:db8:${randomInt(0xffff).toString(16)}:${randomInt(0xffff).toString(16)}::1`;
+  const faults = [];
+  const sockets = new Set();
+  const log = [];
+  let isCut = false;
+
+  const proxy = createServer(async (incoming, outgoing) => {
+    const { method, url: path } = incoming;
+    const line = `${method} ${path}`;
+    log.push(line);
+    const at = faults.findIndex(({ pattern }) => pattern.test(line));
+    const [fault] = at === -1 ? [] : faults.splice(at, 1);
+    const passes = async (stage) => fault?.stage !== stage || (await fault.strike());
+
+    if (!(await passes('request'))) return void outgoing.destroy();
+    const headers = { ...incoming.headers, 'x-forwarded-for': address };
+    const onward = request({ host, port, method, path, headers }, async (reply) => {
+      const body = Buffer.concat(await reply.toArray().catch(() => []));
+      if (await passes('reply')) outgoing.writeHead(reply.statusCode, reply.headers).end(body);
+      else outgoing.destroy();
+    });
+    incoming.pipe(onward.on('error', () => outgoing.destroy()));
+  });
+
+  proxy.on('connection', (socket) => {
+    if (isCut) socket.destroy();
+    else sockets.add(socket.on('close', () => sockets.delete(socket)));
+  });
+  proxy.on('upgrade', ({ url, headers }, socket) => {
+    if (link.blocksSockets) return void socket.destroy();
+    const onward = connect(port, host);
+    const head = Object.entries(headers).map(([name, value]) => `${name}: ${value}\r\n`);
+    onward.write(`GET ${url} HTTP/1.1\r\n${head.join('')}\r\n`);
+    for (const [from, to] of [
+      [socket, onward],
+      [onward, socket],
+    ])
+      from
+        .on('error', () => {})
+        .on('close', () => to.destroy())
+        .pipe(to);
+  });
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+
+  /** `outcome` says whether the request or reply goes on. */
+  const fault = (stage, pattern, outcome) =>
+    new Promise((struck) => faults.push({ stage, pattern, strike: () => (struck(), outcome()) }));
+
+  const lose =
+    (stage) =>
+    (pattern, { thenCut = false } = {}) =>
+      fault(stage, pattern, () => void (thenCut && link.cut()));
+
+  const hold = (stage) => (pattern) => {
+    let release;
+    const released = new Promise((resolve) => (release = () => resolve(true)));
+    return { reached: fault(stage, pattern, () => released), release };
+  };
+
+  const link = {
+    url: `http://127.0.0.1:${proxy.address().port}`,
+    log,
+    blocksSockets: false,
+    loseRequest: lose('request'),
+    loseReply: lose('reply'),
+    holdRequest: hold('request'),
+    holdReply: hold('reply'),
+    cut() {
+      isCut = true;
+      sockets.forEach((socket) => socket.destroy());
+    },
+    mend: () => void (isCut = false),
+    close() {
+      link.cut();
+      proxy.close();
+    },
+  };
+  return link;
+}
