@@ -1,3 +1,4 @@
+import { startRechecking } from './api/recheck';
 import { startChat } from './chat/connection';
 import { restoreDevice, startStoring } from './session/storing';
 import { startUpkeep } from './session/upkeep';
@@ -28,7 +29,7 @@ export function startApp(store) {
     if (isStopped) return;
     // Not at once: a change of account is still emptying the store when subscribers hear of it.
     const unsubscribe = store.subscribe(() => queueMicrotask(follow));
-    stops.push(unsubscribe, startUpkeep(store), startStoring(store));
+    stops.push(unsubscribe, startUpkeep(store), startStoring(store), startRechecking(store));
     follow();
   });
 

@@ -1,8 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import pLimit from 'p-limit';
 import { api } from './api/api';
-import { conversationsSlice } from './chat/conversations';
-import { outboxSlice } from './chat/outbox';
 import { clearPhotoCache } from './device/photoCache';
 import { CANCELLED } from './session/http';
 import { accountChanged, selectUserId } from './state/account';
@@ -11,14 +9,17 @@ import { listeners } from './state/listeners';
 import { slices } from './state/slices';
 // These answer events from the start, whichever screens have loaded.
 import './api/discover';
-import './api/likes';
+import './api/filters';
+import './api/likeLists';
 import './api/matches';
 import './api/profile';
-import './chat/history';
+import './chat/chatsList';
+import './chat/latestPages';
+import './chat/newMatches';
 
-slices.inject(api).inject(conversationsSlice).inject(outboxSlice);
+slices.inject(api);
 
-/** @typedef {{api: ReturnType<typeof api.reducer>, network?: unknown, outbox: any, conversations: any}} State Selectors know the rest. */
+/** @typedef {{api: ReturnType<typeof api.reducer>, network?: unknown}} State Selectors know the rest. */
 
 /**
  * A change of account starts from nothing, so no slice can carry one member's data to the next.

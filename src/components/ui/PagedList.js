@@ -10,55 +10,75 @@ import { Button } from './Button';
 import { CircleAlert } from './icons';
 import { Spinner } from './Spinner';
 import { Pending, StateView } from './StateView';
+import { useListPlace } from './useListPlace';
 
-// With fewer left than this, a list that is being emptied from the top loads its next page.
+/** @import { Place } from '../../utils/state/search' */
+
+// With fewer rows than this left, the next page loads even if the member does not scroll.
 const RUNNING_LOW = 5;
-// Otherwise a card that Undo puts back at the top would land out of sight.
-const NO_ANCHOR = { disabled: true };
 
 /** @param {{id: string}} item */
 const idOf = ({ id }) => id;
+/** @param {{isHeading?: boolean}} item */
+const typeOf = ({ isHeading }) => (isHeading ? 'heading' : 'row');
 
 /**
- * A list with its loading, empty and error states, paging, and pull to refresh.
- * @template {{id: string}} Item
- * @param {object} props
- * @param {Item[] | undefined} props.items
- * @param {import('../../utils/api/queryHooks').Paging} props.paging
- * @param {import('@shopify/flash-list').ListRenderItem<Item>} props.renderItem
- * @param {import('./StateView').StateProps} props.empty
- * @param {unknown} [props.edition] When this changes, the list returns to its top.
+ * @template Item
+ * @typedef {object} PagedListProps
+ * @property {Item[] | undefined} items A heading takes a whole row of a grid.
+ * @property {import('../../utils/api/queryHooks').Paging} paging
+ * @property {import('@shopify/flash-list').ListRenderItem<Item>} renderItem
+ * @property {import('./StateView').StateProps | undefined} empty Undefined until its cause is known.
+ * @property {import('react').ReactElement | null} [header] Scrolls with the list.
+ * @property {number} [columns]
+ * @property {unknown} [edition] When this changes, the list returns to its top.
+ * @property {() => Place | null} [getPlace] Where to open.
+ * @property {(place: Place | null) => void} [onPlace]
  */
-export function PagedList({ items, paging, renderItem, empty, edition }) {
+
+/**
+ * @template {{id: string, isHeading?: boolean}} Item
+ * @param {PagedListProps<Item> & {items: Item[]}} props
+ */
+function Rows({ items, paging, renderItem, header, columns = 1, edition, getPlace, onPlace }) {
   const { failure, retry, hasMore, isFetching, loadMore, refresh } = paging;
   const list = useRef(
     /** @type {import('@shopify/flash-list').FlashListRef<Item> | null} */ (null),
   );
   useScrollToTop(/** @type {any} */ (list));
-  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [edition]);
+  const place = useListPlace(list, onPlace);
+
+  const [start] = useState(() => {
+    const { id, offset = 0 } = getPlace?.() ?? {};
+    const index = items.findIndex((item) => item.id === id);
+    return (
+      index >= 0 && { initialScrollIndex: index, initialScrollIndexParams: { viewOffset: offset } }
+    );
+  });
+  const shownEdition = useRef(edition);
+  useEffect(() => {
+    if (edition !== shownEdition.current)
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    shownEdition.current = edition;
+  }, [edition]);
 
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const { listProps, showSpinner } = usePullToRefresh(() => {
+  const pull = usePullToRefresh(() => {
     setIsRefreshing(true);
     refresh().finally(() => setIsRefreshing(false));
   }, isRefreshing);
 
-  const isRunningLow = items !== undefined && items.length < RUNNING_LOW;
-  const topUp = useEffectEvent(loadMore);
-  useEffect(() => {
-    if (isRunningLow && !isFetching) topUp();
-  }, [isRunningLow, isFetching]);
-
-  if (!items || (items.length === 0 && (hasMore || failure)))
-    return <Pending failure={failure} retry={retry} />;
-  if (items.length === 0) return <StateView {...empty} />;
+  const topUp = useEffectEvent(
+    () => items.length - place.indexInView() < RUNNING_LOW * columns && loadMore(),
+  );
+  useEffect(() => void topUp(), [items.length, isFetching, hasMore, paging.pageCount]);
 
   return (
     <>
       {failure && failure.status !== 'offline' && (
         <Banner icon={CircleAlert} text={failure.message} />
       )}
-      {showSpinner && (
+      {pull.showSpinner && (
         <View style={styles.edge}>
           <Spinner />
         </View>
@@ -68,10 +88,13 @@ export function PagedList({ items, paging, renderItem, empty, edition }) {
         data={items}
         renderItem={renderItem}
         keyExtractor={idOf}
+        getItemType={typeOf}
+        numColumns={columns}
+        overrideItemLayout={(layout, { isHeading }) => void (layout.span = isHeading ? columns : 1)}
         CellRendererComponent={ListCell}
         onEndReached={loadMore}
         onEndReachedThreshold={2}
-        maintainVisibleContentPosition={NO_ANCHOR}
+        ListHeaderComponent={header}
         ListFooterComponent={
           <View style={styles.edge}>
             {failure ? (
@@ -81,8 +104,37 @@ export function PagedList({ items, paging, renderItem, empty, edition }) {
             )}
           </View>
         }
-        {...listProps}
+        {...start}
+        {...place.listProps}
+        {...pull.listProps}
       />
+    </>
+  );
+}
+
+/**
+ * A list with its loading, empty and error states, paging, and pull to refresh.
+ * @template {{id: string, isHeading?: boolean}} Item
+ * @param {PagedListProps<Item>} props
+ */
+export function PagedList(props) {
+  const { items, paging, empty, header } = props;
+  const { failure, retry, hasMore, isFetching, loadMore, pageCount } = paging;
+  const isEmpty = items?.length === 0;
+  const topUp = useEffectEvent(() => isEmpty && loadMore());
+  useEffect(() => void topUp(), [isEmpty, isFetching, hasMore, pageCount]);
+
+  if (items && !isEmpty) return <Rows {...props} items={items} />;
+  // Offline, an empty list is as good as any other that was loaded.
+  const isKnownEmpty = isEmpty && !hasMore && (!failure || failure.status === 'offline');
+  return (
+    <>
+      {header}
+      {isKnownEmpty && empty ? (
+        <StateView {...empty} />
+      ) : (
+        <Pending failure={failure} retry={retry} />
+      )}
     </>
   );
 }

@@ -1,49 +1,79 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { LikeQuestion } from '../../components/member/LikeQuestion';
 import { ProfileCard } from '../../components/member/ProfileCard';
 import { Header } from '../../components/navigation/Header';
 import { Badge } from '../../components/ui/Badge';
 import { Banner } from '../../components/ui/Banner';
 import { useOnline } from '../../components/ui/contexts';
+import { Heading } from '../../components/ui/Heading';
 import { IconButton } from '../../components/ui/IconButton';
-import { EyeOff, RefreshCw, SearchX, SlidersHorizontal } from '../../components/ui/icons';
+import { EyeOff, RefreshCw, SlidersHorizontal } from '../../components/ui/icons';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
-import { useDiscoverInfiniteQuery, useFiltersQuery } from '../../utils/api/discover';
+import { useSheet } from '../../components/ui/useSheet';
+import { useFiltersQuery } from '../../utils/api/filters';
 import { useMeQuery } from '../../utils/api/profile';
-import { usePaging, useRecovery, useUndecidedMembers } from '../../utils/api/queryHooks';
+import { useRecovery } from '../../utils/api/queryHooks';
+import { useLike } from '../../utils/navigation/useLike';
 import { useMemberActions } from '../../utils/navigation/useMemberActions';
 import { countActiveFilters } from '../../utils/rules/filters';
+import { useAppSelector } from '../../utils/state/hooks';
+import { selectIsUnsure } from '../../utils/state/writes';
+import { space } from '../../utils/theme/tokens';
+import { useCardGrid } from '../../utils/theme/useCardGrid';
+import { ActiveFilters } from './ActiveFilters';
 import { FiltersSheet } from './FiltersSheet';
+import { withRingHeadings } from './rings';
+import { useDiscoverList } from './useDiscoverList';
+import { useEmptyState } from './useEmptyState';
 
-export function Discover() {
+/** @param {{navigation: import('../../utils/navigation/routes').Navigation}} props */
+export function Discover({ navigation }) {
   const isOnline = useOnline();
-  const query = useDiscoverInfiniteQuery();
-  const paging = usePaging(query);
-  const members = useUndecidedMembers(query.data);
-  const actions = useMemberActions();
-  const isIncognito = useMeQuery().data?.profile?.incognito;
+  const { members, ...list } = useDiscoverList();
+  const rows = useMemo(() => members && withRingHeadings(members), [members]);
+  const { columns, maxWidth } = useCardGrid();
+
+  const mine = useMeQuery().data?.profile ?? undefined;
+  const isUnsure = useAppSelector((state) => selectIsUnsure(state, 'incognito'));
+  const { onOpen, onPass } = useMemberActions();
+  const { onLike, asksFirst, question } = useLike();
 
   const filters = useFiltersQuery();
   const filtersRecovery = useRecovery(filters);
   const activeFilters = filters.data ? countActiveFilters(filters.data) : 0;
-  const [isFiltering, setIsFiltering] = useState(false);
-  const openFilters = () => setIsFiltering(true);
+  const sheet = useSheet();
+  const openFilters = () => sheet.open();
+  const empty = useEmptyState({
+    isEmpty: members?.length === 0,
+    activeFilters,
+    intent: mine?.intent,
+    openFilters,
+    navigation,
+  });
 
   const renderItem = useCallback(
-    /** @param {{item: import('../../utils/rules/schemas/replies').PublicProfile}} row */
-    ({ item }) => <ProfileCard profile={item} {...actions} />,
-    [actions],
+    /** @param {{item: import('./rings').Row, index: number}} row */
+    ({ item, index }) =>
+      'isHeading' in item ? (
+        <Heading style={styles.ring}>{item.title}</Heading>
+      ) : (
+        <ProfileCard profile={item} {...{ index, mine, onOpen, onLike, onPass, asksFirst }} />
+      ),
+    [mine, onOpen, onLike, onPass, asksFirst],
   );
 
   return (
     <Screen
+      maxWidth={maxWidth}
       header={
         <Header title="Discover">
           <IconButton
             icon={RefreshCw}
             label="Refresh"
             disabled={!isOnline}
-            onPress={paging.refresh}
+            onPress={list.paging.refresh}
           />
           <IconButton
             icon={SlidersHorizontal}
@@ -55,30 +85,17 @@ export function Discover() {
         </Header>
       }
     >
-      {isIncognito && (
+      {mine?.incognito && !isUnsure && (
         <Banner tone="ace" icon={EyeOff} text="Incognito: only people you like can see you." />
       )}
-      <PagedList
-        items={members}
-        paging={paging}
-        renderItem={renderItem}
-        edition={query.data?.pages[0].requestedAt}
-        empty={{
-          icon: SearchX,
-          title: 'No one matches your filters yet',
-          body:
-            activeFilters > 0
-              ? 'Try a wider distance or age range, or fewer identities.'
-              : 'You have seen everyone for now. Check back as more people join.',
-          action: { title: 'Widen filters', onPress: openFilters },
-        }}
-      />
-      <FiltersSheet
-        saved={filters.data}
-        recovery={filtersRecovery}
-        isOpen={isFiltering}
-        onClose={() => setIsFiltering(false)}
-      />
+      {filters.data && <ActiveFilters filters={filters.data} />}
+      <PagedList {...list} items={rows} columns={columns} renderItem={renderItem} empty={empty} />
+      <FiltersSheet saved={filters.data} recovery={filtersRecovery} {...sheet.props} />
+      <LikeQuestion {...question} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  ring: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

@@ -1,30 +1,38 @@
+import { useState } from 'react';
 import { View } from 'react-native';
+import { ChipButton } from '../../components/ui/Chip';
 import { FieldGroup } from '../../components/ui/FieldGroup';
 import { Icon } from '../../components/ui/Icon';
-import { Check } from '../../components/ui/icons';
+import { Check, ChevronDown } from '../../components/ui/icons';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { TOUCH_TARGET, radius, space } from '../../utils/theme/tokens';
 import { themedStyles } from '../../utils/theme/useTheme';
 
 /**
- * One filter's options. Those chosen show their definitions underneath.
+ * One filter's options. Rare ones wait behind "More", and those chosen show their definitions.
  * @template Value
  * @param {object} props
  * @param {string} props.title
- * @param {{value: Value, label: string, meaning?: string}[]} props.options
+ * @param {{value: Value, label: string, meaning?: string, isRare?: boolean}[]} props.options
  * @param {readonly Value[]} props.chosen
  * @param {(value: Value) => void} props.onPress
  * @param {boolean} [props.isSingle]
+ * @param {string} [props.error]
  */
-export function FilterChips({ title, options, chosen, onPress, isSingle }) {
+export function FilterChips({ title, options, chosen, onPress, isSingle, error }) {
   const styles = useStyles();
+  const [showsAll, setShowsAll] = useState(() =>
+    options.some(({ value, isRare }) => isRare && chosen.includes(value)),
+  );
+  const common = options.filter(({ isRare }) => !isRare);
+  const shown = showsAll ? [...common, ...options.filter(({ isRare }) => isRare)] : common;
   const defined = options.filter(({ value, meaning }) => meaning && chosen.includes(value));
 
   return (
-    <FieldGroup title={title} role={isSingle ? 'radiogroup' : 'group'}>
+    <FieldGroup title={title} error={error} role={isSingle ? 'radiogroup' : 'group'}>
       <View style={styles.chips}>
-        {options.map(({ value, label }) => {
+        {shown.map(({ value, label }) => {
           const isOn = chosen.includes(value);
           return (
             <Touchable
@@ -44,6 +52,14 @@ export function FilterChips({ title, options, chosen, onPress, isSingle }) {
             </Touchable>
           );
         })}
+        {shown.length < options.length && (
+          <ChipButton
+            label="More"
+            name={`More: ${title}`}
+            endIcon={ChevronDown}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
       </View>
       {defined.map(({ label, meaning }) => (
         <Text key={label} variant="caption" color="muted">

@@ -1,99 +1,87 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
 import { useOnline } from '../../components/ui/contexts';
 import { Problem } from '../../components/ui/Problem';
 import { Sheet } from '../../components/ui/Sheet';
 import { Pending } from '../../components/ui/StateView';
-import { useSaveFiltersMutation } from '../../utils/api/discover';
-import { checked } from '../../utils/forms/checked';
+import { saveFilters } from '../../utils/api/filters';
 import { useAction } from '../../utils/forms/useAction';
+import { useForm } from '../../utils/forms/useForm';
 import { plainDigits } from '../../utils/rules/digits';
 import { DEFAULT_FILTERS } from '../../utils/rules/filters';
-import { filterChanges as filters } from '../../utils/rules/schemas/filters';
+import { reportFailure } from '../../utils/session/http';
+import { useAppDispatch } from '../../utils/state/hooks';
 import { FilterFields } from './FilterFields';
 
 /** @import { Filters } from '../../utils/rules/schemas/filters' */
 /** @import { FilterDraft } from './FilterFields' */
 
 /**
- * @param {Filters} saved
- * @returns {FilterDraft}
- */
-const toDraft = (saved) => ({
-  ...saved,
-  ageMin: String(saved.ageMin),
-  ageMax: String(saved.ageMax),
-});
-
-/**
  * A blank age means no limit.
- * @param {string} typed
+ * @param {FilterDraft} draft
+ * @param {'ageMin' | 'ageMax'} name
  */
-const toAge = (typed) => (typed.trim() ? Number(plainDigits(typed)) : undefined);
+const ageIn = (draft, name) =>
+  draft[name].trim() ? Number(plainDigits(draft[name])) : DEFAULT_FILTERS[name];
 
 /** @param {{saved?: Filters, recovery: Parameters<typeof Pending>[0], isOpen: boolean, onClose: () => void}} props */
 export function FiltersSheet({ saved, recovery, isOpen, onClose }) {
+  const dispatch = useAppDispatch();
   const isOnline = useOnline();
-  const [saveFilters] = useSaveFiltersMutation();
-  const [edits, setEdits] = useState(/** @type {FilterDraft | null} */ (null));
-  const draft = edits ?? toDraft(saved ?? DEFAULT_FILTERS);
+  const base = saved ?? DEFAULT_FILTERS;
 
-  const apply = useAction(async (/** @type {FilterDraft} */ chosen) => {
-    await saveFilters(
-      checked(filters, { ...chosen, ageMin: toAge(chosen.ageMin), ageMax: toAge(chosen.ageMax) }),
-    ).unwrap();
-    onClose();
+  const form = useForm({
+    initial: { ...base, ageMin: String(base.ageMin), ageMax: String(base.ageMax) },
+    toInput: (draft) => ({
+      ...draft,
+      ageMin: ageIn(draft, 'ageMin'),
+      ageMax: ageIn(draft, 'ageMax'),
+    }),
+    onSubmit: (/** @type {Filters} */ chosen) => dispatch(saveFilters(chosen, base)).then(onClose),
   });
+  const reset = useAction(() => dispatch(saveFilters(DEFAULT_FILTERS)).then(onClose));
+  const isBusy = form.isBusy || reset.isBusy;
+  const failure = form.failure ?? reset.failure;
 
-  /** @param {FilterDraft | null} next */
-  function edit(next) {
-    apply.clearFailure();
-    setEdits(next);
+  // The member may close the sheet while it is saving.
+  const report = useEffectEvent(
+    () => !isOpen && dispatch(reportFailure('Your filters were not saved.', failure)),
+  );
+  useEffect(() => void (failure && report()), [failure]);
+
+  function forget() {
+    form.reset();
+    reset.clearFailure();
   }
 
-  function reset() {
-    edit(toDraft(DEFAULT_FILTERS));
-    apply.run(toDraft(DEFAULT_FILTERS));
-  }
-
-  const { failure } = apply;
-  const canSave = isOnline && Boolean(saved);
+  const canSave = isOnline && Boolean(saved) && !isBusy;
+  const isAgeWrong = form.errorOf('ageMin') ?? form.errorOf('ageMax');
   return (
     <Sheet
       title="Filters"
       isOpen={isOpen}
       onClose={onClose}
-      onClosed={() => edit(null)}
+      onClosed={forget}
       footer={
         <>
-          <Problem message={failure?.fields ? 'Check the age range.' : failure?.message} />
+          <Problem
+            message={isAgeWrong ? 'Check the age range.' : (form.problem ?? reset.failure?.message)}
+          />
           <ButtonRow>
             <Button
               kind="outlined"
               title="Reset"
-              disabled={!canSave || apply.isBusy}
-              onPress={reset}
-            />
-            <Button
-              title="Apply"
               disabled={!canSave}
-              isBusy={apply.isBusy}
-              onPress={() => apply.run(draft)}
+              isBusy={reset.isBusy}
+              onPress={reset.run}
             />
+            <Button title="Apply" disabled={!canSave} isBusy={form.isBusy} onPress={form.submit} />
           </ButtonRow>
         </>
       }
     >
-      {saved ? (
-        <FilterFields
-          draft={draft}
-          errors={failure?.fields ?? {}}
-          onChange={(change) => edit({ ...draft, ...change })}
-        />
-      ) : (
-        <Pending {...recovery} />
-      )}
+      {saved ? <FilterFields form={form} /> : <Pending {...recovery} />}
     </Sheet>
   );
 }

@@ -1,81 +1,112 @@
 import { useCallback, useState } from 'react';
-import { PersonRow } from '../../components/member/PersonRow';
+import { StyleSheet, View } from 'react-native';
+import { LikeQuestion } from '../../components/member/LikeQuestion';
 import { ProfileCard } from '../../components/member/ProfileCard';
+import { UndoRow } from '../../components/member/UndoRow';
 import { Header } from '../../components/navigation/Header';
-import { Icon } from '../../components/ui/Icon';
-import { ChevronRight, Heart } from '../../components/ui/icons';
+import { EyeOff, Heart } from '../../components/ui/icons';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
-import { useLikesInfiniteQuery } from '../../utils/api/likes';
-import { usePaging, useRefetchOnReturn, useUndecidedMembers } from '../../utils/api/queryHooks';
-import { distanceAndIntent, nameAndAge } from '../../utils/format/profile';
+import { useList } from '../../utils/api/likeLists';
+import { withdrawLike } from '../../utils/api/likes';
+import { useMeQuery } from '../../utils/api/profile';
+import { useLike } from '../../utils/navigation/useLike';
 import { useMemberActions } from '../../utils/navigation/useMemberActions';
+import { useAppDispatch } from '../../utils/state/hooks';
+import { COLUMN_WIDTH } from '../../utils/theme/tokens';
+import { useCardGrid } from '../../utils/theme/useCardGrid';
 import { Segments } from './Segments';
 
-/** @typedef {'received' | 'sent'} Direction */
+/** @typedef {{item: import('../../utils/rules/schemas/replies').PublicProfile, index: number}} Row */
+/** @typedef {{action: {title: string, onPress: () => void}}} Remedy */
 
 const SEGMENTS = /** @type {const} */ ([
   { key: 'received', label: 'Received' },
   { key: 'sent', label: 'Sent' },
 ]);
 
-const EMPTY = {
-  received: {
-    title: 'No likes waiting',
-    body: 'When someone likes you, they appear here. Like them back to match.',
-  },
-  sent: { title: 'No likes sent', body: 'People you like stay here until they like you back.' },
-};
-
-/** @param {{direction: Direction, onDiscover: () => void}} props */
-function LikeList({ direction, onDiscover }) {
-  const query = useLikesInfiniteQuery(direction, { refetchOnMountOrArgChange: true });
-  useRefetchOnReturn(query.refetch);
-  const actions = useMemberActions();
-
+/** @param {Remedy & {columns: number}} props */
+function Received({ action, columns }) {
+  const mine = useMeQuery().data?.profile ?? undefined;
+  const { onOpen, onPass } = useMemberActions();
+  const { onLike, asksFirst, question } = useLike();
   const renderItem = useCallback(
-    /** @param {{item: import('../../utils/rules/schemas/replies').PublicProfile}} row */
-    ({ item }) =>
-      direction === 'received' ? (
-        <ProfileCard profile={item} {...actions} />
-      ) : (
-        <PersonRow
-          profile={item}
-          title={nameAndAge(item)}
-          detail={distanceAndIntent(item)}
-          onPress={() => actions.onOpen(item)}
-        >
-          <Icon glyph={ChevronRight} color="muted" />
-        </PersonRow>
-      ),
-    [actions, direction],
+    (/** @type {Row} */ { item, index }) => (
+      <ProfileCard profile={item} {...{ index, mine, onOpen, onLike, onPass, asksFirst }} />
+    ),
+    [mine, onOpen, onLike, onPass, asksFirst],
   );
+  const cause = mine?.incognito
+    ? {
+        icon: EyeOff,
+        body: 'While you are incognito, only people you like can find you. Like someone first.',
+      }
+    : { icon: Heart, body: 'When someone likes you, they appear here. Like them back to match.' };
 
   return (
-    <PagedList
-      items={useUndecidedMembers(query.data)}
-      paging={usePaging(query)}
-      renderItem={renderItem}
-      empty={{
-        icon: Heart,
-        ...EMPTY[direction],
-        action: { title: 'Discover people', onPress: onDiscover },
-      }}
-    />
+    <>
+      <PagedList
+        {...useList('received')}
+        columns={columns}
+        renderItem={renderItem}
+        empty={{ title: 'No likes waiting', ...cause, action }}
+      />
+      <LikeQuestion {...question} />
+    </>
+  );
+}
+
+/** @param {Remedy} props */
+function Sent({ action }) {
+  const dispatch = useAppDispatch();
+  const { onOpen } = useMemberActions();
+  return (
+    <View style={[styles.column, styles.fill]}>
+      <PagedList
+        {...useList('sent')}
+        renderItem={({ item, index }) => (
+          <UndoRow
+            profile={item}
+            index={index}
+            action="Withdraw like"
+            onOpen={() => onOpen(item)}
+            onUndo={() => dispatch(withdrawLike(item))}
+          />
+        )}
+        empty={{
+          icon: Heart,
+          title: 'No likes sent',
+          body: 'People you like stay here until they like you back.',
+          action,
+        }}
+      />
+    </View>
   );
 }
 
 /** @param {{navigation: import('../../utils/navigation/routes').Navigation}} props */
 export function Likes({ navigation }) {
-  const [direction, setDirection] = useState(/** @type {Direction} */ ('received'));
+  const [direction, setDirection] = useState(/** @type {'received' | 'sent'} */ ('received'));
+  const { columns, maxWidth } = useCardGrid();
+  const action = {
+    title: 'Discover people',
+    onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
+  };
   return (
-    <Screen header={<Header title="Likes" />}>
-      <Segments options={SEGMENTS} current={direction} onChange={setDirection} />
-      <LikeList
-        key={direction}
-        direction={direction}
-        onDiscover={() => navigation.navigate('Tabs', { screen: 'Discover' })}
-      />
+    <Screen maxWidth={maxWidth} header={<Header title="Likes" />}>
+      <View style={styles.column}>
+        <Segments options={SEGMENTS} current={direction} onChange={setDirection} />
+      </View>
+      {direction === 'received' ? (
+        <Received action={action} columns={columns} />
+      ) : (
+        <Sent action={action} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: COLUMN_WIDTH },
+  fill: { flex: 1 },
+});

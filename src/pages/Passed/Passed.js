@@ -1,7 +1,56 @@
+import { StyleSheet } from 'react-native';
+import { UndoRow } from '../../components/member/UndoRow';
 import { Header } from '../../components/navigation/Header';
+import { Undo } from '../../components/ui/icons';
+import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { useList } from '../../utils/api/likeLists';
+import { takeBackPass } from '../../utils/api/likes';
+import { useMemberActions } from '../../utils/navigation/useMemberActions';
+import { useAppDispatch } from '../../utils/state/hooks';
+import { space } from '../../utils/theme/tokens';
 
 /** @param {import('../../utils/navigation/routes').PageProps<'Passed'>} props */
 export function Passed({ navigation }) {
-  return <Screen header={<Header title="Not for me" onBack={navigation.goBack} />}>{null}</Screen>;
+  const dispatch = useAppDispatch();
+  const { onOpen } = useMemberActions();
+  const list = useList('passed');
+  return (
+    <Screen header={<Header title="Not for me" onBack={navigation.goBack} />}>
+      <PagedList
+        {...list}
+        header={
+          list.items?.length ? (
+            <Text color="muted" style={styles.about}>
+              Nobody is told about a pass. Take one back, and that person can appear in Discover
+              again.
+            </Text>
+          ) : null
+        }
+        renderItem={({ item, index }) => (
+          <UndoRow
+            profile={item}
+            index={index}
+            action="Take back"
+            onOpen={() => onOpen(item)}
+            onUndo={() => dispatch(takeBackPass(item))}
+          />
+        )}
+        empty={{
+          icon: Undo,
+          title: 'Nobody is set aside',
+          body: 'People you mark “Not for me” wait here, in case you change your mind.',
+          action: {
+            title: 'Discover people',
+            onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
+          },
+        }}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  about: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

@@ -52,7 +52,8 @@ export const pageRequest = (url, cursor) => ({ url, params: { cursor: cursor || 
 
 /**
  * Notes when a page of members was asked for, so that later decisions can be laid over it.
- * @param {import('../rules/schemas/replies').ProfilePage} page
+ * @template {object} Page
+ * @param {Page} page
  * @param {{requestedAt: number} | undefined} meta
  */
 export const stampPage = (page, meta) => ({ ...page, requestedAt: meta?.requestedAt ?? 0 });

@@ -1,114 +1,187 @@
+// Like, Not for me, and taking either back.
 import { nameOf } from '../format/profile';
 import { asFailure, reportFailure } from '../session/http';
 import { request } from '../session/request';
-import { decided, decisionConfirmed, decisionWithdrawn, memberGone } from '../state/decisions';
-import { likeReceived, likeSent, matchMade, memberHidden } from '../state/events';
-import { on } from '../state/listeners';
+import { write } from '../session/write';
+import { decisionMade, decisionSettled, verdictLearned } from '../state/decisions';
+import { likeSent, matchMade, memberHidden } from '../state/events';
 import { noticeDismissed, noticeShown } from '../state/notices';
-import { BY_CURSOR, api, pageRequest, stampPage } from './api';
-import { announceMatch } from './matches';
+import { lookAgain, setAside } from './discover';
+import { rereadLists } from './likeLists';
+import { recheck } from './recheck';
 
-/** @import { PublicProfile } from '../rules/schemas/replies' */
+export { useLikesInfiniteQuery } from './likeLists';
+
+/** @import { Match, MatchPage, PublicProfile } from '../rules/schemas/replies' */
 /** @import { Verdict } from '../state/decisions' */
 /** @import { Thunk } from '../store' */
 
-const likesApi = api.injectEndpoints({
-  endpoints: (build) => ({
-    likes: build.infiniteQuery({
-      infiniteQueryOptions: BY_CURSOR,
-      /** @param {{queryArg: 'received' | 'sent', pageParam: string}} page */
-      query: ({ queryArg, pageParam }) => pageRequest(`/likes/${queryArg}`, pageParam),
-      transformResponse: stampPage,
-      providesTags: ['Likes'],
-    }),
-  }),
-});
-
-export const { useLikesInfiniteQuery } = likesApi;
-
-const rereadLikes = () => api.util.invalidateTags(['Likes', 'Profile']);
-on(likeReceived, rereadLikes);
-on(matchMade, rereadLikes);
-on(memberHidden, rereadLikes);
-on(memberHidden, ({ userId }) => memberGone(userId));
-on(matchMade, ({ profile }) =>
-  decided({ userId: profile.id, verdict: 'liked', confirmedAt: Date.now() }),
-);
-
 /**
- * Decisions go out in the order made, or an Undo could overtake the pass that it undoes.
- * @param {import('axios').AxiosRequestConfig} config
- * @returns {Thunk<Promise<any>>}
- */
-const sendDecision = (config) => async (dispatch, _getState, accountScope) => {
-  const reply = await accountScope.current.inTurn(() => dispatch(request(config)));
-  dispatch(api.util.invalidateTags(['Likes', 'Profile']));
-  return reply;
-};
-
-/**
- * Takes the member out of the lists at once, and puts them back if the server does not agree.
- * @param {PublicProfile} profile
+ * Moves the member between the lists at once, and back if the server does not take the change.
+ * @param {string} userId
  * @param {Verdict} verdict
- * @param {{url: string, notice: ReturnType<typeof noticeShown>, failure: string}} how
- * @returns {Thunk<Promise<any>>} The server's reply, if it agreed.
+ * @param {object} how
+ * @param {import('axios').AxiosRequestConfig} how.config
+ * @param {(held: Verdict) => boolean} how.isDone For when the reply is lost.
+ * @param {() => void} [how.onUnsure]
+ * @returns {Thunk<Promise<{held: Verdict, match?: Match | null}>>}
  */
 const decide =
-  (profile, verdict, { url, notice, failure }) =>
-  async (dispatch) => {
-    const userId = profile.id;
-    dispatch(decided({ userId, verdict }));
-    dispatch(notice);
-    try {
-      const reply = await dispatch(sendDecision({ method: 'POST', url, data: { userId } }));
-      dispatch(decisionConfirmed({ userId, verdict, at: Date.now() }));
-      return reply;
-    } catch (error) {
-      dispatch(noticeDismissed(notice.payload.id));
-      if (asFailure(error).status === 404) {
-        dispatch(memberGone(userId));
-        dispatch(noticeShown('This profile is no longer available.'));
-      } else {
-        dispatch(decisionWithdrawn(userId));
-        dispatch(reportFailure(failure, error));
-      }
-      return undefined;
+  (userId, verdict, { config, isDone, onUnsure }) =>
+  async (dispatch, _getState, accountScope) => {
+    /** @type {Verdict | undefined} */
+    let held;
+    async function reread() {
+      held = (await dispatch(recheck([userId])))[userId];
+      return held === 'gone' || isDone(held);
     }
+
+    async function send() {
+      try {
+        /** @type {any} */
+        const reply = await dispatch(write(config, { reread, onUnsure }));
+        if (!held) dispatch(verdictLearned(userId, verdict));
+        // Taking something back can uncover an earlier like, or come too late to stop a match.
+        if (!held && verdict === 'none') await reread().catch(() => {});
+        return { held: held ?? verdict, match: reply?.match };
+      } catch (error) {
+        if (asFailure(error).status !== 404) throw error;
+        dispatch(memberHidden({ userId }));
+        return { held: /** @type {Verdict} */ ('gone') };
+      } finally {
+        dispatch(decisionSettled(userId));
+      }
+    }
+
+    dispatch(decisionMade({ userId, verdict }));
+    // In the order made, or an Undo could overtake the pass that it undoes.
+    const outcome = await accountScope.current.inTurn(send);
+    if (outcome.held === 'gone') dispatch(noticeShown('This profile is no longer available.'));
+    else dispatch(rereadLists());
+    return outcome;
   };
+
+/**
+ * Tells of a match whose reply was lost. A new one is on the first page.
+ * @param {string} userId
+ * @returns {Thunk<Promise<void>>}
+ */
+const findMatch = (userId) => async (dispatch) => {
+  /** @type {MatchPage | undefined} */
+  const page = await dispatch(request({ url: '/matches' })).catch(() => {});
+  const match = page?.items.find(({ profile }) => profile.id === userId);
+  if (match) dispatch(matchMade(match));
+};
 
 /**
  * @param {PublicProfile} profile
  * @returns {Thunk<Promise<void>>}
  */
 export const like = (profile) => async (dispatch) => {
-  const notice = noticeShown(`You liked ${nameOf(profile)}.`);
-  const reply = await dispatch(
-    decide(profile, 'liked', { url: '/likes', notice, failure: 'Your like was not sent.' }),
-  );
-  if (reply) dispatch(likeSent());
-  if (reply?.match) dispatch(announceMatch(reply.match));
+  const userId = profile.id;
+  try {
+    const { held, match } = await dispatch(
+      decide(userId, 'liked', {
+        config: { method: 'POST', url: '/likes', data: { userId } },
+        isDone: (now) => now === 'liked' || now === 'matched',
+      }),
+    );
+    if (held === 'gone') return;
+    if (match) dispatch(matchMade(match));
+    else if (held === 'matched') await dispatch(findMatch(userId));
+    else dispatch(noticeShown(`You liked ${nameOf(profile)}.`));
+    dispatch(likeSent());
+  } catch (error) {
+    dispatch(reportFailure('Your like was not sent.', error));
+  }
 };
 
-/** @param {PublicProfile} profile */
-export const pass = (profile) =>
-  decide(profile, 'passed', {
-    url: '/passes',
-    notice: noticeShown(`${nameOf(profile)} is hidden.`, { kind: 'passed', userId: profile.id }),
-    failure: `${nameOf(profile)} was not hidden.`,
-  });
+/**
+ * @param {PublicProfile} profile
+ * @returns {Thunk<Promise<void>>}
+ */
+export const withdrawLike = (profile) => async (dispatch) => {
+  try {
+    const { held } = await dispatch(
+      decide(profile.id, 'none', {
+        config: { method: 'DELETE', url: `/likes/${profile.id}` },
+        isDone: (now) => now !== 'liked',
+      }),
+    );
+    if (held === 'gone') return;
+    dispatch(lookAgain());
+    dispatch(
+      held === 'matched'
+        ? noticeShown(
+            `${nameOf(profile)} had already liked you back. You can unmatch in the chat.`,
+            { kind: 'problem' },
+          )
+        : noticeShown(`You withdrew your like for ${nameOf(profile)}.`),
+    );
+  } catch (error) {
+    dispatch(reportFailure('Your like was not withdrawn.', error));
+  }
+};
+
+/**
+ * @param {PublicProfile} profile
+ * @returns {Thunk<Promise<void>>}
+ */
+export const pass = (profile) => async (dispatch) => {
+  const userId = profile.id;
+  const notice = noticeShown(`${nameOf(profile)} is hidden.`, { kind: 'passed', userId });
+  const takeDown = () => dispatch(noticeDismissed(notice.payload.id));
+  let wasUnsure = false;
+
+  dispatch(setAside(userId));
+  // Undo must be there before the reply is.
+  dispatch(notice);
+  try {
+    const { held } = await dispatch(
+      decide(userId, 'passed', {
+        config: { method: 'POST', url: '/passes', data: { userId } },
+        isDone: (now) => now === 'passed',
+        onUnsure() {
+          wasUnsure = true;
+          takeDown();
+        },
+      }),
+    );
+    if (held === 'gone') takeDown();
+    else if (wasUnsure) dispatch(notice);
+  } catch (error) {
+    takeDown();
+    dispatch(reportFailure(`${nameOf(profile)} was not hidden.`, error));
+  }
+};
 
 /**
  * @param {string} userId
- * @returns {Thunk<Promise<void>>}
+ * @returns {Thunk<Promise<boolean>>} Whether they are back.
  */
 export const undoPass = (userId) => async (dispatch) => {
-  dispatch(decisionWithdrawn(userId));
   try {
-    await dispatch(sendDecision({ method: 'DELETE', url: `/passes/${userId}` }));
+    const { held } = await dispatch(
+      decide(userId, 'none', {
+        config: { method: 'DELETE', url: `/passes/${userId}` },
+        isDone: (now) => now !== 'passed',
+      }),
+    );
+    dispatch(lookAgain());
+    return held !== 'gone';
   } catch (error) {
     const { status, message } = asFailure(error);
-    if (status === 'cancelled') return;
-    dispatch(decided({ userId, verdict: 'passed', confirmedAt: Date.now() }));
-    dispatch(noticeShown(`That was not undone. ${message}`, { kind: 'passed', userId }));
+    if (status !== 'cancelled')
+      dispatch(noticeShown(`That was not undone. ${message}`, { kind: 'passed', userId }));
+    return false;
   }
+};
+
+/**
+ * @param {PublicProfile} profile
+ * @returns {Thunk<Promise<void>>}
+ */
+export const takeBackPass = (profile) => async (dispatch) => {
+  if (await dispatch(undoPass(profile.id)))
+    dispatch(noticeShown(`${nameOf(profile)} is no longer hidden.`));
 };

@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { asFailure } from '../session/http';
-import { selectDecisions, undecidedMembers } from '../state/decisions';
 import { useAppSelector } from '../state/hooks';
 import { selectIsOnline } from '../state/network';
 
@@ -35,7 +34,7 @@ export function useRecovery({ error, isFetching, refetch, direction, fetchNextPa
 
 /**
  * What a PagedList needs besides its items.
- * @param {Query} query
+ * @param {Query & {data?: {pages: unknown[]}}} query
  */
 export function usePaging(query) {
   const { failure, retry } = useRecovery(query);
@@ -45,18 +44,15 @@ export function usePaging(query) {
     retry,
     isFetching,
     hasMore: hasNextPage,
+    pageCount: query.data?.pages.length,
     loadMore: () => void (hasNextPage && !isFetching && !failure && fetchNextPage?.()),
-    refresh: async () => void (await refetch()),
+    async refresh() {
+      await refetch();
+    },
   };
 }
 
 /** @typedef {ReturnType<typeof usePaging>} Paging */
-
-/** @param {{pages: Parameters<typeof undecidedMembers>[0]} | undefined} data */
-export function useUndecidedMembers(data) {
-  const decisions = useAppSelector(selectDecisions);
-  return useMemo(() => data && undecidedMembers(data.pages, decisions), [data, decisions]);
-}
 
 /**
  * For lists whose order a reload keeps. The first visit is already loading.

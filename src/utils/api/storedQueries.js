@@ -21,3 +21,14 @@ export function keepQuery(endpoint, arg, trim) {
   });
   on(accountOpened, () => endpoint.initiate(arg, { forceRefetch: true }));
 }
+
+const STORED_PAGES = 5;
+
+/**
+ * Trims a paged list.
+ * @param {{pages: unknown[], pageParams: unknown[]}} data
+ */
+export const firstPages = ({ pages, pageParams }) => ({
+  pages: pages.slice(0, STORED_PAGES),
+  pageParams: pageParams.slice(0, STORED_PAGES),
+});

@@ -3,7 +3,6 @@ import { watchConnectivity } from '../device/connectivity';
 import { watchOtherTabs } from '../device/tabs';
 import { selectAccount } from '../state/account';
 import { reconnected } from '../state/events';
-import { on } from '../state/listeners';
 import {
   foregroundChanged,
   onlineChanged,
@@ -19,8 +18,6 @@ import { renewTokens, restoreAccount } from './tokens';
 const EVERY_MS = 2_000;
 const SUSPENSION_EVERY_MS = 15_000;
 
-on(onlineChanged, (isOnline) => (dispatch) => isOnline && dispatch(reconnected()));
-
 /**
  * Finds out whether we are online. `send` records the answer.
  * @returns {import('../store').Thunk<Promise<unknown>>}
@@ -33,8 +30,9 @@ export const checkServer = () => (dispatch) =>
  * @param {import('../store').Store} store
  * @returns {() => void} Stops.
  */
-export function startUpkeep({ dispatch, getState }) {
+export function startUpkeep({ dispatch, getState, subscribe }) {
   let isBusy = false;
+  let hasBeenOffline = false;
   let suspensionCheckAt = 0;
 
   // It looks at the clock each time, because a long timer stalls while the device sleeps.
@@ -44,6 +42,9 @@ export function startUpkeep({ dispatch, getState }) {
     try {
       if (!selectIsOnline(getState())) await dispatch(checkServer());
       if (!selectIsOnline(getState())) return;
+      // Not the moment we are online: one route that kept failing would then be asked without pause.
+      if (hasBeenOffline) dispatch(reconnected());
+      hasBeenOffline = false;
       await dispatch(revokeSignIns());
       const account = selectAccount(getState());
       if (account && Date.now() >= account.renewAt)
@@ -61,6 +62,7 @@ export function startUpkeep({ dispatch, getState }) {
   }
 
   tend();
+  const unsubscribe = subscribe(() => (hasBeenOffline ||= !selectIsOnline(getState())));
   const timer = setInterval(tend, EVERY_MS);
   const stopTabs = watchOtherTabs(ACCOUNT_KEY, () => dispatch(restoreAccount()));
   const stopConnectivity = watchConnectivity((isConnected) =>
@@ -74,6 +76,7 @@ export function startUpkeep({ dispatch, getState }) {
   });
 
   return () => {
+    unsubscribe();
     clearInterval(timer);
     stopTabs();
     stopConnectivity();

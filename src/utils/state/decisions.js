@@ -1,13 +1,15 @@
 // Refetching a list would reorder it and lose the member's place. So lists stay as they were
-// fetched, and members decided on since then are left out as they are drawn. Undo is then exact.
+// fetched, and members who no longer belong are left out as they are drawn. Undo is then exact.
 import { createSlice } from '@reduxjs/toolkit';
 import { addSlice } from './slices';
 
-/** @import { PublicProfile } from '../rules/schemas/replies' */
-
-/** @typedef {'liked' | 'passed' | 'gone'} Verdict */
-/** @typedef {{verdict: Verdict, confirmedAt: number | null, earlier?: Decision}} Decision */
-/** @typedef {Record<string, Decision>} Decisions */
+/** @typedef {'none' | 'liked' | 'passed' | 'matched' | 'gone'} Verdict Where a member stands with me. */
+/**
+ * @typedef {object} Decision
+ * @property {Verdict[]} pending Mine, on their way to the server, oldest first.
+ * @property {{verdict: Verdict, at: number}} [known] What the server held, and when.
+ */
+/** @typedef {Record<string, Decision | undefined>} Decisions */
 
 const initialState = /** @type {Decisions} */ ({});
 
@@ -20,42 +22,58 @@ const decisionsSlice = createSlice({
   name: 'decisions',
   initialState,
   reducers: {
-    /** @type {Reducer<{userId: string, verdict: Verdict, confirmedAt?: number}>} */
-    decided(decisions, { payload: { userId, verdict, confirmedAt } }) {
-      decisions[userId] = { verdict, confirmedAt: confirmedAt ?? null, earlier: decisions[userId] };
-    },
-    /** @type {Reducer<{userId: string, verdict: Verdict, at: number}>} */
-    decisionConfirmed(decisions, { payload: { userId, verdict, at } }) {
-      if (decisions[userId]?.verdict === verdict) decisions[userId].confirmedAt = at;
+    /** @type {Reducer<{userId: string, verdict: Verdict}>} */
+    decisionMade(decisions, { payload: { userId, verdict } }) {
+      (decisions[userId] ??= { pending: [] }).pending.push(verdict);
     },
     /** @type {Reducer<string>} */
-    decisionWithdrawn(decisions, { payload: userId }) {
-      const earlier = decisions[userId]?.earlier;
-      if (earlier) decisions[userId] = earlier;
-      else delete decisions[userId];
+    decisionSettled(decisions, { payload: userId }) {
+      decisions[userId]?.pending.shift();
+    },
+    /** @type {Reducer<{verdicts: Record<string, Verdict>, at: number}>} */
+    verdictsLearned(decisions, { payload: { verdicts, at } }) {
+      for (const [userId, verdict] of Object.entries(verdicts)) {
+        const decision = (decisions[userId] ??= { pending: [] });
+        if (at >= (decision.known?.at ?? 0)) decision.known = { verdict, at };
+      }
     },
   },
   selectors: { selectDecisions: (decisions) => decisions },
 });
 
-export const { decided, decisionConfirmed, decisionWithdrawn } = decisionsSlice.actions;
+export const { decisionMade, decisionSettled, verdictsLearned } = decisionsSlice.actions;
 export const { selectDecisions } = addSlice(decisionsSlice);
 
-/** @param {string} userId */
-export const memberGone = (userId) => decided({ userId, verdict: 'gone', confirmedAt: Date.now() });
+/**
+ * @param {string} userId
+ * @param {Verdict} verdict
+ */
+export const verdictLearned = (userId, verdict) =>
+  verdictsLearned({ verdicts: { [userId]: verdict }, at: Date.now() });
 
 /**
- * The members of a list that are still to be shown. A page asked for after a decision was
- * confirmed already reflects it, and is believed.
- * @param {{items: PublicProfile[], requestedAt: number}[]} pages
- * @param {Decisions} decisions
+ * @param {Decision | undefined} decision
+ * @param {number} [since] Anything learned before this is left out.
  */
-export function undecidedMembers(pages, decisions) {
-  return pages.flatMap(({ items, requestedAt }) =>
-    items.filter(({ id, relation }) => {
-      const decision = decisions[id];
-      if (!decision || (decision.confirmedAt ?? Infinity) < requestedAt) return true;
-      return decision.verdict === 'liked' && relation === 'liked';
-    }),
-  );
+export function verdictOf(decision, since = 0) {
+  const { pending = [], known } = decision ?? {};
+  return pending.at(-1) ?? (known && known.at >= since ? known.verdict : undefined);
 }
+
+/**
+ * The members of a list who still belong in it, each once. A page asked for after we learned
+ * something already reflects it, and is believed.
+ * @template {{id: string}} Member
+ * @param {{items: Member[], requestedAt: number}[]} pages
+ * @param {Decisions} decisions
+ * @param {Verdict} listed The verdict of everyone in this list.
+ */
+export function membersOf(pages, decisions, listed) {
+  const members = pages.flatMap(({ items, requestedAt }) =>
+    items.filter(({ id }) => (verdictOf(decisions[id], requestedAt) ?? listed) === listed),
+  );
+  return [...new Map(members.map((member) => [member.id, member])).values()];
+}
+
+/** @param {string} userId */
+export const memberGone = (userId) => verdictLearned(userId, 'gone');

@@ -16,3 +16,22 @@ export function on(event, answer) {
     },
   });
 }
+
+/**
+ * Answers a change from one known value to another.
+ * @template Value
+ * @param {(state: import('../store').State) => Value | undefined} select
+ * @param {(value: Value) => import('@reduxjs/toolkit').UnknownAction | import('../store').Thunk<unknown>} answer
+ */
+export function onChange(select, answer) {
+  const read = /** @type {(state: unknown) => Value} */ (select);
+  listeners.startListening({
+    predicate(_action, state, before) {
+      const values = [read(state), read(before)];
+      return values[0] !== values[1] && values.every((value) => value !== undefined);
+    },
+    async effect(_action, { dispatch, getState }) {
+      await dispatch(/** @type {any} */ (answer(read(getState()))));
+    },
+  });
+}

@@ -1,8 +1,11 @@
 import { createSlice, nanoid } from '@reduxjs/toolkit';
 import { addSlice } from './slices';
 
-/** @typedef {{kind: 'info' | 'problem'} | {kind: 'passed', userId: string} | {kind: 'match', matchId: string}} NoticeSubject */
+/** @typedef {{kind: 'info' | 'problem'} | {kind: 'passed', userId: string}} NoticeSubject */
 /** @typedef {NoticeSubject & {id: string, text: string}} Notice */
+
+/** @param {Notice} notice */
+const topicOf = (notice) => (notice.kind === 'passed' ? notice.userId : notice.kind);
 
 const initialState = /** @type {Notice[]} */ ([]);
 
@@ -24,12 +27,14 @@ const noticesSlice = createSlice({
         payload: { ...subject, text, id: nanoid() },
       }),
       /**
-       * Replaces the last of its kind, and plain news. An Undo or a problem stays for its full time.
+       * Replaces the last about the same thing, and plain news. So each pass keeps its own Undo.
        * @param {Notice[]} notices
        * @param {import('@reduxjs/toolkit').PayloadAction<Notice>} action
        */
       reducer: (notices, { payload }) => [
-        ...notices.filter(({ kind }) => kind !== payload.kind && kind !== 'info'),
+        ...notices.filter(
+          (notice) => notice.kind !== 'info' && topicOf(notice) !== topicOf(payload),
+        ),
         payload,
       ],
     },

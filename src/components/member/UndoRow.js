@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { distanceAndIntent, nameAndAge, nameOf } from '../../utils/format/profile';
+import { space } from '../../utils/theme/tokens';
+import { Button } from '../ui/Button';
+import { useOnline } from '../ui/contexts';
+import { PersonRow } from './PersonRow';
+
+const PERSON_WIDTH = 200;
+
+/**
+ * Someone I have decided on, with the button that takes that back. It wraps when there is no room.
+ * @param {{profile: import('../../utils/rules/schemas/replies').PublicProfile, index: number, action: string, onOpen: () => void, onUndo: () => void}} props
+ */
+export function UndoRow({ profile, index, action, onOpen, onUndo }) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.person}>
+        <PersonRow
+          profile={profile}
+          title={nameAndAge(profile)}
+          detail={distanceAndIntent(profile)}
+          onPress={onOpen}
+        />
+      </View>
+      <Button
+        key={profile.id}
+        kind="plain"
+        title={action}
+        label={`${action}: ${nameOf(profile)}`}
+        place={index}
+        disabled={!useOnline()}
+        onPress={onUndo}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  person: { flexGrow: 1, flexBasis: PERSON_WIDTH },
+  button: { marginRight: space.sm, paddingHorizontal: space.sm },
+});

@@ -1,0 +1,74 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { areSameFilters, withChanges } from '../rules/filterChanges';
+import { request } from '../session/request';
+import { write } from '../session/write';
+import { searchChanged } from '../state/events';
+import { onChange } from '../state/listeners';
+import { filterSaveEnded, filterSaveStarted } from '../state/search';
+import { api } from './api';
+import './profile';
+import { keepQuery } from './storedQueries';
+
+/** @import { Filters } from '../rules/schemas/filters' */
+/** @import { Thunk } from '../store' */
+
+const { endpoints, util, useFiltersQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    filters: build.query({
+      /** @param {void} _ */
+      query: (_) => ({ url: '/filters' }),
+      /** @param {Filters} filters */
+      transformResponse: (filters) => filters,
+      providesTags: ['Filters'],
+    }),
+  }),
+});
+
+export { useFiltersQuery };
+keepQuery(endpoints.filters);
+
+const selectFilters = endpoints.filters.select();
+const selectProfile = /** @type {any} */ (api.endpoints).me.select();
+
+// Whichever device changed them, Discover no longer fits.
+onChange(
+  createSelector([selectFilters], ({ data }) => JSON.stringify(data)),
+  () => searchChanged(),
+);
+onChange(
+  (state) => selectProfile(state).data?.profile?.intent,
+  () => searchChanged(),
+);
+onChange(
+  (state) => selectProfile(state).data?.profile?.location.city,
+  () => searchChanged(),
+);
+
+/**
+ * Saves filters and reloads Discover.
+ * @param {Filters} chosen
+ * @param {Filters} [base] What the member started from. Only their changes to it are saved, so
+ *   that nothing saved meanwhile on another device is lost.
+ * @returns {Thunk<Promise<void>>}
+ */
+export const saveFilters = (chosen, base) => async (dispatch, _getState, accountScope) => {
+  const scope = accountScope.current;
+  /** @returns {Promise<Filters>} */
+  const read = () => dispatch(request({ url: '/filters' }));
+
+  async function save() {
+    const latest = await read();
+    const data = base ? withChanges(latest, base, chosen) : { ...latest, ...chosen };
+    const reread = () => read().then((held) => areSameFilters(held, data) && held);
+    const value = await dispatch(write({ method: 'PUT', url: '/filters', data }, { reread }));
+    dispatch(util.upsertQueryEntries([{ endpointName: 'filters', arg: undefined, value }]));
+    dispatch(searchChanged());
+  }
+
+  dispatch(filterSaveStarted());
+  try {
+    await scope.inTurn(save);
+  } finally {
+    if (!scope.signal.aborted) dispatch(filterSaveEnded());
+  }
+};

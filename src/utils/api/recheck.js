@@ -1,0 +1,96 @@
+// Nobody is told that a member has left their sight, so the app asks about the cards that it holds.
+import { isSame } from '../rules/isSame';
+import { LIMITS } from '../rules/limits';
+import { request } from '../session/request';
+import { selectDecisions, verdictOf, verdictsLearned } from '../state/decisions';
+import { reconnected } from '../state/events';
+import { on } from '../state/listeners';
+import { selectIsForeground, selectIsOnline } from '../state/network';
+import { patchDiscover, selectDiscoverPages } from './discover';
+import { LIST_NAMES, patchList, rereadLists, selectListPages } from './likeLists';
+
+/** @import { PublicProfile } from '../rules/schemas/replies' */
+/** @import { Verdict } from '../state/decisions' */
+/** @import { Store, Thunk } from '../store' */
+
+const EVERY_MS = 30_000;
+
+/**
+ * @param {PublicProfile | undefined} member
+ * @param {string[]} passedIds
+ * @returns {Verdict}
+ */
+function verdictOn(member, passedIds) {
+  if (!member) return 'gone';
+  if (member.relation === 'matched') return 'matched';
+  if (passedIds.includes(member.id)) return 'passed';
+  return member.relation === 'liked' ? 'liked' : 'none';
+}
+
+/**
+ * Reads these members again, and brings every list's copy of them up to date.
+ * @param {string[]} ids
+ * @returns {Thunk<Promise<Record<string, Verdict>>>}
+ */
+export const recheck = (ids) => async (dispatch, getState) => {
+  const at = Date.now();
+  /** @type {{items: PublicProfile[], passedIds: string[]}} */
+  const { items, passedIds } = await dispatch(
+    request({ url: '/profiles', params: { ids: ids.join() } }),
+  );
+  const members = new Map(items.map((member) => [member.id, member]));
+  const verdicts = Object.fromEntries(ids.map((id) => [id, verdictOn(members.get(id), passedIds)]));
+  const decisions = selectDecisions(getState());
+  let hasNews = ids.some(
+    (id) => verdicts[id] === 'gone' || verdicts[id] !== (verdictOf(decisions[id]) ?? verdicts[id]),
+  );
+
+  /** @param {{items: PublicProfile[], requestedAt: number}[]} pages */
+  function patch(pages) {
+    for (const card of pages.flatMap((page) => (page.requestedAt <= at ? page.items : []))) {
+      const fresh = members.get(card.id);
+      if (isSame({ ...card, ...fresh }, card)) continue;
+      Object.assign(card, fresh);
+      hasNews = true;
+    }
+  }
+  dispatch(patchDiscover(patch));
+  for (const name of LIST_NAMES) dispatch(patchList(name, patch));
+  dispatch(verdictsLearned({ verdicts, at }));
+  if (hasNews) dispatch(rereadLists());
+  return verdicts;
+};
+
+/** @returns {Thunk<Promise<unknown>>} */
+const recheckLists = () => (dispatch, getState) => {
+  const state = getState();
+  const decisions = selectDecisions(state);
+  const held = [
+    selectDiscoverPages(state),
+    ...LIST_NAMES.map((name) => selectListPages(state, name)),
+  ]
+    .flatMap(
+      (pages) => /** @type {{items: PublicProfile[], requestedAt: number}[]} */ (pages ?? []),
+    )
+    // A card that came back would show when its member left incognito.
+    .flatMap(({ items, requestedAt }) =>
+      items.filter(({ id }) => verdictOf(decisions[id], requestedAt) !== 'gone'),
+    );
+  const ids = [...new Set(held.map(({ id }) => id))];
+  const asked = [];
+  while (ids.length > 0) asked.push(dispatch(recheck(ids.splice(0, LIMITS.profilesAtOnce))));
+  return Promise.allSettled(asked);
+};
+
+on(reconnected, recheckLists);
+
+/**
+ * @param {Store} store
+ * @returns {() => void} Stops.
+ */
+export function startRechecking({ dispatch, getState }) {
+  const timer = setInterval(() => {
+    if (selectIsOnline(getState()) && selectIsForeground(getState())) dispatch(recheckLists());
+  }, EVERY_MS);
+  return () => clearInterval(timer);
+}

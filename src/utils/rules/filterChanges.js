@@ -1,0 +1,32 @@
+import { isSame } from './isSame.js';
+import { mergeList } from './merge.js';
+
+/** @import { Filters } from './schemas/filters.js' */
+
+/**
+ * The latest filters, with whatever the member changed since `base`. Keys and codes that this
+ * version does not know pass through.
+ * @param {Filters & Record<string, any>} latest
+ * @param {Filters & Record<string, any>} base
+ * @param {Filters} chosen
+ * @returns {Filters}
+ */
+export function withChanges(latest, base, chosen) {
+  const changes = Object.entries(chosen)
+    .filter(([name, value]) => !isSame(value, base[name]))
+    .map(([name, value]) => [
+      name,
+      Array.isArray(value) ? mergeList(base[name], value, latest[name]) : value,
+    ]);
+  return { ...latest, ...Object.fromEntries(changes) };
+}
+
+/** @param {unknown} value */
+const unordered = (value) => (Array.isArray(value) ? [...value].sort() : value);
+
+/**
+ * @param {Record<string, unknown>} one
+ * @param {Record<string, unknown>} other
+ */
+export const areSameFilters = (one, other) =>
+  Object.keys(one).every((name) => isSame(unordered(one[name]), unordered(other[name])));
