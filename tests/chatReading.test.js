@@ -1,0 +1,150 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { isOnScreen, numbered, openChat } from './support/chats.js';
+import { becomes, bubbles, gone, say, scrollBy, seen, tapSocket } from './support/steps.js';
+import { startSuite } from './support/suite.js';
+
+const suite = await startSuite();
+
+const DAY = 24 * 3_600_000;
+const topOf = async (page, text) => (await page.getByText(text, { exact: true }).boundingBox()).y;
+const countOf = (page) => page.getByRole('article').count();
+const nextFrame = (page) => page.evaluate(() => new Promise(requestAnimationFrame));
+
+test('in 400 messages of mixed length, each older page moves the view by 0 px', async () => {
+  const texts = numbered(1, 400).map((text, index) => text + ' and so on'.repeat((index * 7) % 31));
+  const { page } = await openChat(suite, { earlier: texts });
+  await becomes(() => countOf(page), 50);
+  assert.ok(await isOnScreen(page, texts.at(-1)));
+
+  const waiting = [];
+  await page.route('**/messages?before=*', (route) => waiting.push(route));
+  for (let held = 50; held < 400; held += 50) {
+    const oldest = texts.at(-held);
+    await page.getByText(oldest, { exact: true }).scrollIntoViewIfNeeded();
+    await becomes(() => waiting.length, 1);
+    const before = await topOf(page, oldest);
+    await waiting.pop().continue();
+    await becomes(() => countOf(page), held + 50);
+    await nextFrame(page);
+    assert.equal(await topOf(page, oldest), before);
+  }
+  assert.deepEqual(await bubbles(page), texts.map((text) => `Bay: ${text}`));
+
+  await say(page, 'back down');
+  await becomes(() => isOnScreen(page, 'back down'), true);
+});
+
+test('messages that arrive together come into view, unless I am reading further up', async () => {
+  const { page, baySays, unread } = await openChat(suite, { earlier: numbered(1, 40) });
+  const long = (number) => `${number} ${'word '.repeat(30)}`.trim();
+  await becomes(unread, 0);
+  await baySays([1, 2, 3].map(long));
+  await becomes(() => isOnScreen(page, long(3)), true);
+  await becomes(unread, 0);
+
+  await page.getByText('message 12', { exact: true }).scrollIntoViewIfNeeded();
+  await nextFrame(page);
+  const before = await topOf(page, 'message 12');
+  await baySays([4, 5, 6].map(long));
+  await seen(page.button('3 new messages'));
+  assert.equal(await topOf(page, 'message 12'), before);
+  assert.equal(await unread(), 3);
+
+  await page.getByText(long(4), { exact: true }).evaluate((node) => node.scrollIntoView({ block: 'end' }));
+  await becomes(unread, 2);
+  await page.press('2 new messages');
+  await becomes(unread, 0);
+  await gone(page.button(/new message/));
+
+  // As when the keyboard takes half the screen.
+  await page.setViewportSize({ width: 390, height: 450 });
+  await becomes(() => isOnScreen(page, long(6)), true);
+  await scrollBy(page, -200);
+  await becomes(() => isOnScreen(page, long(6)), false);
+});
+
+test('a missed message shows as a gap until it can be fetched, and is not marked read', async () => {
+  let tap;
+  const { page, baySays, unread } = await openChat(suite, {
+    earlier: ['first'],
+    prepare: async (fresh) => (tap = await tapSocket(fresh)),
+  });
+  await becomes(unread, 0);
+  await page.route(/\/matches/, (route) =>
+    route.fulfill({ status: 503, json: { error: 'unavailable', message: 'Later.' } }),
+  );
+  tap.drop = (frame) => frame.includes('missed');
+  await baySays(['missed', 'last']);
+  await becomes(() => bubbles(page), ['Bay: first', 'Bay: last']);
+  await page.context().setOffline(true);
+  await seen(page.words('1 message is missing here. Waiting for a connection.'));
+  assert.equal(await unread(), 2);
+
+  await baySays(numbered(4, 123));
+  await page.unrouteAll();
+  await page.context().setOffline(false);
+  const all = ['first', 'missed', 'last', ...numbered(4, 123)];
+  await becomes(() => bubbles(page), all.map((text) => `Bay: ${text}`));
+  assert.ok(await isOnScreen(page, 'message 123'));
+  await becomes(unread, 0);
+});
+
+test('reading on one device clears the other, and "Today" becomes "Yesterday" on both', async () => {
+  const prepare = (fresh) => fresh.clock.install();
+  const { page, a, baySays } = await openChat(suite, { earlier: ['one'], prepare });
+  await page.press('Bay: view profile');
+  const other = await suite.open({ member: a, path: '/app/chats', prepare });
+  await baySays(['two']);
+  await seen(other.button(/^Bay\. two .*, Your turn, 1 unread$/));
+
+  await page.press('Back');
+  await seen(other.button(/^Bay\. two .*, Your turn$/));
+  await seen(other.getByRole('tab', { name: 'Chats', exact: true }));
+
+  await seen(page.words('Today'));
+  for (const device of [page, other]) {
+    await device.clock.setSystemTime(Date.now() + DAY);
+    await seen(device.words('Yesterday'));
+  }
+});
+
+test('each line takes its own direction, and piled marks stay inside their bubble', async () => {
+  const { page } = await openChat(suite, { earlier: [`e${'\u0301'.repeat(20)}x`, 'שלום!\nHow are you?'].concat('end') });
+  const [piled, mixed] = await page.getByRole('article').all();
+  assert.equal(await piled.textContent(), `e${'\u0301'.repeat(5)}x`);
+  assert.equal(await piled.evaluate((node) => getComputedStyle(node).overflow), 'hidden');
+
+  const leftOf = (character) =>
+    mixed.evaluate((node, wanted) => {
+      const text = document.createTreeWalker(node, NodeFilter.SHOW_TEXT).nextNode();
+      const range = new Range();
+      range.setStart(text, text.data.indexOf(wanted));
+      range.setEnd(text, text.data.indexOf(wanted) + 1);
+      return range.getBoundingClientRect().left;
+    }, character);
+  assert.ok((await leftOf('!')) < (await leftOf('ש')));
+  assert.ok((await leftOf('?')) > (await leftOf('H')));
+});
+
+test('a link opens only after a question that shows its real host', async () => {
+  const link = 'https://bank.example@elsewhere.example/a?b=1';
+  const { page } = await openChat(suite, {
+    earlier: [`See ${link}.`, 'end'],
+    prepare: (fresh) =>
+      fresh.addInitScript(() => {
+        window.opened = [];
+        window.open = (url) => window.opened.push(url);
+      }),
+  });
+  const opened = () => page.evaluate(() => window.opened);
+  await page.getByRole('link').click();
+  await seen(page.getByText('elsewhere.example', { exact: true }));
+  await page.press('Cancel');
+  await gone(page.heading('Open this link?'));
+  assert.deepEqual(await opened(), []);
+
+  await page.getByRole('link').press('Enter');
+  await page.press('Open');
+  await becomes(opened, [link]);
+});
