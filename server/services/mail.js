@@ -1,42 +1,56 @@
 import { createTransport } from 'nodemailer';
-import { unavailable } from '../errors.js';
+import { createLog } from '../http/logging.js';
+import { MailFailure } from './mailFailure.js';
+import { isLoopback } from './networks.js';
 
 /** @import { Config } from '../config.js' */
+
+/** @typedef {{to: string, subject: string, text: string, headers?: Record<string, string>}} Email */
+
+/**
+ * @typedef {object} Mail Both calls log the cause of a failure, and reject with a MailFailure.
+ * @property {(email: Email) => Promise<unknown>} send Prints the email if there is no mail server.
+ * @property {() => Promise<unknown>} check Connects and signs in, and sends nothing.
+ */
+
+/** @param {string} url */
+export const openTransport = (url) =>
+  createTransport({
+    url,
+    // Otherwise a server that offers no STARTTLS would get the password and the codes in clear.
+    requireTLS: !isLoopback(new URL(url).hostname),
+    // Nodemailer would wait for minutes.
+    dnsTimeout: 5_000,
+    connectionTimeout: 12_000,
+    greetingTimeout: 12_000,
+    socketTimeout: 60_000,
+  });
 
 /**
  * @param {Config} config
  * @param {(line: string) => void} print
- * @returns {(email: string, code: string) => Promise<void>}
+ * @returns {Mail}
  */
-function createCodeSender({ smtpUrl, mailFrom }, print) {
-  if (!smtpUrl) return async (email, code) => print(`Sign-in code for ${email}: ${code}`);
+export function createMail({ smtpUrl, mailFrom }, print) {
+  if (!smtpUrl) {
+    return {
+      send: async ({ to, subject, text }) => print(`Email for ${to}: ${subject}\n${text}`),
+      check: async () => {},
+    };
+  }
 
-  // Nodemailer would wait for minutes; the app gives up after 15 seconds.
-  const transport = createTransport({
-    url: smtpUrl,
-    dnsTimeout: 5_000,
-    connectionTimeout: 5_000,
-    greetingTimeout: 5_000,
-    socketTimeout: 10_000,
-  });
+  const transport = openTransport(smtpUrl);
+  const log = createLog(print);
+  /** @param {Error} error */
+  function fail(error) {
+    const failure = new MailFailure(error);
+    log.error({ cause: failure.message }, 'mail');
+    throw failure;
+  }
 
-  return async (email, code) => {
-    try {
-      // Others may see this inbox, so nothing here says what the code is for.
-      await transport.sendMail({
-        from: mailFrom,
-        to: { name: '', address: email },
-        subject: 'Your sign-in code',
-        text: `Your code is ${code}\n\nIt works once, for 10 minutes.\nIf you did not ask for it, ignore this email.\n`,
-      });
-    } catch (error) {
-      throw unavailable(
-        'We could not send the email. Check the address, or try again shortly.',
-        error,
-      );
-    }
+  return {
+    send: ({ to, ...email }) =>
+      transport.sendMail({ ...email, from: mailFrom, to: { name: '', address: to } }).catch(fail),
+    check: () => transport.verify().catch(fail),
   };
 }
-
-/** @param {Parameters<typeof createCodeSender>} settings */
-export const createMail = (...settings) => ({ sendCode: createCodeSender(...settings) });

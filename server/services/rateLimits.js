@@ -1,5 +1,3 @@
-import ipaddr from 'ipaddr.js';
-import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from '../errors.js';
 
 const MINUTE = 60;
@@ -13,51 +11,67 @@ function describeWait(seconds) {
 }
 
 /**
+ * @param {string} reason
+ * @param {number} waitMs
+ */
+export function rateLimited(reason, waitMs) {
+  const retryAfter = Math.max(1, Math.ceil(waitMs / 1000));
+  const message = `${reason} Try again in ${describeWait(retryAfter)}.`;
+  return new ApiError({ error: 'rate_limited', message }, { retryAfter });
+}
+
+/**
+ * Counts in fixed windows.
+ * @param {() => Date} clock
  * @param {number} points
- * @param {number} duration Seconds.
+ * @param {number} seconds
  * @param {string} reason
  */
-function createLimit(points, duration, reason) {
-  const limiter = new RateLimiterMemory({ points, duration });
+function createLimit(clock, points, seconds, reason) {
+  /** @type {Map<string, {spent: number, endsAt: number}>} In the order that they end. */
+  const windows = new Map();
+
+  /** @param {number} now */
+  function dropEnded(now) {
+    for (const [key, { endsAt }] of windows) {
+      if (endsAt > now) return;
+      windows.delete(key);
+    }
+  }
+
   return {
     /** @param {string} key */
     async spend(key) {
-      try {
-        await limiter.consume(key);
-      } catch (refusal) {
-        if (!(refusal instanceof RateLimiterRes)) throw refusal;
-        await limiter.reward(key);
-        const retryAfter = Math.max(1, Math.ceil(refusal.msBeforeNext / 1000));
-        const message = `${reason} Try again in ${describeWait(retryAfter)}.`;
-        throw new ApiError({ error: 'rate_limited', message }, { retryAfter });
-      }
+      const now = clock().getTime();
+      dropEnded(now);
+      const window = windows.get(key) ?? { spent: 0, endsAt: now + seconds * 1000 };
+      if (window.spent >= points) throw rateLimited(reason, window.endsAt - now);
+      window.spent++;
+      windows.set(key, window);
     },
     /** @param {string} key */
-    refund: (key) => limiter.reward(key),
+    async refund(key) {
+      const window = windows.get(key);
+      if (window?.spent) window.spent--;
+    },
   };
 }
 
 /**
- * Counts are kept in memory, so no network address is ever written down.
- * @param {{config: import('../config.js').Config, db: import('./database/database.js').Database, clock: () => Date, key: Buffer}} _shared
+ * Each member's limits, which each server counts in its own memory. The limits on signing in are
+ * shared, and live with that feature.
+ * @param {{clock: () => Date}} services
  */
-export const createRateLimits = (_shared) => ({
-  codesPerEmailAndNetwork: createLimit(5, HOUR, 'Too many codes were requested for this email.'),
-  codesPerEmail: createLimit(50, 24 * HOUR, 'Too many codes were requested for this email today.'),
-  codesPerNetwork: createLimit(100, HOUR, 'Too many codes were requested from this network.'),
-  requests: createLimit(1200, MINUTE, 'Too many requests.'),
-  messages: createLimit(300, MINUTE, 'Too many messages.'),
-  photoDownloads: createLimit(6000, 10 * MINUTE, 'Too many photos were requested.'),
-  discoverPages: createLimit(300, 24 * HOUR, 'You have looked through a lot of people today.'),
-  reports: createLimit(20, 24 * HOUR, 'You have sent a lot of reports today.'),
+export const createRateLimits = ({ clock }) => ({
+  requests: createLimit(clock, 1200, MINUTE, 'Too many requests.'),
+  messages: createLimit(clock, 300, MINUTE, 'Too many messages.'),
+  photoDownloads: createLimit(clock, 6000, 10 * MINUTE, 'Too many photos were requested.'),
+  discoverPages: createLimit(
+    clock,
+    300,
+    24 * HOUR,
+    'You have looked through a lot of people today.',
+  ),
+  reports: createLimit(clock, 20, 24 * HOUR, 'You have sent a lot of reports today.'),
+  exports: createLimit(clock, 10, HOUR, 'You have asked for your data many times.'),
 });
-
-/**
- * One IPv6 customer holds a whole /64, so it counts as one address.
- * @param {string} address
- */
-export function networkOf(address) {
-  if (!ipaddr.isValid(address)) return address;
-  const parsed = ipaddr.process(address);
-  return parsed.toByteArray().slice(0, 8).join('.');
-}

@@ -1,5 +1,5 @@
 import { endMatches } from '../../people/endMatches.js';
-import { forgetCode } from '../auth/codes.js';
+import { forgetCode } from '../auth/spendCode.js';
 import { removeDiscardedFiles } from '../photos/storage.js';
 
 /**

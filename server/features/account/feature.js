@@ -1,4 +1,5 @@
 import { accountRoutes } from './routes.js';
+import { eraseUnfinished } from './unfinished.js';
 
 /** @type {import('../features.js').Feature} */
-export const feature = { routes: { account: accountRoutes } };
+export const feature = { routes: { account: accountRoutes }, sweep: eraseUnfinished };

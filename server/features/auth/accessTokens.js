@@ -1,5 +1,5 @@
-import { SignJWT, jwtVerify } from 'jose';
-import { unauthorized } from '../../errors.js';
+import { SignJWT, errors, jwtVerify } from 'jose';
+import { ApiError, unauthorized } from '../../errors.js';
 import { isNotedActive, noteActive } from '../../people/activity.js';
 import { suspensionReason } from '../../people/standing.js';
 
@@ -13,13 +13,24 @@ export const bearerToken = (request) =>
 
 /**
  * @param {Services} services
- * @param {string} sessionId
+ * @param {{sessionId: string, userId: string}} session
  */
-export const signAccessToken = ({ accessTokens, clock }, sessionId) =>
-  new SignJWT({ sid: sessionId })
+export const signAccessToken = ({ accessTokens, clock }, { sessionId, userId }) =>
+  new SignJWT({ sid: sessionId, sub: userId })
     .setProtectedHeader({ alg: 'HS256' })
     .setExpirationTime(Math.ceil(clock().getTime() / 1000) + accessTokens.seconds)
     .sign(accessTokens.key);
+
+/**
+ * Refuses a token that we did sign. Its holder may be waiting to hear whether a deletion went through.
+ * @param {Services['db']} db
+ * @param {import('jose').JWTPayload} payload
+ */
+async function refusalOf(db, { sub }) {
+  const isDeleted =
+    sub && !(await db.selectFrom('users').select('id').where('id', '=', sub).executeTakeFirst());
+  return isDeleted ? new ApiError({ ...unauthorized().body, reason: 'deleted' }) : unauthorized();
+}
 
 /**
  * Checks the session as well as the signature, so that sign-out takes effect at once.
@@ -34,7 +45,9 @@ export async function authenticate({ accessTokens, clock, db }, token) {
   const { payload } = await jwtVerify(token, accessTokens.key, {
     algorithms: ['HS256'],
     currentDate: now,
-  }).catch(() => Promise.reject(unauthorized()));
+  }).catch(async (error) => {
+    throw error instanceof errors.JWTExpired ? await refusalOf(db, error.payload) : unauthorized();
+  });
 
   const sessionId = String(payload.sid);
   const session = await db
@@ -48,7 +61,7 @@ export async function authenticate({ accessTokens, clock, db }, token) {
     ])
     .where('sessions.id', '=', sessionId)
     .executeTakeFirst();
-  if (!session) throw unauthorized();
+  if (!session) throw await refusalOf(db, payload);
 
   const { isNoted, ...user } = session;
   if (!isNoted) await noteActive({ db, clock }, user.userId);

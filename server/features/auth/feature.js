@@ -1,12 +1,33 @@
-import { purgeExpiredCodes } from './codes.js';
+import { purgeAllowances } from './allowances.js';
 import { authRoutes } from './routes.js';
 import { purgeIdleSessions } from './sessions.js';
+import { purgeExpiredCodes } from './spendCode.js';
+
+const BY_HASH = 'Short-lived, tied to no account, and made by anyone who types an address.';
 
 /** @type {import('../features.js').Feature} */
 export const feature = {
   routes: { public: authRoutes },
   async sweep(services) {
     await purgeExpiredCodes(services);
+    await purgeAllowances(services);
     await purgeIdleSessions(services);
+  },
+  checks: {
+    async mail({ config, mail }) {
+      if (!config.smtpUrl) return 'SMTP_URL is not set, so sign-in codes are printed.';
+      await mail.check();
+      return 'The mail server answers, and accepts the settings in SMTP_URL.';
+    },
+  },
+  exported: {
+    sessions: ({ db }, userId) =>
+      db.selectFrom('sessions').select('renewedAt').where('userId', '=', userId).execute(),
+  },
+  notExported: {
+    refreshTokens: 'Hashes of secrets.',
+    signInCodes: BY_HASH,
+    codeRequests: BY_HASH,
+    allowanceUses: BY_HASH,
   },
 };

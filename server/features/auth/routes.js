@@ -3,13 +3,18 @@ import { codeAnswer, codeRequest } from '../../../src/utils/rules/schemas/accoun
 import * as replies from '../../../src/utils/rules/schemas/replies.js';
 import { accountEmail as email, noContent } from '../../http/schemas.js';
 import { authenticate, bearerToken } from './accessTokens.js';
-import { issueCode, spendCode } from './codes.js';
-import { endSession, findSessionId, renewSession, startSession } from './sessions.js';
+import { createCodeMailer } from './codeMailer.js';
+import { issueCode } from './issueCode.js';
+import { findRefreshToken } from './refreshTokens.js';
+import { endSession, renewSession, signInByEmail } from './sessions.js';
+import { spendCode } from './spendCode.js';
 
 const refresh = z.object({ refreshToken: z.string('Send the refresh token.') });
 
 /** @type {import('../../http/types.js').Routes} */
 export function authRoutes(app, services) {
+  const mailer = createCodeMailer(services);
+
   app.post(
     '/auth/email/start',
     {
@@ -20,7 +25,7 @@ export function authRoutes(app, services) {
       },
     },
     async ({ body, ip }, reply) => {
-      await issueCode(services, body.email, ip);
+      await issueCode(services, mailer, { ...body, ip });
       return reply.code(204).send();
     },
   );
@@ -34,9 +39,9 @@ export function authRoutes(app, services) {
         response: { 200: replies.tokens },
       },
     },
-    async ({ body }) => {
-      await spendCode(services, body.email, body.code);
-      return startSession(services, body.email);
+    async ({ body: { code, ...caller }, ip }) => {
+      await spendCode(services, { ...caller, ip }, code);
+      return signInByEmail(services, caller.email);
     },
   );
 
@@ -59,7 +64,7 @@ export function authRoutes(app, services) {
     },
     async (request, reply) => {
       const sessionId = request.body?.refreshToken
-        ? await findSessionId(services, request.body.refreshToken)
+        ? (await findRefreshToken(services, request.body.refreshToken))?.sessionId
         : (await authenticate(services, bearerToken(request))).sessionId;
       if (sessionId) await endSession(services, sessionId);
       return reply.code(204).send();

@@ -1,18 +1,17 @@
-import { createHash, randomBytes } from 'node:crypto';
 import { unauthorized } from '../../errors.js';
 import { describeUser, suspensionReason } from '../../people/standing.js';
 import { inTransaction } from '../../services/database/transaction.js';
+import { rateLimited } from '../../services/rateLimits.js';
 import { signAccessToken } from './accessTokens.js';
+import { DAY_MS, HOUR_MS } from './allowances.js';
+import { addRefreshToken, findRefreshToken } from './refreshTokens.js';
 
 /** @import { Tokens } from '../../../src/utils/rules/schemas/replies.js' */
-/** @import { Database } from '../../services/database/database.js' */
 /** @import { Transaction } from '../../services/database/transaction.js' */
 /** @import { Services } from '../../services/services.js' */
 
-const IDLE_LIFETIME_MS = 90 * 24 * 60 * 60_000;
-
-/** @param {string} token */
-const hashToken = (token) => createHash('sha256').update(token).digest('base64url');
+const IDLE_LIFETIME_MS = 90 * DAY_MS;
+const REFRESHES_AN_HOUR = 60;
 
 /** @param {Services} services */
 const idleCutoff = ({ clock }) => new Date(clock().getTime() - IDLE_LIFETIME_MS);
@@ -23,24 +22,38 @@ const idleCutoff = ({ clock }) => new Date(clock().getTime() - IDLE_LIFETIME_MS)
  * @returns {Promise<Tokens>}
  */
 async function issueTokens(tx, { sessionId, userId, parentHash }) {
-  const refreshToken = randomBytes(32).toString('base64url');
-  await tx.db
-    .insertInto('refreshTokens')
-    .values({ hash: hashToken(refreshToken), sessionId, parentHash, createdAt: tx.clock() })
-    .execute();
   const { suspendedFor, profileId } = await tx.db
     .selectFrom('users')
     .leftJoin('profiles', 'profiles.userId', 'users.id')
     .select([suspensionReason.as('suspendedFor'), 'profiles.userId as profileId'])
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow();
+  if (profileId === null) {
+    // After the commit: deleting an account locks it before its sessions, and we hold a session.
+    tx.afterCommit(({ db, clock }) =>
+      db.updateTable('users').set({ idleSince: clock() }).where('id', '=', userId).execute(),
+    );
+  }
   return {
-    accessToken: await signAccessToken(tx, sessionId),
+    accessToken: await signAccessToken(tx, { sessionId, userId }),
     expiresIn: tx.accessTokens.seconds,
-    refreshToken,
+    refreshToken: await addRefreshToken(tx, sessionId, parentHash),
     user: describeUser(userId, suspendedFor),
     hasProfile: profileId !== null,
   };
+}
+
+/**
+ * @param {Transaction} tx
+ * @param {string} userId
+ */
+export async function startSession(tx, userId) {
+  const session = await tx.db
+    .insertInto('sessions')
+    .values({ userId, renewedAt: tx.clock() })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return issueTokens(tx, { sessionId: session.id, userId, parentHash: null });
 }
 
 /**
@@ -48,33 +61,28 @@ async function issueTokens(tx, { sessionId, userId, parentHash }) {
  * @param {Services} services
  * @param {string} email
  */
-export const startSession = (services, email) =>
+export const signInByEmail = (services, email) =>
   inTransaction(services, async (tx) => {
-    const now = services.clock();
+    const now = tx.clock();
     const user = await tx.db
       .insertInto('users')
-      .values({ email, createdAt: now })
+      .values({ email, createdAt: now, idleSince: now })
       .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
       .returning('id')
       .executeTakeFirstOrThrow();
-    const session = await tx.db
-      .insertInto('sessions')
-      .values({ userId: user.id, renewedAt: now })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    return issueTokens(tx, { sessionId: session.id, userId: user.id, parentHash: null });
+    return startSession(tx, user.id);
   });
 
 /**
- * @param {Database} db
- * @param {string} refreshToken
+ * @param {{refreshes: number, countedSince: Date | null}} session
+ * @param {Date} now
  */
-const selectByToken = (db, refreshToken) =>
-  db
-    .selectFrom('refreshTokens')
-    .innerJoin('sessions', 'sessions.id', 'refreshTokens.sessionId')
-    .select(['hash', 'parentHash', 'sessionId', 'userId', 'lastUsedHash', 'renewedAt'])
-    .where('hash', '=', hashToken(refreshToken));
+function countRefresh({ refreshes, countedSince }, now) {
+  const leftMs = countedSince ? countedSince.getTime() + HOUR_MS - now.getTime() : 0;
+  if (leftMs <= 0) return { refreshes: 1, countedSince: now };
+  if (refreshes >= REFRESHES_AN_HOUR) throw rateLimited('Too many refreshes.', leftMs);
+  return { refreshes: refreshes + 1 };
+}
 
 /**
  * Rotates a refresh token. Replies get lost on phones, so the last token used still works until a
@@ -83,36 +91,33 @@ const selectByToken = (db, refreshToken) =>
  * @param {string} refreshToken
  */
 export async function renewSession(services, refreshToken) {
-  const outcome = await inTransaction(services, async (tx) => {
-    const found = await selectByToken(tx.db, refreshToken).forUpdate('sessions').executeTakeFirst();
-    if (!found) throw unauthorized();
+  const token = await findRefreshToken(services, refreshToken);
+  if (!token) throw unauthorized();
+  const { sessionId, hash, parentHash } = token;
 
-    const { hash, parentHash, sessionId, userId, lastUsedHash, renewedAt } = found;
-    const isCurrent = lastUsedHash === hash || lastUsedHash === parentHash;
-    if (!isCurrent || renewedAt < idleCutoff(services)) return { sessionId };
+  const tokens = await inTransaction(services, async (tx) => {
+    const session = await tx.db
+      .selectFrom('sessions')
+      .selectAll()
+      .where('id', '=', sessionId)
+      .forUpdate()
+      .executeTakeFirst();
+    if (!session || !hash || session.renewedAt < idleCutoff(tx)) return undefined;
+    if (session.lastUsedHash !== hash && session.lastUsedHash !== parentHash) return undefined;
 
+    const now = tx.clock();
     await tx.db
       .updateTable('sessions')
-      .set({ lastUsedHash: hash, renewedAt: services.clock() })
+      .set({ lastUsedHash: hash, renewedAt: now, ...countRefresh(session, now) })
       .where('id', '=', sessionId)
       .execute();
-    return {
-      sessionId,
-      tokens: await issueTokens(tx, { sessionId, userId, parentHash: hash }),
-    };
+    return issueTokens(tx, { sessionId, userId: session.userId, parentHash: hash });
   });
 
-  if (outcome.tokens) return outcome.tokens;
-  await endSession(services, outcome.sessionId);
+  if (tokens) return tokens;
+  await endSession(services, sessionId);
   throw unauthorized();
 }
-
-/**
- * @param {Services} services
- * @param {string} refreshToken
- */
-export const findSessionId = async ({ db }, refreshToken) =>
-  (await selectByToken(db, refreshToken).executeTakeFirst())?.sessionId;
 
 /**
  * @param {Services} services
@@ -121,6 +126,20 @@ export const findSessionId = async ({ db }, refreshToken) =>
 export async function endSession({ db, live }, sessionId) {
   await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
   live.dropSession(sessionId);
+}
+
+/**
+ * @param {Services} services
+ * @param {import('./accessTokens.js').Member} member
+ */
+export async function endOtherSessions({ db, live }, { userId, sessionId }) {
+  const ended = await db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', '!=', sessionId)
+    .returning('id')
+    .execute();
+  for (const { id } of ended) live.dropSession(id);
 }
 
 /** @param {Services} services */

@@ -2,9 +2,13 @@
 
 /**
  * @typedef {object} Tables
- * @property {{emailHash: string, codeHash: string, expiresAt: Date, triesLeft: number}} signInCodes
- * @property {{id: Generated<string>, userId: string, lastUsedHash: string | null, renewedAt: Date}} sessions
+ * @property {{idleSince: Date | null}} users
+ * @property {{emailHash: string, seed: string, expiresAt: Date}} signInCodes
+ * @property {{id: string, emailHash: string, askerHash: string, triesLeft: number, expiresAt: Date}} codeRequests
+ * @property {{id: Generated<string>, key: string, requestId: string | null, expiresAt: Date}} allowanceUses
+ * @property {{id: Generated<string>, userId: string, lastUsedHash: string | null, renewedAt: Date, refreshes: Generated<number>, countedSince: Date | null}} sessions
  * @property {{hash: string, sessionId: string, parentHash: string | null, createdAt: Date}} refreshTokens
+ * @property {{id: Generated<string>, userId: string, credentialId: string, publicKey: string, counter: number, createdAt: Date, lastUsedAt: Date | null}} passkeys
  */
 
 export {};

@@ -1,9 +1,13 @@
 import * as z from 'zod';
-import { plainDigits } from '../digits.js';
+import { plainCode } from '../digits.js';
 import { LIMITS } from '../limits.js';
 
 const EMAIL_MESSAGE = 'Enter an email address, like name@example.com.';
 const CODE_MESSAGE = `Enter the ${LIMITS.codeDigits} digits from the email.`;
+const SECRET_MESSAGE = 'Send 16 to 128 random characters.';
+
+/** Each email also holds a code that is too long to guess. */
+export const LONG_CODE_DIGITS = 15;
 
 // One mailbox, in any script. Zod's own patterns refuse real addresses, or let in lists of them.
 const WORD = /^[\p{L}\p{M}\d!#$%&'*+/=?^_`{|}~-]+$/u;
@@ -30,11 +34,18 @@ export const email = z
 
 const code = z
   .string(CODE_MESSAGE)
-  .overwrite((typed) => plainDigits(typed).replace(/[\s-]/g, ''))
-  .regex(new RegExp(`^\\d{${LIMITS.codeDigits}}$`), CODE_MESSAGE);
+  .overwrite(plainCode)
+  .regex(new RegExp(`^(\\d{${LIMITS.codeDigits}}|\\d{${LONG_CODE_DIGITS}})$`), CODE_MESSAGE);
 
-export const codeRequest = z.object({ email });
-export const codeAnswer = z.object({ email, code });
+const secret = z
+  .string(SECRET_MESSAGE)
+  .min(16, SECRET_MESSAGE)
+  .max(128, SECRET_MESSAGE)
+  .optional()
+  .meta({ description: 'Random, and the same in both calls. It keeps the five tries yours.' });
+
+export const codeRequest = z.object({ email, secret });
+export const codeAnswer = codeRequest.extend({ code });
 
 export const deleteConfirmation = z.object({
   confirm: z

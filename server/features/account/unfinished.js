@@ -1,0 +1,34 @@
+import { isModerator } from '../../people/standing.js';
+import { inTransaction } from '../../services/database/transaction.js';
+import { DAY_MS } from '../auth/allowances.js';
+import { deleteAccount } from './deleteAccount.js';
+
+/** @import { Services } from '../../services/services.js' */
+
+const IDLE_MS = 30 * DAY_MS;
+
+/**
+ * Erases accounts that never got a profile, once they have been idle for long enough.
+ * @param {Services} services
+ */
+export async function eraseUnfinished(services) {
+  const cutoff = new Date(services.clock().getTime() - IDLE_MS);
+  /** @param {Services} services */
+  const selectIdle = ({ db }) =>
+    db.selectFrom('users').select(['id', 'email']).where('idleSince', '<', cutoff);
+
+  for (const { id, email } of await selectIdle(services).execute()) {
+    // Moderators need no profile.
+    if (isModerator(services.config, email)) continue;
+    await inTransaction(services, async (tx) => {
+      const { db } = tx;
+      if (!(await selectIdle(tx).where('id', '=', id).forUpdate().executeTakeFirst())) return;
+      const profile = db.selectFrom('profiles').select('userId').where('userId', '=', id);
+      if (await profile.executeTakeFirst()) {
+        await db.updateTable('users').set({ idleSince: null }).where('id', '=', id).execute();
+      } else {
+        await deleteAccount(tx, id);
+      }
+    });
+  }
+}

@@ -1,0 +1,69 @@
+// The limits on signing in. They are kept in the database, so every server shares them and a restart
+// changes nothing. Each use is a row, so giving one back leaves no trace, and a refusal adds none.
+import { sql } from 'kysely';
+import { rateLimited } from '../../services/rateLimits.js';
+import { keyedHash } from './keyedHash.js';
+
+/** @import { Transaction } from '../../services/database/transaction.js' */
+/** @import { Services } from '../../services/services.js' */
+
+export const HOUR_MS = 60 * 60_000;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** @typedef {{name: string, uses: number, withinMs: number}} Rule */
+
+/**
+ * Reads an allowance, and holds it until the transaction ends.
+ * @param {Transaction} tx
+ * @param {Rule} rule
+ * @param {...string} whose Stored only as a keyed hash.
+ */
+export async function openAllowance(tx, { name, uses, withinMs }, ...whose) {
+  const { db } = tx;
+  const key = keyedHash(tx, name, ...whose);
+  const now = tx.clock();
+  await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(db);
+  const oldestIfFull = await db
+    .selectFrom('allowanceUses')
+    .select('expiresAt')
+    .where('key', '=', key)
+    .where('expiresAt', '>', now)
+    .orderBy('expiresAt', 'desc')
+    .offset(uses - 1)
+    .limit(1)
+    .executeTakeFirst();
+  const removal = db.deleteFrom('allowanceUses').where('key', '=', key);
+
+  return {
+    hasRoom: !oldestIfFull,
+
+    /** @param {string} reason */
+    refuseIfFull(reason) {
+      if (oldestIfFull) throw rateLimited(reason, oldestIfFull.expiresAt.getTime() - now.getTime());
+    },
+
+    /** @param {string} [requestId] By which it can be given back. */
+    spend: (requestId) =>
+      db
+        .insertInto('allowanceUses')
+        .values({ key, requestId, expiresAt: new Date(now.getTime() + withinMs) })
+        .execute(),
+
+    /** @param {string} requestId */
+    giveBack: (requestId) => removal.where('requestId', '=', requestId).execute(),
+
+    reset: () => removal.execute(),
+  };
+}
+
+/**
+ * Gives back all that a request spent.
+ * @param {Services} services
+ * @param {string} requestId
+ */
+export const giveBack = ({ db }, requestId) =>
+  db.deleteFrom('allowanceUses').where('requestId', '=', requestId).execute();
+
+/** @param {Services} services */
+export const purgeAllowances = ({ db, clock }) =>
+  db.deleteFrom('allowanceUses').where('expiresAt', '<=', clock()).execute();
