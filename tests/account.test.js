@@ -154,6 +154,7 @@ test('deleting the account needs DELETE, and clears the device and the server', 
   const bayPage = await open({ member: b, path: `/app/chats/${matchId}` });
   const page = await open({ member: a, path: '/app/profile' });
   await page.press('Settings');
+  await page.row('Account').click();
   await page.field('Type DELETE to confirm').fill('DELET');
   assert.ok(await page.button('Delete account').isDisabled());
   await page.field('Type DELETE to confirm').fill('DELETE');

@@ -9,7 +9,7 @@ import { TextField } from '../../components/ui/TextField';
 import { checked } from '../../utils/forms/checked';
 import { useAction } from '../../utils/forms/useAction';
 import { codeAnswer } from '../../utils/rules/schemas/account';
-import { askForCode, signIn } from '../../utils/session/auth';
+import { askForCode, signIn } from '../../utils/session/signIn';
 import { useAppDispatch } from '../../utils/state/hooks';
 import { noticeShown } from '../../utils/state/notices';
 

@@ -5,7 +5,7 @@ import { TextField } from '../../components/ui/TextField';
 import { checked } from '../../utils/forms/checked';
 import { useAction } from '../../utils/forms/useAction';
 import { codeRequest } from '../../utils/rules/schemas/account';
-import { askForCode } from '../../utils/session/auth';
+import { askForCode } from '../../utils/session/signIn';
 import { useAppDispatch } from '../../utils/state/hooks';
 import { space } from '../../utils/theme/tokens';
 

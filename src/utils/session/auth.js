@@ -1,29 +1,13 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { readStored, removeStored, storedKeys, writeStored } from '../device/storage';
-import { revokeDueChanged, selectAccount, selectIsRevokeDue } from '../state/account';
+import { revokeDueChanged, selectAccount, selectIsRevokeDue, selectUserId } from '../state/account';
 import { noticeShown } from '../state/notices';
 import { REVOKE_PREFIX, eraseMemberData } from '../state/storageKeys';
-import { send } from './http';
-import { request } from './request';
-import { saveAccount, toAccount } from './tokens';
+import { asFailure, isUnanswered, send } from './http';
+import { saveAccount } from './tokens';
+import { write } from './write';
 
 /** @import { Thunk } from '../store' */
-
-/** @param {string} email */
-export const askForCode = (email) =>
-  send({ method: 'POST', url: '/auth/email/start', data: { email } });
-
-/**
- * @param {{email: string, code: string}} answer
- * @returns {Thunk<Promise<void>>}
- */
-export const signIn = (answer) => async (dispatch) => {
-  const account = toAccount(
-    await dispatch(send({ method: 'POST', url: '/auth/email/verify', data: answer })),
-  );
-  await eraseMemberData(account.userId);
-  await dispatch(saveAccount(account));
-};
 
 /** @returns {Thunk<Promise<void>>} */
 const clearDevice = () => async (dispatch) => {
@@ -68,12 +52,35 @@ export const signOut = () => async (dispatch, getState) => {
 };
 
 /**
+ * Being signed out proves nothing, as another device may have done that. The server says which it was.
+ * @param {string | undefined} accessToken
+ * @returns {Thunk<Promise<boolean>>}
+ */
+const isDeleted = (accessToken) => (dispatch) =>
+  dispatch(send({ url: '/me', headers: { Authorization: `Bearer ${accessToken}` } })).then(
+    () => false,
+    (error) => {
+      if (isUnanswered(error)) throw error;
+      const { status, reason } = asFailure(error);
+      return status === 401 && reason === 'deleted';
+    },
+  );
+
+/**
  * @param {string} confirm
  * @returns {Thunk<Promise<void>>}
  */
-export const deleteAccount = (confirm) => async (dispatch) => {
-  // Not cancellable: the server drops our socket, and so signs us out, before it replies.
-  await dispatch(request({ method: 'DELETE', url: '/me', data: { confirm }, signal: undefined }));
+export const deleteAccount = (confirm) => async (dispatch, getState) => {
+  const { userId, accessToken } = selectAccount(getState()) ?? {};
+  await dispatch(
+    write(
+      // Not cancellable: the server drops our socket, and so signs us out, before it replies.
+      { method: 'DELETE', url: '/me', data: { confirm }, signal: undefined },
+      { reread: () => dispatch(isDeleted(accessToken)) },
+    ),
+  );
+  // Somebody else may have signed in while we waited.
+  if ((selectUserId(getState()) ?? userId) !== userId) return;
   await dispatch(clearDevice());
   dispatch(noticeShown('Your account has been deleted.'));
 };

@@ -1,0 +1,77 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/ui/Button';
+import { useOnline } from '../../components/ui/contexts';
+import { FieldGroup } from '../../components/ui/FieldGroup';
+import { Trash } from '../../components/ui/icons';
+import { Problem } from '../../components/ui/Problem';
+import { Text } from '../../components/ui/Text';
+import { TextField } from '../../components/ui/TextField';
+import { useForm } from '../../utils/forms/useForm';
+import { deleteConfirmation } from '../../utils/rules/schemas/account';
+import { deleteAccount } from '../../utils/session/auth';
+import { selectHasProfile } from '../../utils/state/account';
+import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
+import { space } from '../../utils/theme/tokens';
+
+const WHAT_OUTLIVES = [
+  'The last 50 messages of each chat, sealed for 30 days in case the chat is reported.',
+  'Reports by or about you, with their evidence, until 90 days after they are closed.',
+  "Blocks, any suspension and moderators' decisions, without your email address. Whoever blocked you keeps your name in their list.",
+];
+
+export function DeleteAccount() {
+  const dispatch = useAppDispatch();
+  const isOnline = useOnline();
+  const hasProfile = useAppSelector(selectHasProfile);
+  const form = useForm({
+    initial: { confirm: '' },
+    schema: deleteConfirmation,
+    onSubmit: ({ confirm }) => dispatch(deleteAccount(confirm)),
+  });
+
+  return (
+    <FieldGroup title="Delete account">
+      <Text color="muted">
+        {hasProfile
+          ? 'This erases your email address, profile, photos, likes and chats at once. It cannot be undone. To keep members safe, these outlive an account:'
+          : 'This erases your email address, and any photos that you added, at once. It cannot be undone.'}
+      </Text>
+      {hasProfile && (
+        <View role="list" style={styles.list}>
+          {WHAT_OUTLIVES.map((text) => (
+            <View key={text} role="listitem" style={styles.item}>
+              <Text aria-hidden color="muted">
+                •
+              </Text>
+              <Text color="muted" style={styles.words}>
+                {text}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+      <TextField
+        label="Type DELETE to confirm"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        {...form.field('confirm')}
+      />
+      <Button
+        kind="danger"
+        icon={Trash}
+        title="Delete account"
+        isBusy={form.isBusy}
+        disabled={!form.isValid || !isOnline}
+        onPress={form.submit}
+      />
+      <Problem message={form.problem} />
+    </FieldGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.sm },
+  item: { flexDirection: 'row', gap: space.sm },
+  words: { flex: 1 },
+});

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/ui/Button';
+import { useOnline } from '../../components/ui/contexts';
+import { Problem } from '../../components/ui/Problem';
+import { TextField } from '../../components/ui/TextField';
+import { useForm } from '../../utils/forms/useForm';
+import { askForCode } from '../../utils/session/signIn';
+import { useAppDispatch } from '../../utils/state/hooks';
+import { space } from '../../utils/theme/tokens';
+
+/** @param {{email: string, onSent: (request: import('../../utils/session/signIn').CodeRequest) => void}} props */
+export function AskForCode({ email, onSent }) {
+  const dispatch = useAppDispatch();
+  const isOnline = useOnline();
+  const form = useForm({
+    initial: { email },
+    onSubmit: async (typed) => onSent(await dispatch(askForCode(typed.email.trim()))),
+  });
+
+  return (
+    <View style={styles.form}>
+      <TextField
+        label="Email"
+        hint="For adults, 18 and over. Our email does not say what kind of app this is."
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        {...form.field('email')}
+        onSubmitEditing={form.submit}
+      />
+      <Problem message={form.problem} />
+      <Button
+        title="Send me a code"
+        isBusy={form.isBusy}
+        disabled={!isOnline}
+        onPress={form.submit}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: space.md } });

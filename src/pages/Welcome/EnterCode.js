@@ -1,0 +1,66 @@
+import { Header } from '../../components/navigation/Header';
+import { Button } from '../../components/ui/Button';
+import { useOnline } from '../../components/ui/contexts';
+import { Problem } from '../../components/ui/Problem';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { TextField } from '../../components/ui/TextField';
+import { useAboutQuery } from '../../utils/api/about';
+import { useAction } from '../../utils/forms/useAction';
+import { useForm } from '../../utils/forms/useForm';
+import { askForCode, signIn } from '../../utils/session/signIn';
+import { useAppDispatch } from '../../utils/state/hooks';
+import { noticeShown } from '../../utils/state/notices';
+
+/** @param {{request: import('../../utils/session/signIn').CodeRequest, onBack: () => void}} props */
+export function EnterCode({ request, onBack }) {
+  const dispatch = useAppDispatch();
+  const isOnline = useOnline();
+  const isPrinted = useAboutQuery().data?.mail === false;
+  const form = useForm({
+    initial: { code: '' },
+    onSubmit: ({ code }) => dispatch(signIn({ ...request, code })),
+  });
+  const resend = useAction(async () => {
+    await dispatch(askForCode(request.email, request.secret));
+    form.reset();
+    dispatch(noticeShown(`Use the latest code ${isPrinted ? 'printed' : 'in your inbox'}.`));
+  });
+  const email = <Text>{request.email}</Text>;
+  const title = isPrinted ? 'Check the terminal' : 'Check your email';
+
+  return (
+    <Screen scrolls header={<Header title={title} onBack={onBack} />}>
+      {isPrinted ? (
+        <Text color="muted">
+          This server sends no email, so the code for {email} is in the terminal where it runs. It
+          works for 10 minutes.
+        </Text>
+      ) : (
+        <Text color="muted">
+          We sent six digits to {email}. They work for 10 minutes. If nothing new arrives, look in
+          your spam folder, or use our latest email.
+        </Text>
+      )}
+      <TextField
+        label="Code"
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        enterKeyHint="done"
+        {...form.field('code')}
+        onSubmitEditing={form.submit}
+      />
+      <Problem message={form.problem} />
+      <Button title="Continue" isBusy={form.isBusy} disabled={!isOnline} onPress={form.submit} />
+      <Button
+        kind="plain"
+        title="Send a new code"
+        isBusy={resend.isBusy}
+        disabled={!isOnline}
+        onPress={resend.run}
+      />
+      <Problem message={resend.failure?.message} />
+    </Screen>
+  );
+}
