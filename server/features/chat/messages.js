@@ -2,6 +2,7 @@ import { CompiledQuery, sql } from 'kysely';
 import { codeOf, notFound } from '../../errors.js';
 import { activeMatchesOf, involves } from '../../people/matches.js';
 import { UNIQUE_VIOLATION } from '../../services/database/database.js';
+import { QUEUE_MESSAGE } from '../notifications/queue.js';
 
 /** @import { OutgoingMessage } from '../../../src/utils/rules/schemas/chat.js' */
 /** @import { MessagePage } from '../../../src/utils/rules/schemas/replies.js' */
@@ -20,11 +21,13 @@ const STORE_MESSAGE = `
       unread_a = unread_a + (user_a <> $1)::int,
       unread_b = unread_b + (user_b <> $1)::int
     where id = $2 and ended_at is null and $1::uuid in (user_a, user_b)
-    returning id, last_seq, case user_a when $1 then user_b else user_a end as recipient_id
+    returning id, last_seq, active_at,
+      case user_a when $1 then user_b else user_a end as recipient_id,
+      case user_a when $1 then unread_b else unread_a end as recipient_unread
   ), stored as (
     insert into messages (match_id, seq, sender_id, id, text, sent_at)
     select id, last_seq, $1, $3, $4, $5 from numbered
-  )
+  ), queued as (${QUEUE_MESSAGE})
   select last_seq as seq, recipient_id from numbered`;
 
 /**

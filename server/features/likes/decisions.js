@@ -3,6 +3,7 @@ import { aimedAtSelf, notFound } from '../../errors.js';
 import { announceMatch } from '../../people/matches.js';
 import { lockPair } from '../../people/pairLock.js';
 import { THEM, isLiking, visibleTo } from '../../people/visibility.js';
+import { queueLike, queueMatch } from '../notifications/queue.js';
 import { countReceived, isWaitingOn } from './lists.js';
 
 /** @import { Transaction } from '../../services/database/transaction.js' */
@@ -84,6 +85,7 @@ async function matchIfMutual(tx, pair) {
     .values({ userA, userB, createdAt: now, activeAt: now })
     .returning('id')
     .executeTakeFirstOrThrow();
+  await queueMatch(tx, id);
   tx.afterCommit((services) => announceMatch(services, id));
   return id;
 }
@@ -95,6 +97,7 @@ async function matchIfMutual(tx, pair) {
  */
 async function announceLike(tx, { fromId, toId }) {
   if (!(await isWaitingOn(tx, toId, fromId))) return;
+  await queueLike(tx, { fromId, toId });
   tx.afterCommit(async (services) =>
     services.live.likeArrived(toId, await countReceived(services, toId)),
   );
