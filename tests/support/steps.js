@@ -23,12 +23,60 @@ export async function enterBirthDate(page, date) {
   await page.field('Year').fill(year);
 }
 
-export async function addPhoto(page, buffer = smallJpeg, origin = 'library') {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    page.press(`Add photo from ${origin}`),
-  ]);
-  await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+/** Picks several files at once. `button` is one such as "Add gallery photo from library". */
+export async function pickFiles(page, button, buffers) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), page.press(button)]);
+  await chooser.setFiles(
+    buffers.map((buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer })),
+  );
+}
+
+export const addPhoto = (page, buffer = smallJpeg, origin = 'library') =>
+  pickFiles(page, `Add photo from ${origin}`, [buffer]);
+
+/** Holds one photo of a grid, such as "Photo 3", and drags it onto another. */
+export async function dragPhoto(page, from, to, by = 'touch') {
+  const tile = (name) => page.getByRole('img', { name, exact: true });
+  // The tiles are drawn again once the drag code has loaded, and placed once they are measured.
+  const isPlaced = (node) => {
+    for (; node; node = node.parentElement) if (node.style.touchAction) return true;
+    return false;
+  };
+  await becomes(() => tile(from).evaluate(isPlaced), true);
+  await tile(from).scrollIntoViewIfNeeded();
+  const start = await tile(from).boundingBox();
+  const end = await tile(to).boundingBox();
+  const at = (part) => ({
+    x: start.x + (end.x - start.x) * part + start.width / 2,
+    y: start.y + (end.y - start.y) * part + start.height / 2,
+  });
+
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const pointer = {
+    touch: {
+      down: (point) => touch('touchStart', point),
+      move: (point) => touch('touchMove', point),
+      up: () => touch('touchEnd'),
+    },
+    mouse: {
+      down: ({ x, y }) => page.mouse.move(x, y).then(() => page.mouse.down()),
+      move: ({ x, y }) => page.mouse.move(x, y),
+      up: () => page.mouse.up(),
+    },
+  }[by];
+
+  await pointer.down(at(0));
+  await becomes(async () => (await tile(from).boundingBox()).width > start.width + 4, true);
+  for (let step = 1; step <= 10; step++) await pointer.move(at(step / 10));
+  const hasMadeRoom = async () => {
+    const { x, y } = await tile(to).boundingBox();
+    return Math.hypot(x - end.x, y - end.y) > end.width;
+  };
+  await becomes(hasMadeRoom, true);
+  await pointer.up();
+  await seen(page.words('Moved to place'));
 }
 
 export async function chooseCity(page, typed, label) {
@@ -46,11 +94,11 @@ export async function reachLastStep(page, name, onStep = () => {}) {
         .then(() => enterBirthDate(page, '1998-3-7')),
     () => page.choice('Friendship').click(),
     () => page.choice('Demisexual').click(),
-    () =>
-      page
-        .choice('Aroflux')
-        .click()
-        .then(() => page.choice('Sex-averse').click()),
+    async () => {
+      await page.press('More: Romantic identity');
+      await page.choice('Aroflux').click();
+      await page.choice('Sex-averse').click();
+    },
   ];
   for (const [index, fillIn] of steps.entries()) {
     await fillIn();

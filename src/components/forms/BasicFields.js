@@ -1,4 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { toDate } from '../../utils/forms/profileDraft';
+import { comesOfAgeAt } from '../../utils/rules/age';
 import { LIMITS } from '../../utils/rules/limits';
 import { textLength } from '../../utils/rules/text';
 import { space } from '../../utils/theme/tokens';
@@ -22,20 +24,75 @@ export function NameField({ form }) {
       autoComplete="off"
       autoCapitalize="words"
       autoCorrect={false}
-      value={form.draft.displayName}
+      {...form.field('displayName')}
       onChangeText={(name) =>
         form.set('displayName', name, textLength(name) >= LIMITS.displayName.min)
       }
-      onBlur={() => form.touch('displayName')}
-      error={form.errorOf('displayName')}
     />
   );
 }
 
 /** @param {{form: ProfileForm}} props */
+export function PronounsField({ form }) {
+  return (
+    <TextField
+      label="Pronouns"
+      hint="Optional. For example, she/her or they/them."
+      autoComplete="off"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...form.field('pronouns', { isLive: true })}
+    />
+  );
+}
+
+/** @param {{form: ProfileForm}} props */
+export function InviteField({ form }) {
+  return (
+    <TextField
+      label="Invitation"
+      hint="This community is by invitation. Enter the code, or paste the link."
+      autoComplete="off"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...form.field('invite')}
+    />
+  );
+}
+
+/**
+ * @param {string} text
+ * @param {{max: number}} limit
+ */
+export const countOf = (text, { max }) => `${textLength(text)} of ${max} characters`;
+
+/** @param {{form: ProfileForm}} props */
+export function BioField({ form }) {
+  return (
+    <TextField
+      multiline
+      label="Bio"
+      hint={countOf(form.values.bio, LIMITS.bio)}
+      {...form.field('bio', { isLive: true })}
+    />
+  );
+}
+
+/** @param {string} birthDate */
+function birthdayNote(birthDate) {
+  const now = new Date();
+  const time = comesOfAgeAt(birthDate, now, now.getTimezoneOffset())?.toLocaleTimeString([], {
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+  return time && `Happy birthday! Ages here change at midnight UTC, so come back at ${time} today.`;
+}
+
+/** @param {{form: ProfileForm}} props */
 export function BirthDateField({ form }) {
-  const date = form.draft.birthDate;
-  const error = form.errorOf('birthDate');
+  const date = form.values.birthDate;
+  const refusal = form.errorOf('birthDate');
+  const error = refusal && (birthdayNote(toDate(date)) ?? refusal);
 
   /** @param {typeof date} next */
   const change = (next) =>
@@ -52,7 +109,7 @@ export function BirthDateField({ form }) {
             autoComplete="off"
             value={date[part]}
             onChangeText={(text) => change({ ...date, [part]: text })}
-            onBlur={() => (date.year || part === 'year') && form.touch('birthDate')}
+            onBlur={() => (date.year || part === 'year') && form.finish(['birthDate'])}
             isInvalid={Boolean(error)}
             style={part === 'year' ? styles.year : styles.part}
           />

@@ -1,9 +1,11 @@
-import { toggled } from '../../utils/forms/toggled';
+import { useState } from 'react';
 import { GROUPS } from '../../utils/rules/identities';
 import { INTENT_TERMS } from '../../utils/rules/terms';
 import { FieldGroup } from '../ui/FieldGroup';
 import { TextField } from '../ui/TextField';
 import { ChoiceList } from './ChoiceList';
+import { Revealed } from './Revealed';
+import { TermChoices } from './TermChoices';
 
 /** @import { ProfileForm } from '../../utils/forms/useProfileForm' */
 
@@ -14,38 +16,43 @@ export function IntentField({ form }) {
       <ChoiceList
         role="radio"
         terms={INTENT_TERMS}
-        chosen={[form.draft.intent]}
+        chosen={[form.values.intent]}
         onPress={(intent) => form.set('intent', intent)}
       />
     </FieldGroup>
   );
 }
 
-/** @param {{form: ProfileForm, group: import('../../utils/rules/identities').GroupName}} props */
-export function IdentityField({ form, group }) {
-  const { title, terms } = GROUPS[group];
-  const chosen = form.draft[group];
-  const isAce = group === 'aceIdentities';
+/**
+ * Own words open from the term "other". A group without that term always offers them.
+ * @param {{form: ProfileForm, group: import('../../utils/rules/identities').GroupName, isExplained?: boolean}} props
+ */
+export function IdentityField({ form, group, isExplained }) {
+  const { title, terms, ownWords, isRequired } = GROUPS[group];
+  const chosen = form.values[group];
+  const [wasOpened, setWasOpened] = useState(false);
+
+  /** @param {string[]} next */
+  function change(next) {
+    setWasOpened(next.includes('other') && !chosen.includes('other'));
+    form.set(group, next);
+  }
+
   return (
     <FieldGroup
       title={title}
-      hint={isAce ? 'Choose one or more.' : 'Optional. Choose any that fit.'}
+      hint={isRequired ? 'Choose one or more.' : 'Optional. Choose any that fit.'}
       error={form.errorOf(group)}
     >
-      <ChoiceList
-        role="checkbox"
-        terms={terms}
-        chosen={chosen}
-        onPress={(code) => form.set(group, toggled(chosen, code))}
-      />
-      {isAce && form.draft.aceIdentities.includes('other') && (
-        <TextField
-          label="In your own words"
-          hint="Optional. Shown on your profile in place of “Other”."
-          value={form.draft.aceOther}
-          onChangeText={(text) => form.set('aceOther', text)}
-          error={form.errorOf('aceOther')}
-        />
+      <TermChoices group={group} chosen={chosen} onChange={change} isExplained={isExplained} />
+      {ownWords && (!terms.other || chosen.includes('other')) && (
+        <Revealed cue={wasOpened}>
+          <TextField
+            label={isRequired ? 'In your own words' : `${title} in your own words`}
+            hint={terms.other && 'Optional. Shown on your profile in place of “Other”.'}
+            {...form.field(ownWords, { isLive: true })}
+          />
+        </Revealed>
       )}
     </FieldGroup>
   );

@@ -7,8 +7,16 @@ import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
 
 /**
- * Options with their definitions.
- * @param {{role: 'checkbox' | 'radio', terms: Record<string, import('../../utils/rules/terms').Term>, chosen: readonly (string | undefined)[], onPress: (code: any) => void}} props
+ * @typedef {object} ChoicesProps
+ * @property {'checkbox' | 'radio'} role
+ * @property {Record<string, {label: string, meaning?: string}>} terms By code.
+ * @property {readonly (string | undefined)[]} chosen
+ * @property {(code: any) => void} onPress
+ */
+
+/**
+ * Options as rows, with their definitions.
+ * @param {ChoicesProps} props
  */
 export function ChoiceList({ role, terms, chosen, onPress }) {
   const styles = useStyles();

@@ -6,7 +6,6 @@ import { radius, space } from '../../utils/theme/tokens';
 import { themedStyles } from '../../utils/theme/useTheme';
 import { Button } from '../ui/Button';
 import { FieldGroup } from '../ui/FieldGroup';
-import { useReveal } from '../ui/FormScroll';
 import { Icon } from '../ui/Icon';
 import { LocateFixed, MapPin } from '../ui/icons';
 import { Problem } from '../ui/Problem';
@@ -14,6 +13,7 @@ import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+import { Revealed } from './Revealed';
 
 const PROBLEMS = {
   denied: 'Location is turned off for this app. Enter your city instead.',
@@ -23,7 +23,10 @@ const PROBLEMS = {
 /** @param {{form: import('../../utils/forms/useProfileForm').ProfileForm}} props */
 export function LocationField({ form }) {
   const styles = useStyles();
-  const { draft, citySearch } = form;
+  const {
+    values: { location },
+    citySearch,
+  } = form;
   const cityInput = useRef(/** @type {import('react-native').TextInput | null} */ (null));
   const [device, setDevice] = useState(
     /** @type {'idle' | 'locating' | 'denied' | 'failed'} */ ('idle'),
@@ -32,20 +35,20 @@ export function LocationField({ form }) {
   const isAwaited = useRef(false);
   useEffect(() => () => void (isAwaited.current = false), []);
 
-  const reveal = useReveal();
-  const cityBox = useRef(/** @type {View | null} */ (null));
   const hasResults = citySearch.results.length > 0;
-  useEffect(() => {
-    if (hasResults) reveal(cityBox.current);
-  }, [hasResults, reveal]);
+  const deviceProblem = device === 'denied' || device === 'failed' ? PROBLEMS[device] : undefined;
+  const refusal = form.errorOf('location');
 
-  /** @param {NonNullable<typeof draft.location>} location */
-  function choose(location) {
+  /** @param {typeof location} place */
+  function choose(place) {
     isAwaited.current = false;
     setDevice('idle');
-    citySearch.setText('');
-    form.set('location', location);
+    form.set('location', place);
   }
+
+  /** @param {string} typed */
+  const type = (typed) =>
+    form.set('location', (place) => ({ ...place, typed: typed || undefined }), false);
 
   async function locate() {
     isAwaited.current = true;
@@ -58,16 +61,12 @@ export function LocationField({ form }) {
   }
 
   return (
-    <FieldGroup
-      title="Location"
-      hint="Others see a rough distance, never your city or position."
-      error={form.errorOf('location')}
-    >
-      {draft.location && (
+    <FieldGroup title="Location" hint="Others see a rough distance, never your city or position.">
+      {location?.city !== undefined && (
         <View role="status" aria-live="polite" style={styles.chosen}>
           <Icon glyph={MapPin} color="ace" />
           <Text color="ace" style={styles.place}>
-            {draft.location.city ?? 'Your approximate location'}
+            {location.city ?? 'Your approximate location'}
           </Text>
         </View>
       )}
@@ -78,32 +77,30 @@ export function LocationField({ form }) {
         isBusy={device === 'locating'}
         onPress={locate}
       />
-      <Problem
-        message={device === 'denied' || device === 'failed' ? PROBLEMS[device] : undefined}
-      />
-      <View ref={cityBox} collapsable={false}>
+      <Revealed cue={[refusal, hasResults, deviceProblem].filter(Boolean).join()}>
+        <Problem message={deviceProblem} />
         <TextField
           ref={cityInput}
           label="Or search for your city"
           autoComplete="off"
           autoCorrect={false}
-          value={citySearch.text}
-          onChangeText={citySearch.setText}
+          value={location?.typed ?? ''}
+          onChangeText={type}
           hint={hasResults ? 'Choose yours from the list.' : undefined}
-          error={citySearch.problem}
+          error={refusal ?? citySearch.problem}
         />
-      </View>
-      {hasResults && (
-        <RowGroup>
-          {citySearch.results.map((city) => (
-            <Row
-              key={city.id}
-              title={cityLabel(city)}
-              onPress={() => choose({ city: cityLabel(city), input: { cityId: city.id } })}
-            />
-          ))}
-        </RowGroup>
-      )}
+        {hasResults && (
+          <RowGroup>
+            {citySearch.results.map((city) => (
+              <Row
+                key={city.id}
+                title={cityLabel(city)}
+                onPress={() => choose({ city: cityLabel(city), input: { cityId: city.id } })}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </Revealed>
     </FieldGroup>
   );
 }

@@ -8,7 +8,7 @@ import { EditForm } from './EditForm';
 
 /** @param {import('../../utils/navigation/routes').PageProps<'EditProfile'>} props */
 export function EditProfile({ navigation }) {
-  const query = useMeQuery();
+  const query = useMeQuery(undefined, { refetchOnMountOrArgChange: true });
   const recovery = useRecovery(query);
   const profile = query.data?.profile;
   const goBack = useCallback(() => navigation.goBack(), [navigation]);

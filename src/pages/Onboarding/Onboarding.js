@@ -1,17 +1,18 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { keepPlace, useStackOptions } from '../../components/navigation/navigationOptions';
-import { useCreateProfileMutation } from '../../utils/api/profile';
-import { readStored, removeStored, writeStored } from '../../utils/device/storage';
-import { EMPTY_DRAFT, toInput } from '../../utils/forms/profileDraft';
+import { useAboutQuery } from '../../utils/api/about';
+import { useMeQuery } from '../../utils/api/profile';
+import { createProfile, joinedElsewhere } from '../../utils/api/profileWrites';
+import { EMPTY_DRAFT } from '../../utils/forms/profileDraft';
 import { useProfileForm } from '../../utils/forms/useProfileForm';
-import { noteProfileCreated } from '../../utils/session/tokens';
+import { isSame } from '../../utils/rules/isSame';
 import { selectUserId } from '../../utils/state/account';
 import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
-import { onboardingKey } from '../../utils/state/storageKeys';
 import { Step } from './Step';
+import { readDraft, storeDraft } from './storedDraft';
 
-/** @import { Draft } from '../../utils/forms/profileDraft' */
+/** @import { Draft, Field } from '../../utils/forms/profileDraft' */
 
 /** @type {ReturnType<typeof createStackNavigator<import('./Step').StepRoutes>>} */
 const Stack = createStackNavigator();
@@ -22,23 +23,26 @@ const Stack = createStackNavigator();
  */
 function Steps({ userId, initial }) {
   const dispatch = useAppDispatch();
-  const form = useProfileForm(initial);
-  const [createProfile] = useCreateProfileMutation();
-  const { draft } = form;
+  const form = useProfileForm({
+    initial,
+    needsInvite: useAboutQuery().data?.invitations,
+    onSubmit: (input) => dispatch(createProfile(input)),
+  });
+  const { values, isBusy } = form;
 
-  // Kept on the device, since a phone may close the app while its camera is open.
-  useEffect(() => {
-    writeStored(onboardingKey(userId), {
-      ...draft,
-      photoIds: draft.photoIds.filter(({ uploaded }) => uploaded),
-    });
-  }, [userId, draft]);
+  useEffect(() => void storeDraft(userId, values), [userId, values]);
 
-  async function finish() {
-    await createProfile(toInput(draft)).unwrap();
-    await dispatch(noteProfileCreated(userId));
-    await removeStored([onboardingKey(userId)]);
-  }
+  // What is wrong with a restored draft shows at once. Its uploads last only a day.
+  const review = useEffectEvent(() => {
+    const fields = /** @type {Field[]} */ (Object.keys(initial));
+    form.finish(fields.filter((field) => !isSame(initial[field], EMPTY_DRAFT[field])));
+    form.uploads.check('photoIds');
+  });
+  useEffect(() => review(), []);
+
+  const hasJoined = Boolean(useMeQuery().data?.profile);
+  const moveOn = useEffectEvent(() => isBusy || dispatch(joinedElsewhere(userId)));
+  useEffect(() => void (hasJoined && moveOn()), [hasJoined]);
 
   return (
     <Stack.Navigator {...keepPlace} screenOptions={{ ...useStackOptions(), title: 'Join' }}>
@@ -47,7 +51,7 @@ function Steps({ userId, initial }) {
         initialParams={{ number: '1' }}
         getId={({ params }) => params?.number}
       >
-        {(props) => <Step {...props} form={form} onFinish={finish} />}
+        {(props) => <Step {...props} form={form} />}
       </Stack.Screen>
     </Stack.Navigator>
   );
@@ -58,8 +62,7 @@ export function Onboarding() {
   const [initial, setInitial] = useState(/** @type {Draft | null} */ (null));
 
   useEffect(() => {
-    if (userId)
-      readStored(onboardingKey(userId)).then((stored) => setInitial({ ...EMPTY_DRAFT, ...stored }));
+    if (userId) readDraft(userId).then(setInitial);
   }, [userId]);
 
   return userId && initial ? <Steps userId={userId} initial={initial} /> : null;

@@ -1,60 +1,52 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { Header } from '../../components/navigation/Header';
-import { Button } from '../../components/ui/Button';
 import { useOnline } from '../../components/ui/contexts';
 import { Heading } from '../../components/ui/Heading';
-import { Problem } from '../../components/ui/Problem';
 import { Screen } from '../../components/ui/Screen';
-import { useAction } from '../../utils/forms/useAction';
-import { signOut } from '../../utils/session/auth';
-import { asFailure } from '../../utils/session/http';
-import { useAppDispatch } from '../../utils/state/hooks';
+import { obstacleIn, refusalIn } from '../../utils/forms/obstacle';
 import { radius, space } from '../../utils/theme/tokens';
 import { themedStyles } from '../../utils/theme/useTheme';
+import { LeaveMenu } from './LeaveMenu';
 import { STEPS } from './steps';
 
 /** @typedef {{Step: {number: string}}} StepRoutes */
 
-/** @param {import('@react-navigation/stack').StackScreenProps<StepRoutes> & {form: import('../../utils/forms/useProfileForm').ProfileForm, onFinish: () => Promise<unknown>}} props */
-export function Step({ route, navigation, form, onFinish }) {
+/** @param {number} index */
+const paramsOf = (index) => ({ number: String(index + 1) });
+
+/** @param {import('@react-navigation/stack').StackScreenProps<StepRoutes> & {form: import('../../utils/forms/useProfileForm').ProfileForm}} props */
+export function Step({ route, navigation, form }) {
   const styles = useStyles();
-  const dispatch = useAppDispatch();
   const isOnline = useOnline();
 
   // A typed address can ask for any step, but none comes before those ahead of it are done.
   const asked = Math.max(
     0,
-    STEPS.findIndex((_, index) => String(index + 1) === route.params.number),
+    STEPS.findIndex((_, index) => paramsOf(index).number === route.params.number),
   );
-  const unfinished = STEPS.findIndex(({ fields }) => !form.isValid(fields));
+  const unfinished = STEPS.findIndex(({ fields }) => obstacleIn(form, fields));
   const index = unfinished === -1 ? asked : Math.min(asked, unfinished);
   const { title, fields, render } = STEPS[index];
   const isLast = index === STEPS.length - 1;
+  const obstacle = obstacleIn(form, fields);
 
-  /** @param {number} step */
-  const paramsOf = (step) => ({ number: String(step + 1) });
   /** @param {number} step */
   const returnTo = (step) => navigation.popTo('Step', paramsOf(step));
   useEffect(() => {
     if (index === asked || !navigation.isFocused()) return undefined;
     // Deferred, because the navigator sets its first state after this effect and would undo it.
-    const timer = setTimeout(() => navigation.setParams({ number: String(index + 1) }));
+    const timer = setTimeout(() => navigation.setParams(paramsOf(index)));
     return () => clearTimeout(timer);
   }, [navigation, index, asked]);
 
-  const finish = useAction(async () => {
-    try {
-      await onFinish();
-    } catch (error) {
-      form.showRefusals(error);
-      const refused = STEPS.findIndex((step) =>
-        step.fields.some((field) => asFailure(error).fields?.[field]),
-      );
-      if (refused === -1) throw error;
-      returnTo(refused);
-    }
+  const { failure } = form;
+  const showRefused = useEffectEvent(() => {
+    const refused = STEPS.findIndex((step) => step.fields.some(form.refusalOf));
+    if (navigation.isFocused() && refused !== -1 && refused < index) returnTo(refused);
   });
+  useEffect(() => void (failure && showRefused()), [failure]);
 
   return (
     <Screen
@@ -66,9 +58,7 @@ export function Step({ route, navigation, form, onFinish }) {
             isQuiet
             onBack={index > 0 ? () => returnTo(index - 1) : undefined}
           >
-            {index === 0 && (
-              <Button kind="plain" title="Sign out" onPress={() => dispatch(signOut())} />
-            )}
+            <LeaveMenu />
           </Header>
           <View aria-hidden style={styles.progress}>
             {STEPS.map((step, position) => (
@@ -81,15 +71,14 @@ export function Step({ route, navigation, form, onFinish }) {
         </>
       }
       footer={
-        <>
-          <Problem message={finish.failure?.message} />
-          <Button
-            title={isLast ? 'Finish' : 'Next'}
-            isBusy={finish.isBusy}
-            disabled={!form.isValid(fields) || (isLast && !isOnline)}
-            onPress={isLast ? finish.run : () => navigation.push('Step', paramsOf(index + 1))}
-          />
-        </>
+        <SubmitBar
+          title={isLast ? 'Finish' : 'Next'}
+          obstacle={obstacle && `${obstacle} to ${isLast ? 'finish' : 'go on'}.`}
+          problem={isLast ? refusalIn(form) : undefined}
+          isBusy={isLast && form.isBusy}
+          disabled={isLast && !isOnline}
+          onPress={isLast ? form.submit : () => navigation.push('Step', paramsOf(index + 1))}
+        />
       }
     >
       <Heading variant="title" style={styles.title}>

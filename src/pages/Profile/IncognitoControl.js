@@ -2,31 +2,34 @@ import { useState } from 'react';
 import { INCOGNITO_WARNING, IncognitoSwitch } from '../../components/forms/IncognitoSwitch';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { useOnline } from '../../components/ui/contexts';
-import { useUpdateProfileMutation } from '../../utils/api/profile';
+import { saveProfile } from '../../utils/api/profileWrites';
+import { useAction } from '../../utils/forms/useAction';
 import { reportFailure } from '../../utils/session/http';
 import { useAppDispatch } from '../../utils/state/hooks';
 
 /**
- * The switch moves only once the server agrees: showing it on too soon would be a false promise.
+ * The switch is on only while the server is known to agree: anything else would be a false promise.
  * @param {{isOn: boolean}} props
  */
 export function IncognitoControl({ isOn }) {
   const dispatch = useAppDispatch();
   const isOnline = useOnline();
-  const [updateProfile, { isLoading }] = useUpdateProfileMutation();
   const [isAsking, setIsAsking] = useState(false);
-
-  /** @param {boolean} incognito */
-  const save = (incognito) => updateProfile({ incognito }).unwrap();
-  const turnOff = () =>
-    save(false).catch((error) => dispatch(reportFailure('Incognito is still on.', error)));
+  const { run, isBusy } = useAction((/** @type {boolean} */ incognito) =>
+    dispatch(saveProfile({ incognito })).catch((error) =>
+      dispatch(reportFailure(`Incognito was not turned ${incognito ? 'on' : 'off'}.`, error)),
+    ),
+  );
 
   return (
     <>
       <IncognitoSwitch
         isOn={isOn}
-        disabled={!isOnline || isLoading}
-        onChange={(wanted) => (wanted ? setIsAsking(true) : turnOff())}
+        detail={
+          isBusy ? 'Waiting for the server. Until it answers, others may see you.' : undefined
+        }
+        disabled={!isOnline || isBusy}
+        onChange={(wanted) => (wanted ? setIsAsking(true) : run(false))}
       />
       <ConfirmSheet
         isOpen={isAsking}
@@ -35,7 +38,7 @@ export function IncognitoControl({ isOn }) {
         body={`${INCOGNITO_WARNING} Your matches can still see you.`}
         action="Turn on"
         disabled={!isOnline}
-        perform={() => save(true)}
+        perform={async () => void run(true)}
         onClose={() => setIsAsking(false)}
       />
     </>

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { PhotoRemoval } from '../../components/forms/photos/PhotoRemoval';
+import { Words } from '../../components/member/Words';
 import { Header } from '../../components/navigation/Header';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
@@ -12,9 +14,11 @@ import { Pending } from '../../components/ui/StateView';
 import { useMeQuery } from '../../utils/api/profile';
 import { useRecovery } from '../../utils/api/queryHooks';
 import { selectOutbox } from '../../utils/chat/outbox';
+import { answersOf } from '../../utils/format/profile';
 import { signOut } from '../../utils/session/auth';
 import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
 import { IncognitoControl } from './IncognitoControl';
+import { SayMore } from './SayMore';
 import { Summary } from './Summary';
 
 /** @param {{navigation: import('../../utils/navigation/routes').Navigation}} props */
@@ -26,11 +30,15 @@ export function Profile({ navigation }) {
   const profile = query.data?.profile;
   const hasUnsent = useAppSelector((state) => selectOutbox(state).length > 0);
   const [isAsking, setIsAsking] = useState(false);
+  const edit = () => navigation.navigate('EditProfile');
 
   return (
     <Screen scrolls header={<Header title="Profile" />}>
-      {profile ? (
+      {query.data && profile ? (
         <>
+          <PhotoRemoval profile={profile}>
+            <Button title="Add a photo" disabled={!isOnline} onPress={edit} />
+          </PhotoRemoval>
           <Summary profile={profile} />
           <ButtonRow>
             <Button
@@ -39,14 +47,14 @@ export function Profile({ navigation }) {
               title="Preview"
               onPress={() => navigation.navigate('Preview')}
             />
-            <Button
-              icon={Pencil}
-              title="Edit"
-              disabled={!isOnline}
-              onPress={() => navigation.navigate('EditProfile')}
-            />
+            <Button icon={Pencil} title="Edit" disabled={!isOnline} onPress={edit} />
           </ButtonRow>
           <IncognitoControl isOn={profile.incognito} />
+          {profile.prompts.length > 0 ? (
+            <Words {...answersOf(profile)[0]} />
+          ) : (
+            <SayMore userId={query.data.user.id} onAccept={edit} />
+          )}
         </>
       ) : (
         <Pending {...recovery} />

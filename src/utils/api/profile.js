@@ -1,24 +1,26 @@
-import { locateDevice } from '../device/location';
+import { clearPickedFiles } from '../device/pickedFiles';
+import { CANCELLED, asFailure } from '../session/http';
 import { request } from '../session/request';
-import { api, onSuccess } from './api';
+import { accountClosed } from '../state/events';
+import { on } from '../state/listeners';
+import { api } from './api';
+import { keepQuery } from './storedQueries';
 
-/** @import { PickedPhoto } from '../device/photoPicker' */
-/** @import { LocationInput, ProfileInput } from '../rules/schemas/profile' */
-/** @import { City, Me, Photo, PublicProfile } from '../rules/schemas/replies' */
-/** @import { Thunk } from '../store' */
+/** @import { City, Me, PublicProfile } from '../rules/schemas/replies' */
+/** @import { AccountScope, Dispatch, Thunk } from '../store' */
 
-const LOCATION_LIFETIME_MS = 24 * 60 * 60_000;
-const UPLOAD_TIMEOUT_MS = 3 * 60_000;
-
-/** @param {Me} me */
-const asMe = (me) => me;
+/** @type {WeakMap<AccountScope['current'], Promise<unknown>>} */
+const lastWrites = new WeakMap();
 
 const profileApi = api.injectEndpoints({
   endpoints: (build) => ({
     me: build.query({
       /** @param {void} _ */
-      query: (_) => ({ url: '/me' }),
-      transformResponse: asMe,
+      queryFn: (_, { dispatch }) =>
+        /** @type {Dispatch} */ (dispatch)(readAfterWrites()).then(
+          (data) => ({ data }),
+          (error) => ({ error: asFailure(error) }),
+        ),
       providesTags: ['Me'],
     }),
     profile: build.query({
@@ -34,48 +36,56 @@ const profileApi = api.injectEndpoints({
       /** @param {{items: City[]}} reply */
       transformResponse: (reply) => reply.items,
     }),
-    createProfile: build.mutation({
-      /** @param {Partial<ProfileInput>} data */
-      query: (data) => ({ method: 'POST', url: '/profile', data }),
-      transformResponse: asMe,
-    }),
-    updateProfile: build.mutation({
-      /** @param {Partial<ProfileInput>} data */
-      query: (data) => ({ method: 'PATCH', url: '/profile', data }),
-      transformResponse: asMe,
-      // Only these change whom Discover shows, and reloading it loses the member's place.
-      invalidatesTags: (result, error, { intent, location }) =>
-        (intent || location ? onSuccess('Profile', 'Discover') : onSuccess('Profile'))(
-          result,
-          error,
-        ),
-      onQueryStarted: (_changes, { dispatch, queryFulfilled }) =>
-        queryFulfilled.then(
-          ({ data }) => void dispatch(cacheMe(data)),
-          () => {},
-        ),
-    }),
-    setLocation: build.mutation({
-      /** @param {LocationInput} data */
-      query: (data) => ({ method: 'PUT', url: '/location', data }),
-      invalidatesTags: onSuccess('Me', 'Discover'),
-    }),
   }),
 });
 
-export const {
-  useMeQuery,
-  useProfileQuery,
-  useCitiesQuery,
-  useCreateProfileMutation,
-  useUpdateProfileMutation,
-} = profileApi;
+export const { useMeQuery, useProfileQuery, useCitiesQuery } = profileApi;
+
+keepQuery(profileApi.endpoints.me);
+on(accountClosed, () => clearPickedFiles);
 
 /**
+ * A read that overtook a write would show what is no longer true, such as incognito still on.
+ * @returns {Thunk<Promise<Me>>}
+ */
+const readAfterWrites = () => async (dispatch, _getState, accountScope) => {
+  const scope = accountScope.current;
+  await Promise.allSettled([lastWrites.get(scope)]);
+  return dispatch(request({ url: '/me', signal: scope.signal }));
+};
+
+/**
+ * Runs a write to my profile once the earlier ones have settled. Reads of it wait too.
+ * @template Result
+ * @param {Thunk<Promise<Result>>} task
+ * @returns {Thunk<Promise<Result>>}
+ */
+export const inProfileTurn = (task) => (dispatch, _getState, accountScope) => {
+  const scope = accountScope.current;
+  const turn = Promise.allSettled([lastWrites.get(scope)]).then(() =>
+    scope.signal.aborted ? Promise.reject(CANCELLED) : dispatch(task),
+  );
+  lastWrites.set(scope, turn);
+  return turn;
+};
+
+/** @param {import('../store').State} state */
+export const selectMe = (state) => profileApi.endpoints.me.select()(state).data;
+
+/** @returns {Thunk<Promise<Me | undefined>>} Nothing if the server could not be read. */
+export const refetchMe = () => async (dispatch) => {
+  const { data, isError } = await dispatch(
+    profileApi.endpoints.me.initiate(undefined, { subscribe: false, forceRefetch: true }),
+  );
+  return isError ? undefined : data;
+};
+
+/**
+ * It also overrides any read that is in flight.
  * @param {Me} value
  * @returns {import('@reduxjs/toolkit').UnknownAction}
  */
-const cacheMe = (value) =>
+export const cacheMe = (value) =>
   profileApi.util.upsertQueryEntries([{ endpointName: 'me', arg: undefined, value }]);
 
 /**
@@ -85,44 +95,4 @@ const cacheMe = (value) =>
 export const cacheProfile = (value) =>
   profileApi.util.upsertQueryEntries([{ endpointName: 'profile', arg: value.id, value }]);
 
-/**
- * @param {PickedPhoto} picked
- * @param {(fraction: number) => void} onProgress
- * @returns {Thunk<Promise<Photo>>}
- */
-export function uploadPhoto({ formPart }, onProgress) {
-  const data = new FormData();
-  data.append('photo', formPart);
-  return request({
-    method: 'POST',
-    url: '/photos',
-    data,
-    timeout: UPLOAD_TIMEOUT_MS,
-    onUploadProgress: ({ progress = 0 }) => onProgress(progress),
-  });
-}
-
-/**
- * Updates a device location that is over a day old. A chosen city is never replaced.
- * @returns {Thunk<Promise<void>>}
- */
-export const refreshLocation = () => async (dispatch) => {
-  async function isDue() {
-    const { data } = await dispatch(
-      profileApi.endpoints.me.initiate(undefined, { subscribe: false, forceRefetch: true }),
-    );
-    const location = data?.profile?.location;
-    const isOld =
-      location?.source === 'device' &&
-      Date.now() - Date.parse(location.updatedAt) > LOCATION_LIFETIME_MS;
-    return isOld && data?.user.id;
-  }
-
-  const dueFor = await isDue();
-  if (!dueFor) return;
-  const found = await locateDevice();
-  // Locating can take long enough for the member to choose a city, or sign out.
-  if ('position' in found && (await isDue()) === dueFor) {
-    await dispatch(profileApi.endpoints.setLocation.initiate(found.position, { track: false }));
-  }
-};
+export { refreshLocation } from './locationRefresh';

@@ -1,14 +1,60 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { PERMISSIONS, RESULTS, request } from 'react-native-permissions';
 import { LIMITS } from '../rules/limits';
+import { clearOriginals, erase, gather } from './pickedFiles';
+
+/** @import { Asset } from 'react-native-image-picker' */
 
 /** @typedef {'library' | 'camera'} PhotoOrigin */
-/** @typedef {{previewUri: string, bytes: number, formPart: any}} PickedPhoto */
+/** @typedef {{previewUri: string, bytes: number, formPart: any, release: () => void}} PickedPhoto */
 
+const QUALITY = 0.8;
 const PROBLEMS = {
   camera_unavailable: 'This device has no camera. Choose a photo from your library.',
-  permission: 'Allow access to your camera and photos in Settings, then try again.',
+  permission: 'Allow this app to use the camera in Settings, or choose from your library.',
   others: 'That photo could not be opened. Choose another.',
+  empty: 'A photo could not be loaded. If it is in the cloud, check your connection and try again.',
 };
+
+/** The picker never checks on iOS, and shows a black viewfinder. Android's camera is another app. */
+async function cameraProblem() {
+  if (Platform.OS !== 'ios') return undefined;
+  const status = await request(PERMISSIONS.IOS.CAMERA);
+  if (status === RESULTS.GRANTED) return undefined;
+  return status === RESULTS.UNAVAILABLE ? PROBLEMS.camera_unavailable : PROBLEMS.permission;
+}
+
+/**
+ * The picker converts most pictures itself, but on iOS not a GIF.
+ * @param {ReturnType<typeof gather>} file
+ */
+async function toJpeg(file) {
+  try {
+    const image = await ImageManipulator.manipulate(file.uri).renderAsync();
+    return gather((await image.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY })).uri);
+  } finally {
+    erase(file);
+  }
+}
+
+/**
+ * @param {Asset} asset
+ * @returns {Promise<PickedPhoto>}
+ */
+async function toPicked({ uri, type = '', fileSize }) {
+  // That is all that a failed iCloud download shows.
+  if (!uri || !fileSize) throw new Error('The picker made no file.');
+  const file = /jpe?g|png/.test(type) ? gather(uri) : await toJpeg(gather(uri));
+  return {
+    previewUri: file.uri,
+    bytes: file.size,
+    // The server goes by the bytes, not by this type.
+    formPart: { uri: file.uri, type: 'image/jpeg', name: 'photo' },
+    release: () => erase(file),
+  };
+}
 
 /**
  * @param {PhotoOrigin} origin
@@ -16,6 +62,9 @@ const PROBLEMS = {
  * @returns {Promise<{picked: PickedPhoto[], problem?: string}>}
  */
 export async function pickPhotos(origin, most) {
+  const refusal = origin === 'camera' ? await cameraProblem() : undefined;
+  if (refusal) return { picked: [], problem: refusal };
+
   const { pixels } = LIMITS.storedPhoto;
   const launch = origin === 'camera' ? launchCamera : launchImageLibrary;
   // Without a size and a quality below 1, the picker hands over the original HEIC and its GPS tags.
@@ -23,16 +72,16 @@ export async function pickPhotos(origin, most) {
     mediaType: 'photo',
     maxWidth: pixels,
     maxHeight: pixels,
-    quality: 0.8,
+    quality: QUALITY,
     selectionLimit: most,
     assetRepresentationMode: 'compatible',
   });
+  const picked = (await Promise.allSettled(assets.map(toPicked))).flatMap((outcome) =>
+    outcome.status === 'fulfilled' ? outcome.value : [],
+  );
+  clearOriginals();
   return {
-    picked: assets.map(({ uri = '', type = 'image/jpeg', fileSize = 0 }) => ({
-      previewUri: uri,
-      bytes: fileSize,
-      formPart: { uri, type, name: 'photo' },
-    })),
-    problem: errorCode && PROBLEMS[errorCode],
+    picked,
+    problem: picked.length < assets.length ? PROBLEMS.empty : errorCode && PROBLEMS[errorCode],
   };
 }

@@ -1,30 +1,69 @@
+import { LIMITS } from '../rules/limits';
+
+/** The first bytes of a JPEG and of a PNG. A file's name and type can be wrong. */
+const SIGNATURES = ['255,216,255', '137,80,78'];
+
+/** @param {Blob} file Any picture that this browser can display. */
+async function toJpeg(file) {
+  const image = Object.assign(new Image(), { src: URL.createObjectURL(file) });
+  await image.decode().finally(() => URL.revokeObjectURL(image.src));
+
+  const scale = Math.min(1, LIMITS.storedPhoto.pixels / Math.max(image.width, image.height));
+  const canvas = new OffscreenCanvas(
+    Math.ceil(image.width * scale),
+    Math.ceil(image.height * scale),
+  );
+  const pen = /** @type {OffscreenCanvasRenderingContext2D} */ (canvas.getContext('2d'));
+  // A JPEG has no transparency, and would make it black.
+  pen.fillStyle = 'white';
+  pen.fillRect(0, 0, canvas.width, canvas.height);
+  pen.imageSmoothingQuality = 'high';
+  pen.drawImage(image, 0, 0, canvas.width, canvas.height);
+  return canvas.convertToBlob({ type: 'image/jpeg', quality: 0.9 });
+}
+
+/** @param {Blob} file */
+async function converted(file) {
+  const start = new Uint8Array(await file.slice(0, 3).arrayBuffer()).join();
+  return SIGNATURES.includes(start) ? file : toJpeg(file);
+}
+
+/** @param {File} file */
+async function toPicked(file) {
+  // What cannot be converted goes as it is, and the server says what is wrong with it.
+  const picture = await converted(file).catch(() => file);
+  const previewUri = URL.createObjectURL(picture);
+  return {
+    previewUri,
+    bytes: picture.size,
+    // A file's name can tell a date or a place.
+    formPart: new File([picture], 'photo'),
+    release: () => URL.revokeObjectURL(previewUri),
+  };
+}
+
 /**
  * The picker library's web camera loads files from another host, so this uses a plain file input.
  * @type {typeof import('./photoPicker').pickPhotos}
  */
-export const pickPhotos = (origin, most) =>
-  new Promise((resolve) => {
-    const input = document.createElement('input');
-    // Naming the types makes Safari convert HEIC to JPEG.
-    Object.assign(input, {
-      type: 'file',
-      accept: 'image/jpeg,image/png',
-      multiple: most > 1,
-      hidden: true,
-    });
-    if (origin === 'camera') input.setAttribute('capture', 'user');
+export async function pickPhotos(origin, most) {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept: 'image/*',
+    multiple: most > 1,
+    hidden: true,
+  });
+  if (origin === 'camera') input.setAttribute('capture', 'user');
 
-    input.onchange = input.oncancel = () => {
-      input.remove();
-      resolve({
-        picked: [...(input.files ?? [])].map((file) => ({
-          previewUri: URL.createObjectURL(file),
-          bytes: file.size,
-          // A file's name can tell a date or a place.
-          formPart: new File([file], 'photo'),
-        })),
-      });
-    };
+  await new Promise((resolve) => {
+    input.onchange = input.oncancel = resolve;
     document.body.append(input);
     input.click();
   });
+  input.remove();
+
+  const picked = [];
+  // One at a time, as a decoded photo can take hundreds of megabytes.
+  for (const file of input.files ?? []) picked.push(await toPicked(file));
+  return { picked };
+}

@@ -1,4 +1,4 @@
-import { fieldErrors } from '../rules/schemas/fields';
+import { fieldErrors } from '../rules/fieldErrors';
 
 /**
  * Checks values before they are sent, and fails just as the server's refusal would.

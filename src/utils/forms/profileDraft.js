@@ -1,34 +1,52 @@
 // A profile as it stands in a form, and its translation to and from the API.
 import { plainDigits } from '../rules/digits';
-import { byGroup } from '../rules/identities';
+import { GROUPS, GROUP_NAMES, byGroup, byOwnWords } from '../rules/identities';
+import { isSame } from '../rules/isSame';
+import { LIST_FIELDS, keyOfItem, mergeList } from '../rules/merge';
+import { isVisible, tidyName, tidyText } from '../rules/text';
 
-/** @import { PickedPhoto } from '../device/photoPicker' */
-/** @import { LocationInput, ProfileInput } from '../rules/schemas/profile' */
+/** @import { Changes } from '../api/profileWrites' */
+/** @import { GroupName, OwnWordsField } from '../rules/identities' */
+/** @import { LocationInput } from '../rules/schemas/profile' */
 /** @import { OwnProfile, Photo } from '../rules/schemas/replies' */
 
 /**
  * @typedef {object} DraftPhoto
  * @property {string} key
  * @property {Photo} [uploaded]
- * @property {PickedPhoto} [picked] Until it is uploaded.
+ * @property {boolean} [isGone] The server no longer has the upload.
+ * @property {string} [previewUri] Until it is uploaded.
  * @property {number} [progress] From 0 to 1.
  * @property {boolean} [hasFailed]
  */
 
 /**
- * @typedef {object} Draft
+ * @typedef {object} DraftLocation
+ * @property {string | null} [city] Of the chosen place. Null for the device's position.
+ * @property {LocationInput} [input] None if the chosen place is the saved one.
+ * @property {string} [typed] A city that has not been chosen from the list.
+ */
+
+/**
+ * @typedef {object} DraftFields
  * @property {string} displayName
  * @property {{day: string, month: string, year: string}} birthDate
  * @property {OwnProfile['intent'] | undefined} intent
- * @property {OwnProfile['aceIdentities']} aceIdentities
- * @property {string} aceOther
- * @property {OwnProfile['romanticIdentities']} romanticIdentities
- * @property {OwnProfile['sexAttitudes']} sexAttitudes
+ * @property {string} pronouns
+ * @property {OwnProfile['prompts']} prompts
  * @property {string} bio
  * @property {boolean} incognito
  * @property {DraftPhoto[]} photoIds
- * @property {{city: string | null, input?: LocationInput} | null} location No `input` if it is the saved one.
+ * @property {DraftPhoto[]} galleryIds
+ * @property {DraftLocation | null} location
+ * @property {string} invite
  */
+
+/** @typedef {DraftFields & Record<GroupName, string[]> & Record<OwnWordsField, string>} Draft */
+/** @typedef {keyof Draft} Field */
+/** @typedef {(typeof PHOTO_FIELDS)[number]} PhotoField */
+
+export const PHOTO_FIELDS = /** @type {const} */ (['photoIds', 'galleryIds']);
 
 /** @type {Draft} */
 export const EMPTY_DRAFT = {
@@ -36,55 +54,117 @@ export const EMPTY_DRAFT = {
   birthDate: { day: '', month: '', year: '' },
   intent: undefined,
   ...byGroup(() => []),
-  aceOther: '',
+  ...byOwnWords(() => ''),
+  pronouns: '',
+  prompts: [],
   bio: '',
   incognito: false,
   photoIds: [],
+  galleryIds: [],
   location: null,
+  invite: '',
 };
+
+/** @param {Photo} uploaded */
+const toDraftPhoto = (uploaded) => ({ key: uploaded.id, uploaded });
+/** @param {DraftPhoto[]} photos */
+const idsOf = (photos) => photos.flatMap(({ uploaded }) => uploaded?.id ?? []);
+/** @param {string} tidied */
+const orNull = (tidied) => (isVisible(tidied) ? tidied : null);
 
 /**
  * @param {OwnProfile} profile
  * @returns {Draft}
  */
-export function draftFrom({ birthDate, aceOther, photos, location, ...same }) {
+export function draftFrom(profile) {
+  const { birthDate, photos, gallery, location, ...same } = profile;
   const [year, month, day] = birthDate.split('-');
   return {
+    ...EMPTY_DRAFT,
     ...same,
+    // Own words are edited under "other", which another client need not have chosen.
+    ...byGroup(({ terms, ownWords }, name) =>
+      terms.other && ownWords && profile[ownWords]
+        ? [...new Set([...profile[name], 'other'])]
+        : profile[name],
+    ),
+    ...byOwnWords((field) => profile[field] ?? ''),
+    pronouns: profile.pronouns ?? '',
     birthDate: { day, month, year },
-    aceOther: aceOther ?? '',
-    photoIds: photos.map((uploaded) => ({ key: uploaded.id, uploaded })),
+    photoIds: photos.map(toDraftPhoto),
+    galleryIds: gallery.map(toDraftPhoto),
     location: { city: location.city },
   };
 }
 
+/** @param {Draft['birthDate']} typed */
+export function toDate(typed) {
+  const [year, month, day] = [typed.year, typed.month, typed.day].map(plainDigits);
+  return `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+}
+
 /**
+ * Tidied as the server will tidy it, so that it can be compared with what the server holds.
  * @param {Draft} draft
- * @returns {Partial<ProfileInput>}
+ * @returns {Changes}
  */
-export function toInput({ birthDate, aceOther, photoIds, location, ...same }) {
-  const [year, month, day] = [birthDate.year, birthDate.month, birthDate.day].map(plainDigits);
+export function toInput(draft) {
+  const { prompts, location, invite } = draft;
+  // Words that the form no longer shows must not be published.
+  const hidden = GROUP_NAMES.filter(
+    (name) => GROUPS[name].terms.other && !draft[name].includes('other'),
+  ).map((name) => GROUPS[name].ownWords);
+  const city = location?.typed?.trim();
   return {
-    ...same,
-    birthDate: `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`,
-    // Words that the form no longer shows must not be published.
-    aceOther: (same.aceIdentities.includes('other') && aceOther.trim()) || null,
-    photoIds: photoIds.flatMap(({ uploaded }) => uploaded?.id ?? []),
-    location: location?.input,
+    ...draft,
+    displayName: tidyName(draft.displayName),
+    birthDate: toDate(draft.birthDate),
+    ...byOwnWords((field) => (hidden.includes(field) ? null : orNull(tidyName(draft[field])))),
+    pronouns: orNull(tidyName(draft.pronouns)),
+    prompts: prompts
+      .map((prompt) => ({ ...prompt, answer: tidyText(prompt.answer) }))
+      .filter(({ answer }) => isVisible(answer)),
+    bio: orNull(tidyText(draft.bio)) ?? '',
+    photoIds: idsOf(draft.photoIds),
+    galleryIds: idsOf(draft.galleryIds),
+    // The server takes a typed city if only one fits, and otherwise asks which.
+    location: city ? { city } : location?.input,
+    invite: invite.trim() || undefined,
   };
 }
 
 /**
- * Only what differs, so that saving cannot undo a change made on another device.
+ * Only what differs, so that saving cannot undo a change made on another device, and nothing that
+ * was valid once has to be valid now.
  * @param {Draft} draft
- * @param {Draft} initial
- * @returns {Partial<ProfileInput>}
+ * @param {Draft} base
+ * @returns {Changes}
  */
-export function changesIn(draft, initial) {
-  const before = /** @type {Record<string, unknown>} */ (toInput(initial));
-  return Object.fromEntries(
-    Object.entries(toInput(draft)).filter(
-      ([field, value]) => JSON.stringify(value) !== JSON.stringify(before[field]),
-    ),
+export function changesIn(draft, base) {
+  /** @type {Record<string, unknown>} */
+  const before = toInput(base);
+  const changed = Object.entries(toInput(draft)).filter(
+    ([field, value]) => !isSame(value, before[field]),
   );
+  const lists = LIST_FIELDS.filter((name) => changed.some(([field]) => field === name));
+  const basedOn = Object.fromEntries(lists.map((name) => [name, before[name]]));
+  return { ...Object.fromEntries(changed), ...(lists.length > 0 && { basedOn }) };
+}
+
+/** @param {any} item */
+const keyOfDraftItem = (item) => item.uploaded?.id ?? item.key ?? keyOfItem(item);
+
+/**
+ * The latest saved profile, with the edits made to `draft` since `base` laid over it.
+ * @param {Record<string, any>} draft
+ * @param {Record<string, any>} base
+ * @param {Draft} latest
+ */
+export function rebased(draft, base, latest) {
+  const fields = Object.entries(latest).map(([name, value]) => {
+    if (isSame(draft[name], base[name])) return [name, value];
+    if (!Array.isArray(value)) return [name, draft[name]];
+    return [name, mergeList(base[name], draft[name], value, keyOfDraftItem)];
+  });
+  return /** @type {Draft} */ (Object.fromEntries(fields));
 }

@@ -6,10 +6,10 @@ import { useRecovery } from '../api/queryHooks';
 const TYPING_PAUSE_MS = 150;
 const SHORTEST_QUERY = 2;
 
-export function useCitySearch() {
-  const [text, setText] = useState('');
+/** @param {string} typed */
+export function useCitySearch(typed) {
   const [settled, setSettled] = useState('');
-  const wanted = text.trim().length >= SHORTEST_QUERY ? text.trim() : '';
+  const wanted = typed.trim().length >= SHORTEST_QUERY ? typed.trim() : '';
 
   useEffect(() => {
     const timer = setTimeout(() => setSettled(wanted), TYPING_PAUSE_MS);
@@ -25,8 +25,6 @@ export function useCitySearch() {
       : undefined;
 
   return {
-    text,
-    setText,
     results: (isActive && query.data) || [],
     problem: isActive ? (failure?.message ?? foundNone) : undefined,
   };

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { fieldErrors } from '../rules/fieldErrors';
 import { isSame } from '../rules/isSame';
 
@@ -21,7 +21,7 @@ export function useForm({ initial, schema, toInput = (values) => values, onSubmi
   const [finished, setFinished] = useState(/** @type {Partial<Record<Name, boolean>>} */ ({}));
   const [sent, setSent] = useState(initial);
   /** @type {Values} */
-  const values = { ...initial, ...edits };
+  const values = useMemo(() => ({ ...initial, ...edits }), [initial, edits]);
   const names = /** @type {Name[]} */ (Object.keys(values));
 
   /** @param {Values} given */
@@ -52,6 +52,10 @@ export function useForm({ initial, schema, toInput = (values) => values, onSubmi
   /** @param {Name} name */
   const errorOf = (name) => refusalOf(name) ?? (finished[name] ? errors[name] : undefined);
 
+  /** @param {(current: Values) => object} changesTo Gives the fields that change. */
+  const change = (changesTo) =>
+    setEdits((all) => ({ ...all, ...changesTo({ ...initial, ...all }) }));
+
   /**
    * @template {Name} N
    * @param {N} name
@@ -59,10 +63,7 @@ export function useForm({ initial, schema, toInput = (values) => values, onSubmi
    * @param {boolean} [isFinished] False while the member is partway through, to hold back its error.
    */
   function set(name, value, isFinished = true) {
-    setEdits((all) => ({
-      ...all,
-      [name]: value instanceof Function ? value({ ...initial, ...all }[name]) : value,
-    }));
+    change((all) => ({ [name]: value instanceof Function ? value(all[name]) : value }));
     setFinished((all) => ({ ...all, [name]: isFinished }));
   }
 
@@ -72,7 +73,9 @@ export function useForm({ initial, schema, toInput = (values) => values, onSubmi
     /** Every error, whether or not it is shown yet. */
     errors,
     errorOf,
+    refusalOf,
     set,
+    change,
     finish,
     isBusy,
     failure,
@@ -99,7 +102,7 @@ export function useForm({ initial, schema, toInput = (values) => values, onSubmi
 
     /** @param {Partial<Values>} changes Made and submitted in one go. */
     submitWith(changes) {
-      setEdits((all) => ({ ...all, ...changes }));
+      change(() => changes);
       return run({ ...values, ...changes });
     },
 

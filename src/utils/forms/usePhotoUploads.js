@@ -1,82 +1,156 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { uploadPhoto } from '../api/profile';
+import pLimit from 'p-limit';
+import { useEffect, useRef, useState } from 'react';
+import { isPhotoGone, uploadPhoto } from '../api/photos';
 import { pickPhotos } from '../device/photoPicker';
 import { LIMITS, UPLOAD_BYTES, UPLOAD_TOO_LARGE } from '../rules/limits';
 import { asFailure } from '../session/http';
 import { useAppDispatch } from '../state/hooks';
 
 /** @import { PhotoOrigin, PickedPhoto } from '../device/photoPicker' */
-/** @import { DraftPhoto } from './profileDraft' */
+/** @import { DraftPhoto, PhotoField } from './profileDraft' */
+
+const AT_ONCE = 3;
+const MOST_PHOTOS = { photoIds: LIMITS.photos.max, galleryIds: LIMITS.gallery.max };
 
 /**
- * Photos upload as soon as they are picked.
- * @param {DraftPhoto[]} photos
- * @param {(change: (photos: DraftPhoto[]) => DraftPhoto[]) => void} update
- * @param {(problem: string | undefined) => void} setProblem
+ * Photos upload as soon as they are picked, a few at a time.
+ * @param {Record<PhotoField, DraftPhoto[]>} lists
+ * @param {(field: PhotoField, change: (photos: DraftPhoto[]) => DraftPhoto[]) => void} update
  */
-export function usePhotoUploads(photos, update, setProblem) {
+export function usePhotoUploads(lists, update) {
   const dispatch = useAppDispatch();
+  const [inTurn] = useState(() => pLimit(AT_ONCE));
+  /** Picked files by key, until they are uploaded or removed. */
+  const [files] = useState(
+    () => /** @type {Map<string, {picked: PickedPhoto, stop: AbortController}>} */ (new Map()),
+  );
+  const [problems, setProblems] = useState(/** @type {Partial<Record<PhotoField, string>>} */ ({}));
+  const isOpen = useRef(false);
 
-  /** @param {string} key */
-  const drop = (key) => update((all) => all.filter((photo) => photo.key !== key));
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+      for (const key of files.keys()) letGo(files, key);
+    };
+  }, [files]);
 
   /**
-   * @param {string} key
-   * @param {PickedPhoto} picked
+   * @param {PhotoField} field
+   * @param {string} [problem]
    */
-  async function upload(key, picked) {
+  const setProblem = (field, problem) => setProblems((all) => ({ ...all, [field]: problem }));
+
+  /**
+   * @param {PhotoField} field
+   * @param {string} key
+   */
+  function drop(field, key) {
+    letGo(files, key);
+    update(field, (all) => all.filter((photo) => photo.key !== key));
+  }
+
+  /**
+   * @param {PhotoField} field
+   * @param {string} key
+   */
+  async function upload(field, key) {
+    const file = files.get(key);
+    if (!file) return;
+    const { picked, stop } = file;
+    const { previewUri } = picked;
+    let isSettled = false;
     /** @param {Omit<DraftPhoto, 'key'>} state */
     const become = (state) =>
-      update((all) =>
-        all.map((photo) => (photo.key === key && !photo.uploaded ? { key, ...state } : photo)),
-      );
-    let isSettled = false;
+      update(field, (all) => all.map((photo) => (photo.key === key ? { key, ...state } : photo)));
+    /** @param {number} progress */
+    const show = (progress) => void (isSettled || become({ previewUri, progress }));
+
     try {
-      become({ picked, progress: 0 });
-      become({
-        uploaded: await dispatch(
-          uploadPhoto(picked, (progress) => isSettled || become({ picked, progress })),
-        ),
-      });
+      show(0);
+      become({ uploaded: await inTurn(() => dispatch(uploadPhoto(picked, stop.signal, show))) });
+      letGo(files, key);
     } catch (error) {
+      if (stop.signal.aborted) return;
       const { status, message } = asFailure(error);
       // Trying the same file again cannot help if the file is the cause.
-      if (status === 413 || status === 422) drop(key);
-      else become({ picked, hasFailed: true });
-      setProblem(message);
+      if (status === 413 || status === 422) drop(field, key);
+      else become({ previewUri, hasFailed: true });
+      setProblem(field, message);
     } finally {
       isSettled = true;
     }
   }
 
   return {
-    /** @param {PhotoOrigin} origin */
-    async add(origin) {
-      const room = LIMITS.photos.max - photos.length;
+    problems,
+
+    /**
+     * @param {PhotoField} field
+     * @param {PhotoOrigin} origin
+     */
+    async add(field, origin) {
+      const most = MOST_PHOTOS[field];
+      const room = most - lists[field].length;
       const { picked, problem } = await pickPhotos(origin, room);
       const fitting = picked.filter(({ bytes }) => bytes <= UPLOAD_BYTES);
-      setProblem(problem);
+      const taken = isOpen.current ? fitting.slice(0, room) : [];
+      setProblem(field, problem);
       if (fitting.length > room)
-        setProblem(`A profile holds ${LIMITS.photos.max} photos, so the rest were left out.`);
-      if (fitting.length < picked.length) setProblem(UPLOAD_TOO_LARGE);
+        setProblem(field, `There is room for ${most} photos, so the rest were left out.`);
+      if (fitting.length < picked.length) setProblem(field, UPLOAD_TOO_LARGE);
 
-      for (const file of fitting.slice(0, room)) {
+      for (const file of picked) if (!taken.includes(file)) file.release();
+      for (const file of taken) {
         const key = nanoid();
-        update((all) => [...all, { key }]);
-        upload(key, file);
+        files.set(key, { picked: file, stop: new AbortController() });
+        update(field, (all) => [...all, { key }]);
+        upload(field, key);
       }
     },
 
-    /** @param {DraftPhoto} photo */
-    retry({ key, picked }) {
-      setProblem(undefined);
-      if (picked) upload(key, picked);
+    /**
+     * @param {PhotoField} field
+     * @param {DraftPhoto} photo
+     */
+    retry(field, { key }) {
+      setProblem(field);
+      upload(field, key);
     },
 
-    /** @param {DraftPhoto} photo */
-    remove({ key }) {
-      setProblem(undefined);
-      drop(key);
+    /**
+     * @param {PhotoField} field
+     * @param {DraftPhoto} photo
+     */
+    remove(field, { key }) {
+      setProblem(field);
+      drop(field, key);
     },
+
+    /**
+     * Marks the uploads that have expired.
+     * @param {PhotoField} field
+     */
+    check: (field) =>
+      Promise.all(
+        lists[field].map(async ({ key, uploaded }) => {
+          if (!(uploaded && (await dispatch(isPhotoGone(uploaded))))) return;
+          update(field, (all) =>
+            all.map((photo) => (photo.key === key ? { ...photo, isGone: true } : photo)),
+          );
+        }),
+      ),
   };
+}
+
+/**
+ * Stops a file's upload, and erases the picker's copy.
+ * @param {Map<string, {picked: PickedPhoto, stop: AbortController}>} files
+ * @param {string} key
+ */
+function letGo(files, key) {
+  files.get(key)?.stop.abort();
+  files.get(key)?.picked.release();
+  files.delete(key);
 }

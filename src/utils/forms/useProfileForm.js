@@ -1,73 +1,66 @@
-import { useState } from 'react';
-import { errorsOf } from '../rules/schemas/fields';
+import * as z from 'zod';
 import { profileInput } from '../rules/schemas/profile';
 import { asFailure } from '../session/http';
-import { toInput } from './profileDraft';
+import { PHOTO_FIELDS, changesIn, toInput } from './profileDraft';
 import { useCitySearch } from './useCitySearch';
+import { useForm } from './useForm';
 import { usePhotoUploads } from './usePhotoUploads';
 
+/** @import { Changes } from '../api/profileWrites' */
 /** @import { Draft } from './profileDraft' */
 
-/** @typedef {keyof Draft} Field */
-
-const schema = profileInput(() => new Date());
+// The form offers only known codes, so any other came from the server, and goes back to it.
+const whole = profileInput(
+  () => new Date(),
+  () => /** @type {any} */ (z.string('Choose one.')),
+);
+const part = whole.partial();
+const invited = whole.extend({ invite: z.string('Enter your invitation.') });
 
 /**
- * The state behind onboarding and Edit Profile, checked by the rules that the server uses.
- * @param {Draft} initial
+ * The state behind onboarding and Edit Profile.
+ * @param {object} options
+ * @param {Draft} options.initial
+ * @param {boolean} [options.isEdit] Only what differs from `initial` is checked and sent.
+ * @param {boolean} [options.needsInvite]
+ * @param {(input: Changes, draft: Draft) => Promise<unknown>} options.onSubmit
  */
-export function useProfileForm(initial) {
-  const [draft, setDraft] = useState(initial);
-  const [touched, setTouched] = useState(/** @type {Partial<Record<Field, boolean>>} */ ({}));
-  const [refusals, setRefusals] = useState(/** @type {Record<string, string | undefined>} */ ({}));
+export function useProfileForm({ initial, isEdit, needsInvite, onSubmit }) {
+  /** @param {Draft} draft */
+  const inputOf = (draft) => (isEdit ? changesIn(draft, initial) : toInput(draft));
 
-  const uploads = usePhotoUploads(
-    draft.photoIds,
-    (change) => setDraft((current) => ({ ...current, photoIds: change(current.photoIds) })),
-    (problem) => setRefusals((current) => ({ ...current, photoIds: problem })),
-  );
-  const citySearch = useCitySearch();
+  const form = useForm({
+    initial,
+    schema: /** @type {z.ZodType} */ (isEdit ? part : needsInvite ? invited : whole),
+    toInput: inputOf,
+    // Not the schema's output, which would have lost the keys that it does not know.
+    onSubmit: (_checked, draft) => submit(draft),
+  });
+  const { values } = form;
+  const uploads = usePhotoUploads(values, (field, change) => form.set(field, change, false));
 
-  /** @type {Record<string, string | undefined>} */
-  const errors = {
-    ...errorsOf(schema, toInput(draft)),
-    ...(draft.location && { location: undefined }),
-  };
-  const isUploading = draft.photoIds.some(({ uploaded }) => !uploaded);
+  /**
+   * @param {Draft} draft
+   * @returns {Promise<void>}
+   */
+  async function submit(draft) {
+    try {
+      await onSubmit(inputOf(draft), draft);
+    } catch (error) {
+      // The server does not say which photo it refused.
+      const { fields } = asFailure(error);
+      if (PHOTO_FIELDS.some((field) => fields?.[field]))
+        await Promise.all(PHOTO_FIELDS.map(uploads.check));
+      throw error;
+    }
+  }
 
   return {
-    draft,
+    ...form,
+    needsInvite: Boolean(needsInvite || form.failure?.fields?.invite),
     uploads,
-    citySearch,
-    isUploading,
-
-    /**
-     * @template {Field} F
-     * @param {F} field
-     * @param {Draft[F]} value
-     * @param {boolean} [isFinished] False while the member is partway through, to hold back its error.
-     */
-    set(field, value, isFinished = true) {
-      setDraft((current) => ({ ...current, [field]: value }));
-      setTouched((current) => ({ ...current, [field]: isFinished }));
-      setRefusals((current) => ({ ...current, [field]: undefined }));
-    },
-
-    /** @param {Field} field */
-    touch: (field) => setTouched((current) => ({ ...current, [field]: true })),
-
-    /** @param {Field} field */
-    errorOf: (field) => refusals[field] ?? (touched[field] ? errors[field] : undefined),
-
-    /** @param {readonly Field[]} [fields] All of them by default. */
-    isValid: (fields = /** @type {Field[]} */ (Object.keys(draft))) =>
-      fields.every((field) => !errors[field] && !(field === 'photoIds' && isUploading)),
-
-    /**
-     * Shows the server's objections beside their fields.
-     * @param {unknown} error
-     */
-    showRefusals: (error) => setRefusals(asFailure(error).fields ?? {}),
+    citySearch: useCitySearch(values.location?.typed ?? ''),
+    isUploading: PHOTO_FIELDS.some((field) => values[field].some(({ uploaded }) => !uploaded)),
   };
 }
 

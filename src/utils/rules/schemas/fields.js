@@ -1,8 +1,5 @@
 import * as z from 'zod';
-import { fieldErrors } from '../fieldErrors.js';
 import { isVisible, textProblem, tidyText } from '../text.js';
-
-export { fieldErrors };
 
 /**
  * Tidied text in any script. Optional text with nothing visible in it becomes empty.
@@ -40,10 +37,3 @@ export function wholeNumber({ min, max }) {
   const message = `Enter a whole number from ${min} to ${max}.`;
   return z.int(message).min(min, message).max(max, message);
 }
-
-/**
- * @param {z.ZodType} schema
- * @param {unknown} values
- */
-export const errorsOf = (schema, values) =>
-  fieldErrors(schema.safeParse(values).error?.issues ?? []);

@@ -35,12 +35,14 @@ const displayName = text(LIMITS.displayName, tidyName).refine(
   'Keep your name to one line of text.',
 );
 
+export const TOO_YOUNG = `You must be ${LIMITS.age.min} or older.`;
+
 /** @param {() => Date} clock */
 const birthDate = (clock) =>
   z.iso
     .date({ error: 'Enter a real date of birth.', abort: true })
     .refine((date) => date <= utcDate(clock()), 'This date is in the future.')
-    .refine((date) => ageOn(date, clock()) >= LIMITS.age.min, 'You must be 18 or older.')
+    .refine((date) => ageOn(date, clock()) >= LIMITS.age.min, TOO_YOUNG)
     .refine((date) => ageOn(date, clock()) <= LIMITS.age.max, 'Check the year of your birth.');
 
 /** @param {readonly unknown[]} values */

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { TOUCH_TARGET, radius, space } from '../../utils/theme/tokens';
+import { themedStyles } from '../../utils/theme/useTheme';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+/**
+ * Options as chips. Choosing one does not change its width, so the others stay where they are.
+ * @param {import('./ChoiceList').ChoicesProps & {children?: import('react').ReactNode}} props
+ *   `children` follow the last chip.
+ */
+export function ChoiceChips({ role, terms, chosen, onPress, children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.chips}>
+      {Object.entries(terms).map(([code, { label, meaning }]) => {
+        const isOn = chosen.includes(code);
+        return (
+          <Touchable
+            key={code}
+            role={role}
+            label={meaning ? `${label}. ${meaning}` : label}
+            isOn={isOn}
+            onPress={() => onPress(code)}
+            style={styles.target}
+          >
+            <View style={[styles.chip, isOn && styles.chosen]}>
+              <Text variant="label" color={isOn ? 'onPrimary' : 'text'}>
+                {label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, marginVertical: -space.xs },
+  target: {
+    minHeight: TOUCH_TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
+  chip: {
+    paddingHorizontal: space.md + 2,
+    paddingVertical: space.sm + 1,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  chosen: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

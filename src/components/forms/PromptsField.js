@@ -1,0 +1,128 @@
+import { View } from 'react-native';
+import { LIMITS } from '../../utils/rules/limits';
+import { PROMPTS } from '../../utils/rules/prompts';
+import { textProblem, tidyText } from '../../utils/rules/text';
+import { radius, space } from '../../utils/theme/tokens';
+import { themedStyles } from '../../utils/theme/useTheme';
+import { Button } from '../ui/Button';
+import { FieldGroup } from '../ui/FieldGroup';
+import { Plus } from '../ui/icons';
+import { Row } from '../ui/Row';
+import { RowGroup } from '../ui/RowGroup';
+import { Sheet } from '../ui/Sheet';
+import { TextField } from '../ui/TextField';
+import { useSheet } from '../ui/useSheet';
+import { countOf } from './BasicFields';
+
+/** @param {string} answer A blank one is left out when the profile is saved. */
+const problemWith = (answer) => textProblem(tidyText(answer), { max: LIMITS.promptAnswer.max });
+
+/**
+ * @param {{form: import('../../utils/forms/useProfileForm').ProfileForm, isSingle?: boolean}} props
+ *   With `isSingle`, the prompt that is there can be changed, and no other added.
+ */
+export function PromptsField({ form, isSingle }) {
+  const styles = useStyles();
+  const { prompts } = form.values;
+  const { max } = LIMITS.prompts;
+  /** @type {ReturnType<typeof useSheet<number>>} Its step is the place being chosen for. */
+  const sheet = useSheet();
+
+  /**
+   * @param {number} index
+   * @param {Partial<(typeof prompts)[number]>} changes
+   */
+  const put = (index, changes) =>
+    form.set('prompts', (all) =>
+      Object.assign([...all], { [index]: { answer: '', ...all.at(index), ...changes } }),
+    );
+
+  /** @param {string} code */
+  function choose(code) {
+    put(Math.min(sheet.step ?? 0, prompts.length), { code });
+    sheet.close();
+  }
+
+  const isExplained = prompts.some(({ answer }) => problemWith(answer));
+  return (
+    <FieldGroup
+      title={isSingle ? 'A few words from you' : 'Prompts'}
+      hint={
+        isSingle
+          ? 'Optional. Your answer goes on your card.'
+          : `Answer up to ${max}. The first goes on your card.`
+      }
+      error={isExplained ? undefined : form.errorOf('prompts')}
+    >
+      {prompts.map(({ code, answer }, index) => {
+        // A newer server may know prompts that this version does not.
+        const question = PROMPTS[code] ?? 'Your answer';
+        return (
+          <View key={index} style={styles.card}>
+            <TextField
+              multiline
+              label={question}
+              hint={countOf(answer, LIMITS.promptAnswer)}
+              value={answer}
+              onChangeText={(text) => put(index, { answer: text })}
+              error={problemWith(answer)}
+            />
+            <View style={styles.actions}>
+              <Button
+                kind="plain"
+                title="Change prompt"
+                label={`Change prompt: ${question}`}
+                onPress={() => sheet.open(index)}
+              />
+              {!isSingle && (
+                <Button
+                  kind="plain"
+                  title="Remove"
+                  label={`Remove prompt: ${question}`}
+                  onPress={() =>
+                    form.set(
+                      'prompts',
+                      prompts.filter((_, at) => at !== index),
+                    )
+                  }
+                />
+              )}
+            </View>
+          </View>
+        );
+      })}
+      {prompts.length < (isSingle ? 1 : max) && (
+        <Button
+          kind="tonal"
+          icon={Plus}
+          title="Add a prompt"
+          onPress={() => sheet.open(prompts.length)}
+        />
+      )}
+      <Sheet {...sheet.props} title="Choose a prompt">
+        <RowGroup>
+          {Object.entries(PROMPTS)
+            .filter(([code]) => !prompts.some((prompt) => prompt.code === code))
+            .map(([code, question]) => (
+              <Row key={code} title={question} onPress={() => choose(code)} />
+            ))}
+        </RowGroup>
+      </Sheet>
+    </FieldGroup>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    padding: space.lg,
+    paddingBottom: 0,
+    borderRadius: radius.card,
+    backgroundColor: colors.warmFill,
+  },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginHorizontal: -space.lg,
+  },
+}));

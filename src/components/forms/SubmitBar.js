@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import { Button } from '../ui/Button';
+import { Problem } from '../ui/Problem';
+import { Text } from '../ui/Text';
+
+/**
+ * A form's main button, which says why it is disabled or why it failed.
+ * @param {Parameters<typeof Button>[0] & {obstacle?: string, problem?: string}} props
+ */
+export function SubmitBar({ obstacle, problem, disabled, ...button }) {
+  return (
+    <>
+      {obstacle ? (
+        <Text aria-live="polite" variant="label" color="muted" maxScale={1.5} style={styles.reason}>
+          {obstacle}
+        </Text>
+      ) : (
+        <Problem message={problem} />
+      )}
+      <Button {...button} disabled={disabled || Boolean(obstacle)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ reason: { fontWeight: '400', textAlign: 'center' } });

@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { toggled } from '../../utils/forms/toggled';
+import { GROUPS } from '../../utils/rules/identities';
+import { TOUCH_TARGET, space } from '../../utils/theme/tokens';
+import { Icon } from '../ui/Icon';
+import { ChevronDown, ChevronUp, Info } from '../ui/icons';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { ChoiceChips } from './ChoiceChips';
+import { ChoiceList } from './ChoiceList';
+
+/** @param {{title: string, label: string, icon: import('../ui/icons').Glyph, isExpanded: boolean, onPress: () => void}} props */
+function Disclosure({ title, icon, ...control }) {
+  return (
+    <Touchable {...control} style={styles.disclosure}>
+      <Icon glyph={icon} color="primary" size={16} />
+      <Text variant="label" color="primary">
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+/**
+ * One identity group's terms: the common ones, the rest behind "More", and their definitions on
+ * request. A chosen code that this version does not know stays chosen.
+ * @param {object} props
+ * @param {import('../../utils/rules/identities').GroupName} props.group
+ * @param {readonly string[]} props.chosen
+ * @param {(chosen: string[]) => void} props.onChange
+ * @param {boolean} [props.isExplained] The definitions always show.
+ */
+export function TermChoices({ group, chosen, onChange, isExplained }) {
+  const { title, terms } = GROUPS[group];
+  const [showsAll, setShowsAll] = useState(false);
+  const [showsMeanings, setShowsMeanings] = useState(false);
+  // A rare term that is switched off stays in view, to be switched on again.
+  const [pressed, setPressed] = useState(/** @type {string[]} */ ([]));
+
+  const all = Object.entries(terms);
+  const usual = all.filter(
+    ([code, { isRare }]) => !isRare || [...chosen, ...pressed].includes(code),
+  );
+  const choices = {
+    role: /** @type {const} */ ('checkbox'),
+    terms: Object.fromEntries(
+      (showsAll ? all : usual).sort(([, a], [, b]) => Number(!b.isRare) - Number(!a.isRare)),
+    ),
+    chosen,
+    /** @param {string} code */
+    onPress(code) {
+      setPressed([...pressed, code]);
+      onChange(toggled(chosen, code));
+    },
+  };
+
+  return (
+    <View>
+      {isExplained || showsMeanings ? <ChoiceList {...choices} /> : <ChoiceChips {...choices} />}
+      <View style={styles.disclosures}>
+        {(showsAll || usual.length < all.length) && (
+          <Disclosure
+            title={showsAll ? 'Fewer' : 'More'}
+            label={`${showsAll ? 'Fewer' : 'More'}: ${title}`}
+            icon={showsAll ? ChevronUp : ChevronDown}
+            isExpanded={showsAll}
+            onPress={() => setShowsAll(!showsAll)}
+          />
+        )}
+        {!isExplained && (
+          <Disclosure
+            title="Meanings"
+            label={`Meanings: ${title}`}
+            icon={Info}
+            isExpanded={showsMeanings}
+            onPress={() => setShowsMeanings(!showsMeanings)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disclosures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.xl,
+    marginBottom: -space.md,
+  },
+  disclosure: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
+});

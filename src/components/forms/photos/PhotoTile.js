@@ -1,0 +1,159 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { TOUCH_TARGET, radius, space } from '../../../utils/theme/tokens';
+import { themedStyles } from '../../../utils/theme/useTheme';
+import { Photo } from '../../member/Photo';
+import { useOnline } from '../../ui/contexts';
+import { Icon } from '../../ui/Icon';
+import { ChevronLeft, ChevronRight, Clock, RotateCw, X } from '../../ui/icons';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+
+/** @import { Glyph } from '../../ui/icons' */
+
+/** @param {{label: string, icon: Glyph, corner: 'remove' | 'earlier' | 'later', onPress?: () => void}} props */
+function CornerButton({ label, icon, corner, onPress }) {
+  const styles = useStyles();
+  if (!onPress) return null;
+  return (
+    <Touchable label={label} onPress={onPress} style={[styles.corner, styles[corner]]}>
+      <View style={styles.disc}>
+        <Icon glyph={icon} color="onScrim" size={16} />
+      </View>
+    </Touchable>
+  );
+}
+
+/** @param {{icon: Glyph, text: string}} props */
+function Warning({ icon, text }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.warning}>
+      <Icon glyph={icon} color="bg" size={14} />
+      <Text variant="caption" color="bg" maxScale={1.2}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/**
+ * A button is left out if it has no handler.
+ * @param {object} props
+ * @param {import('../../../utils/forms/profileDraft').DraftPhoto} props.photo
+ * @param {string} props.name As in "gallery photo 2".
+ * @param {() => void} props.onRetry
+ * @param {() => void} [props.onRemove]
+ * @param {() => void} [props.onEarlier]
+ * @param {() => void} [props.onLater]
+ */
+export function PhotoTile({ photo, name, onRetry, onRemove, onEarlier, onLater }) {
+  const styles = useStyles();
+  const isOnline = useOnline();
+  const { uploaded, previewUri, progress = 0, hasFailed, isGone } = photo;
+  const percent = Math.round(progress * 100);
+
+  return (
+    <View style={styles.tile}>
+      {uploaded ? (
+        <Photo
+          path={uploaded.thumbUrl}
+          placeholder={uploaded.placeholder}
+          label={name[0].toUpperCase() + name.slice(1)}
+        />
+      ) : (
+        <Image
+          source={previewUri}
+          cachePolicy="none"
+          draggable={false}
+          accessibilityLabel=""
+          style={[StyleSheet.absoluteFill, styles.faded]}
+        />
+      )}
+      {isGone && (
+        <View style={styles.cover}>
+          <Warning icon={Clock} text="Expired" />
+        </View>
+      )}
+      {hasFailed && (
+        <Touchable
+          label={`Retry ${name}`}
+          disabled={!isOnline}
+          onPress={onRetry}
+          style={styles.cover}
+        >
+          <Warning icon={RotateCw} text="Retry" />
+        </Touchable>
+      )}
+      {!uploaded && !hasFailed && (
+        <View
+          role="progressbar"
+          aria-label={`Uploading ${name}`}
+          aria-valuenow={percent}
+          style={styles.track}
+        >
+          <View style={[styles.progress, { width: `${percent}%` }]} />
+        </View>
+      )}
+      {uploaded && !isGone && (
+        <>
+          <CornerButton
+            label={`Move ${name} earlier`}
+            icon={ChevronLeft}
+            corner="earlier"
+            onPress={onEarlier}
+          />
+          <CornerButton
+            label={`Move ${name} later`}
+            icon={ChevronRight}
+            corner="later"
+            onPress={onLater}
+          />
+        </>
+      )}
+      <CornerButton label={`Remove ${name}`} icon={X} corner="remove" onPress={onRemove} />
+    </View>
+  );
+}
+
+const CORNER = TOUCH_TARGET - space.xs;
+
+const useStyles = themedStyles((colors) => ({
+  tile: {
+    aspectRatio: 1,
+    overflow: 'hidden',
+    justifyContent: 'flex-end',
+    borderRadius: radius.input,
+    backgroundColor: colors.sunken,
+  },
+  faded: { opacity: 0.4 },
+  track: {
+    height: 6,
+    overflow: 'hidden',
+    margin: space.md,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
+  progress: { height: '100%', backgroundColor: colors.primary },
+  cover: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    padding: space.sm,
+  },
+  warning: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.danger,
+  },
+  corner: { position: 'absolute', width: CORNER, height: CORNER, padding: space.xs },
+  remove: { top: 0, right: 0, alignItems: 'flex-end' },
+  earlier: { bottom: 0, left: 0, alignItems: 'flex-start', justifyContent: 'flex-end' },
+  later: { bottom: 0, right: 0, alignItems: 'flex-end', justifyContent: 'flex-end' },
+  disc: { padding: space.xs, borderRadius: radius.pill, backgroundColor: colors.scrim },
+}));

@@ -1,0 +1,60 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { saveProfile } from '../../utils/api/profileWrites';
+import { changesIn, draftFrom, rebased } from '../../utils/forms/profileDraft';
+import { useProfileForm } from '../../utils/forms/useProfileForm';
+import { reportFailure } from '../../utils/session/http';
+import { useAppDispatch } from '../../utils/state/hooks';
+import { noticeShown } from '../../utils/state/notices';
+
+/** @import { Draft } from '../../utils/forms/profileDraft' */
+/** @import { OwnProfile } from '../../utils/rules/schemas/replies' */
+
+/**
+ * The member's edits, laid over the latest saved profile, whichever device saved it.
+ * @param {OwnProfile} profile
+ * @param {() => void} onDone Called after a save, unless something was changed while it ran.
+ */
+export function useEditForm(profile, onDone) {
+  const dispatch = useAppDispatch();
+  const [base, setBase] = useState(() => draftFrom(profile));
+  const [saves, setSaves] = useState(0);
+  const hasLeft = useRef(false);
+  useEffect(() => () => void (hasLeft.current = true), []);
+
+  const form = useProfileForm({
+    initial: base,
+    isEdit: true,
+    async onSubmit(changes, sent) {
+      try {
+        follow(await dispatch(saveProfile(changes)), sent);
+        setSaves(saves + 1);
+      } catch (error) {
+        if (hasLeft.current) dispatch(reportFailure('Your profile was not saved.', error));
+        throw error;
+      }
+    },
+  });
+  const { values, isBusy, isUploading } = form;
+  const isChanged = Object.keys(changesIn(values, base)).length > 0 || isUploading;
+
+  /**
+   * @param {OwnProfile} saved
+   * @param {Draft} since Edits made since this are kept.
+   */
+  function follow(saved, since) {
+    const latest = draftFrom(saved);
+    setBase(latest);
+    form.change((draft) => rebased(draft, since, latest));
+  }
+
+  const catchUp = useEffectEvent(() => follow(profile, base));
+  useEffect(() => void (isBusy || catchUp()), [profile, isBusy]);
+
+  // In an effect, so that the leave guard has let go first.
+  const finish = useEffectEvent(() =>
+    isChanged ? dispatch(noticeShown('Saved, except for what you changed meanwhile.')) : onDone(),
+  );
+  useEffect(() => void (saves > 0 && finish()), [saves]);
+
+  return { form, isChanged };
+}

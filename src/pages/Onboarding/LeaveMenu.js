@@ -1,0 +1,37 @@
+import { IconButton } from '../../components/ui/IconButton';
+import { EllipsisVertical, LogOut, Trash } from '../../components/ui/icons';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Sheet } from '../../components/ui/Sheet';
+import { useSheet } from '../../components/ui/useSheet';
+import { signOut } from '../../utils/session/auth';
+import { useAppDispatch } from '../../utils/state/hooks';
+import { useOpenAccount } from './links';
+
+/** The ways out for someone who will not finish joining. */
+export function LeaveMenu() {
+  const dispatch = useAppDispatch();
+  const sheet = useSheet();
+  const openAccount = useOpenAccount();
+
+  return (
+    <>
+      <IconButton icon={EllipsisVertical} label="Sign out or delete account" onPress={sheet.open} />
+      <Sheet {...sheet.props} title="Your account">
+        <RowGroup>
+          <Row
+            icon={LogOut}
+            title="Sign out"
+            onPress={() => sheet.close(() => dispatch(signOut()))}
+          />
+          <Row
+            icon={Trash}
+            title="Delete account"
+            isDanger
+            onPress={() => sheet.close(openAccount)}
+          />
+        </RowGroup>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/ui/Button';
+import { useOnline } from '../../components/ui/contexts';
+import { Heading } from '../../components/ui/Heading';
+import { Text } from '../../components/ui/Text';
+import { readStored, writeStored } from '../../utils/device/storage';
+import { memberKey } from '../../utils/state/storageKeys';
+import { radius, space } from '../../utils/theme/tokens';
+import { themedStyles } from '../../utils/theme/useTheme';
+
+/**
+ * Invites a member to answer a prompt, until they dismiss it.
+ * @param {{userId: string, onAccept: () => void}} props
+ */
+export function SayMore({ userId, onAccept }) {
+  const styles = useStyles();
+  const isOnline = useOnline();
+  const key = memberKey(userId, 'sayMoreDismissed');
+  const [isShown, setIsShown] = useState(false);
+  useEffect(() => void readStored(key).then((isDismissed) => setIsShown(!isDismissed)), [key]);
+
+  function dismiss() {
+    setIsShown(false);
+    writeStored(key, true);
+  }
+
+  if (!isShown) return null;
+  return (
+    <View style={styles.card}>
+      <Heading color="warm">Let people hear your voice</Heading>
+      <Text>
+        Answer a prompt, so that people have something to say hello to. You can also add your
+        gender, pronouns and what you are open to.
+      </Text>
+      <View style={styles.actions}>
+        <Button title="Say more" disabled={!isOnline} onPress={onAccept} />
+        <Button kind="plain" title="No thanks" onPress={dismiss} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    gap: space.sm,
+    padding: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.warmFill,
+  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
+}));
