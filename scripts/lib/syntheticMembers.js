@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { randomLcg, randomNormal } from 'd3-random';
 import { sql } from 'kysely';
+import { startOfHour } from '../../server/people/activity.js';
 import { readCities } from '../../server/services/cities/cityData.js';
 import { utcDate } from '../../src/utils/rules/age.js';
 import { snapToGrid } from '../../src/utils/rules/grid.js';
@@ -18,10 +19,21 @@ const ACE = {
   lithosexual: 0.015,
   myrsexual: 0.01,
   requissexual: 0.005,
+  questioning: 0.08,
+  aceflux: 0.03,
+  aegosexual: 0.04,
+  cupiosexual: 0.01,
   other: 0.03,
 };
 const ROMANTIC = {
-  romantic: 0.5,
+  romantic: 0.2,
+  biromantic: 0.12,
+  heteroromantic: 0.1,
+  panromantic: 0.08,
+  homoromantic: 0.06,
+  demiromantic: 0.07,
+  grayromantic: 0.05,
+  questioning: 0.06,
   aromantic: 0.22,
   aroflux: 0.05,
   'aro-spike': 0.02,
@@ -35,6 +47,30 @@ const ATTITUDES = {
   repulsed: 0.2,
   favorable: 0.12,
   ambivalent: 0.1,
+};
+const GENDERS = [
+  ['woman'],
+  ['woman'],
+  ['woman'],
+  ['man'],
+  ['man'],
+  ['nonbinary'],
+  ['woman', 'nonbinary'],
+  [],
+];
+const OPEN_TO = {
+  queerplatonic: 0.35,
+  'long-distance': 0.3,
+  monogamy: 0.45,
+  polyamory: 0.12,
+  children: 0.15,
+};
+const TOUCH = {
+  'hand-holding': 0.5,
+  hugs: 0.6,
+  cuddling: 0.5,
+  kissing: 0.25,
+  'little-touch': 0.12,
 };
 
 /**
@@ -75,9 +111,12 @@ export function memberMaker(seed) {
       aceIdentities: aceIdentities.length > 0 ? aceIdentities : ['asexual'],
       romanticIdentities: some(ROMANTIC),
       sexAttitudes: some(ATTITUDES),
+      genders: pick(GENDERS),
+      openTo: some(OPEN_TO),
+      touch: some(TOUCH),
       incognito: random() < 0.05,
       ...near(pick(tickets)),
-      lastActiveAt: new Date(Date.now() - 90 * DAY_MS * random() ** 2),
+      lastActiveAt: startOfHour(new Date(Date.now() - 90 * DAY_MS * random() ** 2)),
     };
   }
 
@@ -97,13 +136,14 @@ export const insertMembers = (db, members) =>
       select * from json_to_recordset(${JSON.stringify(members)}::text::json) as given (
         "userId" uuid, "displayName" text, bio text, "birthDate" date, intent text,
         "aceIdentities" text[], "romanticIdentities" text[], "sexAttitudes" text[],
+        genders text[], "openTo" text[], touch text[],
         incognito boolean, lat float8, lng float8, "lastActiveAt" timestamptz
       )
     ), accounts as (
-      insert into users select "userId", "userId" || '@sample.invalid', now() from given
+      insert into users (id, email, created_at) select "userId", "userId" || '@sample.invalid', now() from given
     )
     insert into profiles (
       user_id, display_name, bio, birth_date, intent, ace_identities, romantic_identities,
-      sex_attitudes, incognito, lat, lng, last_active_at, location_updated_at
+      sex_attitudes, genders, open_to, touch, incognito, lat, lng, last_active_at, location_updated_at
     )
     select *, now() from given`.execute(db);

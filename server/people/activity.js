@@ -1,5 +1,6 @@
 // Discover is ordered by activity, and a second account could time any single change to that order.
 // So activity waits in a table of its own, and takes effect for everyone when the hour turns.
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 
 /** @import { RawBuilder } from 'kysely' */
@@ -7,6 +8,7 @@ import { sql } from 'kysely';
 
 const HOUR_MS = 60 * 60_000;
 const BATCH = 2000;
+const LONGEST_WAIT_MS = 1000;
 
 /** @param {Date} now */
 export const startOfHour = (now) => new Date(now.getTime() - (now.getTime() % HOUR_MS));
@@ -50,4 +52,25 @@ export async function publishActivity({ db, clock }) {
       select count(*)::int as taken from due`.execute(db);
     ({ taken } = /** @type {{taken: number}} */ (rows[0]));
   }
+}
+
+/**
+ * Makes a function to await before reading Discover. Its first call in each hour publishes the
+ * activity. Where that takes long, readers go on without it.
+ * @param {Services} services
+ */
+export function followTheHour(services) {
+  let hour = 0;
+  /** @type {Promise<unknown> | undefined} */
+  let published;
+  return function catchUp() {
+    const current = startOfHour(services.clock()).getTime();
+    if (current === hour) return published;
+    hour = current;
+    const publishing = publishActivity(services).catch((err) => {
+      hour = 0;
+      services.log.error({ err }, 'activity');
+    });
+    return (published = Promise.race([publishing, sleep(LONGEST_WAIT_MS, null, { ref: false })]));
+  };
 }

@@ -1,3 +1,4 @@
+import { activeMatchesOf } from '../../people/matches.js';
 import { chatRoutes } from './routes.js';
 import { chatSocket } from './socket.js';
 
@@ -5,4 +6,19 @@ import { chatSocket } from './socket.js';
 export const feature = {
   // The socket checks sign-in for itself.
   routes: { member: chatRoutes, public: chatSocket },
+  exported: {
+    matches: ({ db }, userId) =>
+      activeMatchesOf(db, userId)
+        .select(['id', 'otherId', 'createdAt'])
+        .orderBy('createdAt')
+        .execute(),
+    messages: ({ db }, userId) =>
+      db
+        .selectFrom('messages')
+        .selectAll()
+        .where('matchId', 'in', activeMatchesOf(db, userId).select('id'))
+        .orderBy('matchId')
+        .orderBy('seq')
+        .execute(),
+  },
 };

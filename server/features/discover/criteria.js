@@ -1,3 +1,4 @@
+// What a searcher asks of a profile, as SQL over its columns.
 import { sql } from 'kysely';
 import { latestBirthDate } from '../../../src/utils/rules/age.js';
 import { EARTH_RADIUS_KM, boundingBoxes, radians } from '../../../src/utils/rules/distance.js';
@@ -5,51 +6,77 @@ import { GROUP_NAMES, admittedCodes } from '../../../src/utils/rules/identities.
 import { admittedIntents } from '../../../src/utils/rules/intent.js';
 import { LIMITS } from '../../../src/utils/rules/limits.js';
 
+/** @import { RawBuilder } from 'kysely' */
 /** @import { Position } from '../../../src/utils/rules/distance.js' */
-/** @import { Filters } from '../../../src/utils/rules/schemas/filters.js' */
 /** @import { Intent } from '../../../src/utils/rules/intent.js' */
+/** @import { Filters } from '../../../src/utils/rules/schemas/filters.js' */
+
+/** @typedef {Position & {userId: string, intent: Intent, filters: Filters, now: Date}} Searcher */
+/** @typedef {{beyondKm: number | null, withinKm: number | null}} Area Null leaves that side open. */
+/** @typedef {(value: unknown, type: string) => RawBuilder<unknown>} Bind How a value enters a query. */
+
+/** @type {Bind} The planner sees the value, and can choose indexes by it. */
+export const shown = (value, type) => sql`${value}::${sql.raw(type)}`;
+
+/** @type {Bind} The planner does not see the value, so it plans the query once for all searchers. */
+export const hidden = (value, type) => sql`(select ${shown(value, type)})`;
 
 /**
+ * A rough test of distance, which the place index can answer.
  * @param {Position} centre
  * @param {number} km
+ * @param {Bind} bind
  */
-function within({ lat, lng }, km) {
-  // The boxes are for the index. The haversine then decides.
-  const boxes = boundingBoxes({ lat, lng }, km).map(
+export function isRoughlyWithin(centre, km, bind) {
+  const boxes = boundingBoxes(centre, km).map(
     ({ west, south, east, north }) =>
-      sql`point(lng, lat) <@ box(point(${west}, ${south}), point(${east}, ${north}))`,
+      sql`point(lng, lat) <@ ${bind(`(${west},${south}),(${east},${north})`, 'box')}`,
   );
-  return sql`(${sql.join(boxes, sql` or `)})
-    and sin(radians(lat - ${lat}) / 2) ^ 2
-      + ${Math.cos(radians(lat))} * cos(radians(lat)) * sin(radians(lng - ${lng}) / 2) ^ 2
-      <= ${Math.sin(km / EARTH_RADIUS_KM / 2) ** 2}`;
+  return sql`(${sql.join(boxes, sql` or `)})`;
 }
 
 /**
- * What a searcher asks of a profile, as SQL over its columns.
- * @param {Position & {intent: Intent}} searcher
- * @param {Filters} filters
- * @param {Date} now
+ * The exact test, by the haversine.
+ * @param {Position} centre
+ * @param {number} km
+ * @param {Bind} bind
  */
-export function criteria(searcher, filters, now) {
-  const { ageMin, ageMax, maxDistanceKm } = filters;
+function isWithin({ lat, lng }, km, bind) {
+  const [myLat, myLng, cosine, limit] = [
+    lat,
+    lng,
+    Math.cos(radians(lat)),
+    Math.sin(km / EARTH_RADIUS_KM / 2) ** 2,
+  ].map((value) => bind(value, 'float8'));
+  return sql`sin(radians(lat - ${myLat}) / 2) ^ 2
+    + ${cosine} * cos(radians(lat)) * sin(radians(lng - ${myLng}) / 2) ^ 2 <= ${limit}`;
+}
 
-  // Their intent fits mine, and my filter.
-  const tests = [sql`intent = any(${admittedIntents(searcher.intent, filters.intents)})`];
+/**
+ * @param {Searcher} searcher
+ * @param {Area} area
+ * @param {Bind} bind
+ */
+export function criteria(searcher, { beyondKm, withinKm }, bind) {
+  const { filters, now } = searcher;
+  const { ageMin, ageMax } = filters;
+  const tooOld = ageMax < LIMITS.ageFilter.max ? latestBirthDate(ageMax + 1, now) : '-infinity';
 
-  // They share an entry with each list that I filled in.
-  for (const group of GROUP_NAMES) {
-    if (filters[group].length > 0)
-      tests.push(sql`${sql.ref(group)} && ${admittedCodes(group, filters[group])}`);
-  }
-
-  // Their age is in my range, whose top means "and over".
-  tests.push(sql`birth_date <= ${latestBirthDate(ageMin, now)}`);
-  if (ageMax < LIMITS.ageFilter.max)
-    tests.push(sql`birth_date > ${latestBirthDate(ageMax + 1, now)}`);
-
-  // They are near enough.
-  if (maxDistanceKm !== null) tests.push(within(searcher, maxDistanceKm));
-
-  return sql.join(tests, sql` and `);
+  const tests = [
+    // They are roughly near enough. It comes first as it rules out the most, for the least work.
+    withinKm && isRoughlyWithin(searcher, withinKm, bind),
+    // They share an entry with each list that I filled in.
+    ...GROUP_NAMES.map((name) => {
+      const codes = admittedCodes(name, filters[name]);
+      return sql`(${bind(codes.length === 0, 'boolean')} or ${sql.ref(name)} && ${bind(codes, 'text[]')})`;
+    }),
+    // Their age is in my range, whose top means "and over".
+    sql`birth_date <= ${bind(latestBirthDate(ageMin, now), 'date')} and birth_date > ${bind(tooOld, 'date')}`,
+    // Their intent fits mine, and my filter.
+    sql`intent = any(${bind(admittedIntents(searcher.intent, filters.intents), 'text[]')}::text[])`,
+    // They are in the area.
+    withinKm && isWithin(searcher, withinKm, bind),
+    beyondKm && sql`not ${isWithin(searcher, beyondKm, bind)}`,
+  ];
+  return sql.join(tests.filter(Boolean), sql` and `);
 }

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { assertRefused } from '../../testing/client.js';
-import { MINUTE, startTestServer } from '../../testing/testServer.js';
+import { HOUR, MINUTE, startTestServer } from '../../testing/testServer.js';
 
-const server = await startTestServer();
+const server = await startTestServer({ accessTokenSeconds: 86_400 });
+// To the start of an hour, so that only a test turns it.
+server.advanceClock(HOUR - (Date.now() % HOUR));
 after(server.close);
 
 const DEFAULTS = {
@@ -14,6 +16,11 @@ const DEFAULTS = {
   ageMin: 18,
   ageMax: 99,
   maxDistanceKm: null,
+  genders: [],
+  openTo: [],
+  touch: [],
+  twoWay: false,
+  order: 'recent',
 };
 
 test('filters start open, are saved, and refuse bad input without changing', async () => {
@@ -45,13 +52,49 @@ test('filters start open, are saved, and refuse bad input without changing', asy
   assert.deepEqual(await member.get('/filters'), chosen);
 });
 
-test('using the app moves a member to the top', async () => {
-  const [viewer, first] = await server.joinMany(2);
-  const second = await server.join();
-  assert.equal((await viewer.ids('/discover'))[0], second.id);
-  server.advanceClock(2 * MINUTE);
+test('a client that knows only the older filters loses none of the newer ones', async () => {
+  const member = await server.join();
+  const newer = {
+    genders: ['woman'],
+    openTo: ['queerplatonic'],
+    touch: ['hugs'],
+    twoWay: true,
+    order: 'near',
+  };
+  await member.ok('PUT', '/filters', { ...newer, sexAttitudes: ['averse'] });
+  const expected = { ...DEFAULTS, ...newer, ageMin: 30 };
+  assert.deepEqual(await member.ok('PUT', '/filters', { ageMin: 30 }), expected);
+  assert.deepEqual(await member.get('/filters'), expected);
+});
+
+test('activity moves nobody until the hour turns, and then ties go to whoever joined later', async () => {
+  const viewer = await server.join();
+  const [first, second, third] = [await server.join(), await server.join(), await server.join()];
+  const top = async () => (await viewer.ids('/discover')).slice(0, 3);
+  const ids = (...members) => members.map(({ id }) => id);
+  assert.deepEqual(await top(), ids(third, second, first));
+
+  server.advanceClock(2 * HOUR);
+  await second.edit({ bio: 'Back again' });
+  server.advanceClock(30 * MINUTE);
   await first.get('/me');
-  assert.equal((await viewer.ids('/discover'))[0], first.id);
+  assert.deepEqual(await top(), ids(third, second, first));
+
+  server.advanceClock(30 * MINUTE);
+  // Being active in the new hour does not hide the last one's activity, or add to it.
+  await Promise.all([first.get('/me'), third.get('/me')]);
+  assert.deepEqual(await top(), ids(second, first, third));
+
+  const newcomer = await server.join();
+  assert.deepEqual(await top(), ids(newcomer, second, first));
+});
+
+test('a member may read 300 pages a day', async () => {
+  const member = await server.join();
+  await member.ok('PUT', '/filters', { ageMin: 99 });
+  for (let page = 0; page < 300; page++) await member.get('/discover');
+  const { status, body } = await member.request('GET', '/discover');
+  assert.deepEqual([status, body.error], [429, 'rate_limited']);
 });
 
 test('a cursor reveals nothing, and works only for its viewer and list', async () => {

@@ -1,12 +1,14 @@
 import { filterChanges, filters } from '../../../src/utils/rules/schemas/filters.js';
 import * as replies from '../../../src/utils/rules/schemas/replies.js';
 import { pageQuery } from '../../http/schemas.js';
-import { readProfilePage } from '../../people/publicProfile.js';
+import { followTheHour } from '../../people/activity.js';
+import { readDiscoverPage } from './page.js';
 import { readFilters, saveFilters } from './savedFilters.js';
-import { searchMembers } from './search.js';
 
 /** @type {import('../../http/types.js').Routes} */
 export function discoverRoutes(app, services) {
+  const catchUpWithActivity = followTheHour(services);
+
   app.get(
     '/filters',
     { schema: { summary: 'My filters', response: { 200: filters } } },
@@ -23,14 +25,15 @@ export function discoverRoutes(app, services) {
     '/discover',
     {
       schema: {
-        summary: 'Members who fit my filters, most recently active first',
+        summary: 'Members who fit my filters, in the order that they name',
         querystring: pageQuery,
-        response: { 200: replies.profilePage },
+        response: { 200: replies.discoverPage },
       },
     },
-    ({ member: { userId }, query: { cursor } }) =>
-      readProfilePage(services, { list: 'discover', viewerId: userId, cursor }, (after, limit) =>
-        searchMembers(services, userId, { after, limit }),
-      ),
+    async ({ member, query }) => {
+      await services.limits.discoverPages.spend(member.userId);
+      await catchUpWithActivity();
+      return readDiscoverPage(services, member.userId, query.cursor);
+    },
   );
 }

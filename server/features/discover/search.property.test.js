@@ -4,15 +4,13 @@ import * as fc from 'fast-check';
 import { sql } from 'kysely';
 import { distanceKm } from '../../../src/utils/rules/distance.js';
 import { snapToGrid } from '../../../src/utils/rules/grid.js';
-import {
-  ACE_IDENTITIES,
-  INTENTS,
-  ROMANTIC_IDENTITIES,
-  SEX_ATTITUDES,
-} from '../../../src/utils/rules/vocabulary.js';
+import { GROUP_NAMES, byGroup } from '../../../src/utils/rules/identities.js';
+import { INTENTS } from '../../../src/utils/rules/intent.js';
+import { startOfHour } from '../../people/activity.js';
 import { Client } from '../../testing/client.js';
-import { startTestServer } from '../../testing/testServer.js';
+import { HOUR, startTestServer } from '../../testing/testServer.js';
 import { startSession } from '../auth/sessions.js';
+import { readSearcher } from './page.js';
 import { searchMembers } from './search.js';
 
 let now = new Date();
@@ -20,7 +18,7 @@ const server = await startTestServer({ clock: () => now });
 after(server.close);
 const { db } = server.services;
 
-const MEMBERS = 90;
+const MEMBERS = 120;
 const VIEWERS = 4;
 const pick = (values) => fc.constantFrom(...values);
 const often = (common, rare) =>
@@ -37,11 +35,38 @@ const PLACES = [
 ];
 const spread = often(fc.integer({ min: -40, max: 40 }), fc.integer({ min: -900, max: 900 }));
 
+const filters = fc
+  .record({
+    intents: often(fc.constant([]), some(INTENTS)),
+    ...byGroup(({ terms }) =>
+      fc.oneof(
+        { arbitrary: fc.constant([]), weight: 12 },
+        { arbitrary: some(Object.keys(terms), 1), weight: 1 },
+        { arbitrary: fc.constant(Object.keys(terms).slice(0, 1)), weight: 1 },
+      ),
+    ),
+    order: pick(['recent', 'near']),
+    ages: fc.oneof(
+      fc.constant([18, 99]),
+      fc.array(pick([18, 23, 24, 27, 28, 30, 31, 32, 98, 99]), { minLength: 2, maxLength: 2 }),
+    ),
+    maxDistanceKm: fc.oneof(
+      fc.constant(null),
+      fc.integer({ min: 5, max: 60 }),
+      fc.integer({ min: 5, max: 500 }),
+    ),
+  })
+  .map(({ ages, ...chosen }) => ({
+    ...chosen,
+    ageMin: Math.min(...ages),
+    ageMax: Math.max(...ages),
+  }));
+
 const member = fc.record({
   intent: pick(INTENTS),
-  aceIdentities: some(ACE_IDENTITIES, 1),
-  romanticIdentities: some(ROMANTIC_IDENTITIES),
-  sexAttitudes: some(SEX_ATTITUDES),
+  ...byGroup(({ terms, isRequired }) => some(Object.keys(terms), Number(Boolean(isRequired)))),
+  hasPhoto: fc.nat(19).map(Boolean),
+  twoWayFilters: often(fc.constant(null), filters),
   incognito: often(fc.constant(false), fc.constant(true)),
   birthDate: pick([
     '1996-02-29',
@@ -55,24 +80,8 @@ const member = fc.record({
     '1985-12-31',
   ]),
   // Few values, so that ties fall on page edges.
-  minutesIdle: fc.nat(30),
+  hoursIdle: fc.nat(12),
   offset: fc.tuple(spread, spread),
-});
-
-const filters = fc.record({
-  intents: often(fc.constant([]), some(INTENTS)),
-  aceIdentities: often(fc.constant([]), some(ACE_IDENTITIES)),
-  romanticIdentities: often(fc.constant([]), some(ROMANTIC_IDENTITIES)),
-  sexAttitudes: often(fc.constant([]), some(SEX_ATTITUDES)),
-  ages: fc.oneof(
-    fc.constant([18, 99]),
-    fc.array(pick([18, 23, 24, 27, 28, 30, 31, 32, 98, 99]), { minLength: 2, maxLength: 2 }),
-  ),
-  maxDistanceKm: fc.oneof(
-    fc.constant(null),
-    fc.integer({ min: 5, max: 60 }),
-    fc.integer({ min: 5, max: 500 }),
-  ),
 });
 
 const world = fc.record({
@@ -99,44 +108,58 @@ const world = fc.record({
 });
 
 /** The specification's rule, stated plainly and apart from the SQL. */
-function expectedIds(me, wanted, everyone, has) {
+function expectedItems(me, wanted, everyone, has) {
   const age = ({ birthDate }) => {
     const [year, month, day] = birthDate.split('-').map(Number);
     const birthday = Date.UTC(now.getUTCFullYear(), month - 1, day);
     return now.getUTCFullYear() - year - (now.getTime() < birthday ? 1 : 0);
   };
   const either = (kind, them) => has(kind, me, them) || has(kind, them, me);
-  const overlaps = (group, them) =>
-    wanted[group].length === 0 || them[group].some((code) => wanted[group].includes(code));
+  const passes = (asked, who, group) =>
+    asked[group].length === 0 ||
+    who[group].some(
+      (code) =>
+        asked[group].includes(code) ||
+        (/^(hetero|homo|bi|pan)romantic$/.test(code) && asked[group].includes('romantic')),
+    );
+  const isOfAge = ({ ageMin, ageMax }, who) =>
+    age(who) >= ageMin && (ageMax === 99 || age(who) <= ageMax);
+  const letsMeSee = ({ incognito, twoWayFilters: asked }) =>
+    !incognito &&
+    (!asked ||
+      (isOfAge(asked, me) && passes(asked, me, 'genders') && passes(asked, me, 'sexAttitudes')));
+  const ringOf = (them) =>
+    wanted.order === 'near'
+      ? ([5, 10, 25, 50, 100, 250, 500].find((km) => distanceKm(me, them) <= km) ?? null)
+      : undefined;
 
   return everyone
     .filter((them) => them !== me && !has('likes', me, them) && !has('passes', me, them))
     .filter(
       (them) => !either('blocks', them) && !either('matched', them) && !either('unmatched', them),
     )
-    .filter((them) => !them.incognito || (has('likes', them, me) && !has('passes', them, me)))
+    .filter((them) => letsMeSee(them) || (has('likes', them, me) && !has('passes', them, me)))
     .filter((them) => me.intent === 'both' || them.intent === 'both' || me.intent === them.intent)
     .filter(
       (them) =>
         wanted.intents.length === 0 ||
         wanted.intents.some((intent) => [intent, 'both'].includes(them.intent)),
     )
-    .filter((them) =>
-      ['aceIdentities', 'romanticIdentities', 'sexAttitudes'].every((group) =>
-        overlaps(group, them),
-      ),
-    )
-    .filter(
-      (them) => age(them) >= wanted.ageMin && (wanted.ageMax === 99 || age(them) <= wanted.ageMax),
-    )
+    .filter((them) => them.hasPhoto && GROUP_NAMES.every((group) => passes(wanted, them, group)))
+    .filter((them) => isOfAge(wanted, them))
     .filter((them) => wanted.maxDistanceKm === null || distanceKm(me, them) <= wanted.maxDistanceKm)
-    .sort((a, b) => b.lastActiveAt - a.lastActiveAt || (a.userId < b.userId ? 1 : -1))
-    .map(({ userId }) => userId);
+    .sort(
+      (a, b) =>
+        (ringOf(a) ?? 999) - (ringOf(b) ?? 999) ||
+        b.lastActiveAt - a.lastActiveAt ||
+        b.joinNumber - a.joinNumber,
+    )
+    .map((them) => [them.userId, ringOf(them)]);
 }
 
 async function store({ place: [lat, lng], members, ties }) {
   await sql`truncate users cascade`.execute(db);
-  const everyone = members.map(({ minutesIdle, offset: [north, east], ...fields }, index) => ({
+  const everyone = members.map(({ hoursIdle, offset: [north, east], ...fields }, index) => ({
     ...fields,
     ...snapToGrid({
       lat: Math.min(90, lat + north / 200),
@@ -145,15 +168,22 @@ async function store({ place: [lat, lng], members, ties }) {
     userId: `00000000-0000-4000-8000-${String((index * 37) % MEMBERS).padStart(12, '0')}`,
     displayName: 'Member',
     locationUpdatedAt: now,
-    lastActiveAt: new Date(now - (index < VIEWERS ? 0 : minutesIdle * 60_000)),
+    lastActiveAt: startOfHour(new Date(now - hoursIdle * HOUR)),
+    joinNumber: (index * 53) % MEMBERS,
   }));
   await db
     .insertInto('users')
     .values(everyone.map(({ userId }) => ({ id: userId, email: userId, createdAt: now })))
     .execute();
-  await db.insertInto('profiles').values(everyone).execute();
-  // The search widens its window only once it knows how many members there are.
-  await sql`analyze profiles`.execute(db);
+  const rows = {
+    profiles: everyone.map(({ hasPhoto: _photo, twoWayFilters: _filters, ...profile }) => profile),
+    photos: everyone.flatMap(({ userId, hasPhoto }) => (hasPhoto ? { userId, position: 0 } : [])),
+    filters: everyone.flatMap(({ userId, twoWayFilters }) =>
+      twoWayFilters ? { userId, ...twoWayFilters, twoWay: true } : [],
+    ),
+  };
+  for (const [table, values] of Object.entries(rows))
+    await db.insertInto(table).values(values).execute();
 
   const insert = (table, row) =>
     db
@@ -184,14 +214,15 @@ async function store({ place: [lat, lng], members, ties }) {
   return { everyone, has: (kind, from, to) => facts.has(`${kind} ${from.userId} ${to.userId}`) };
 }
 
-/** Small pages and a small window, so that all the ways of searching meet at many edges. */
-async function idsThroughSmallWindow(viewerId) {
+/** Small pages and small budgets, so that all the ways of searching meet at many edges. */
+async function idsOnSmallBudgets(viewerId) {
+  const searcher = await readSearcher(server.services, viewerId);
   const rows = [];
   for (;;) {
-    const page = await searchMembers(server.services, viewerId, {
+    const page = await searchMembers(db, searcher, {
       after: rows.at(-1),
       limit: 7,
-      window: 12,
+      budgets: { nearby: 25, recent: 12, wider: 40 },
     });
     rows.push(...page);
     if (page.length < 7) return rows.map(({ id }) => id);
@@ -204,19 +235,26 @@ test('Discover pages through exactly the members that the rule describes, in ord
     fc.asyncProperty(world, async (facts) => {
       now = new Date(facts.today);
       const { everyone, has } = await store(facts);
-      for (const [index, { ages, ...chosen }] of facts.filters.entries()) {
+      for (const [index, wanted] of facts.filters.entries()) {
         const me = everyone[index];
-        const wanted = { ...chosen, ageMin: Math.min(...ages), ageMax: Math.max(...ages) };
         const client = new Client(server, await startSession(server.services, me.userId));
         await client.ok('PUT', '/filters', wanted);
+        me.twoWayFilters &&= wanted;
 
-        const expected = expectedIds(me, wanted, everyone, has);
-        assert.deepEqual(await client.ids('/discover'), expected);
-        assert.deepEqual(await idsThroughSmallWindow(me.userId), expected);
+        const expected = expectedItems(me, wanted, everyone, has);
+        const items = await client.all('/discover');
+        assert.deepEqual(
+          items.map(({ id, withinKm }) => [id, withinKm]),
+          expected,
+        );
+        assert.deepEqual(
+          await idsOnSmallBudgets(me.userId),
+          expected.map(([id]) => id),
+        );
         lengths.push(expected.length);
       }
     }),
-    { seed: 20270105, numRuns: 40, endOnFailure: true },
+    { seed: 20270105, numRuns: 30, endOnFailure: true },
   );
   assert.ok(lengths.filter((length) => length > 20).length > 20, 'Many searches must span pages.');
 });

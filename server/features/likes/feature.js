@@ -1,4 +1,14 @@
+import { readWholeList } from './lists.js';
 import { likeRoutes } from './routes.js';
 
 /** @type {import('../features.js').Feature} */
-export const feature = { routes: { member: likeRoutes } };
+export const feature = {
+  routes: { member: likeRoutes },
+  exported: {
+    likes: async (services, userId) => ({
+      sent: await readWholeList(services, userId, 'sent'),
+      received: await readWholeList(services, userId, 'received'),
+    }),
+    passes: (services, userId) => readWholeList(services, userId, 'passed'),
+  },
+};

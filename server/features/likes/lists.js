@@ -38,7 +38,7 @@ const LISTS = {
  * A list's members, newest first.
  * @param {Pick<Services, 'db' | 'clock'>} services
  * @param {string} viewerId
- * @param {{list: ListName, after?: Place, limit: number, only?: string}} page
+ * @param {{list: ListName, after?: Place, limit: number | null, only?: string}} page
  * @returns {Promise<Place[]>}
  */
 export async function listMembers({ db, clock }, viewerId, { list, after, limit, only }) {
@@ -59,6 +59,14 @@ export async function listMembers({ db, clock }, viewerId, { list, after, limit,
     order by ${order} limit ${limit}`.execute(db);
   return /** @type {Place[]} */ (found.rows);
 }
+
+/**
+ * @param {Services} services
+ * @param {string} userId
+ * @param {ListName} list
+ */
+export const readWholeList = (services, userId, list) =>
+  listMembers(services, userId, { list, limit: null });
 
 /**
  * How many likes wait for this member's answer.

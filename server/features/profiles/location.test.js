@@ -57,7 +57,7 @@ test('a typed city is accepted only if exactly one fits', async () => {
   assert.match((await member.get('/me')).profile.location.city, /^Springfield, Illinois/);
 });
 
-test('two positions in one grid cell cannot be told apart at any filter radius', async () => {
+test('two positions in one grid cell cannot be told apart at any filter radius, or in either order', async () => {
   const centre = snapToGrid({ lat: -33.87, lng: 151.21 });
   const corners = [-1, 1].map((side) => ({
     lat: centre.lat + side * 0.0071234,
@@ -86,6 +86,24 @@ test('two positions in one grid cell cannot be told apart at any filter radius',
     }
     assert.equal(outcomes.size, 2, 'The radii must span the distance at which the pair appears.');
   }
+
+  // Nearest first goes by ring and then by joining, from whichever side it is asked.
+  const orders = [];
+  for (const side of [-1, 1]) {
+    const prober = await server.join({
+      location: { lat: centre.lat + side * 0.05, lng: centre.lng + side * 0.05 },
+    });
+    await prober.ok('PUT', '/filters', { order: 'near' });
+    const found = (await prober.all('/discover')).filter(({ id }) =>
+      pair.some((one) => one.id === id),
+    );
+    orders.push(found.map(({ id, withinKm }) => [id, withinKm]));
+  }
+  assert.deepEqual(orders[0], orders[1]);
+  assert.deepEqual(
+    orders[0].map(([, withinKm]) => withinKm),
+    [10, 10],
+  );
 
   // Equal stored positions settle every other radius and vantage point.
   const stored = await server.query(

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { latestBirthDate } from '../../../src/utils/rules/age.js';
+import { PROMPTS } from '../../../src/utils/rules/prompts.js';
 import { PROFILE, assertRefused } from '../../testing/client.js';
 import { startTestServer } from '../../testing/testServer.js';
 
@@ -133,4 +135,51 @@ test('the preview is what others get, without a distance', async () => {
     distanceBand: null,
     relation: 'self',
   });
+});
+
+test('creating a profile that exists changes nothing, and returns it', async () => {
+  const member = await server.join({ incognito: true, bio: 'From the other device' });
+  const saved = await member.get('/me');
+  const stale = {
+    ...PROFILE,
+    displayName: 'Old draft',
+    incognito: false,
+    photoIds: [randomUUID()],
+  };
+  assert.deepEqual(await member.ok('POST', '/profile', stale), saved);
+  assert.deepEqual(await member.get('/me'), saved);
+});
+
+test('a client that knows only the older fields loses none of the newer ones', async () => {
+  const newer = {
+    genders: ['woman', 'nonbinary'],
+    genderOther: 'Demigirl',
+    pronouns: 'she/they',
+    romanticOther: 'Quoiromantic',
+    openTo: ['queerplatonic'],
+    touch: ['hugs'],
+    prompts: [{ code: Object.keys(PROMPTS)[0], answer: `It's "fine" {really}` }],
+  };
+  const member = await server.join(newer);
+  const gallery = [(await member.upload()).body];
+  await member.edit({ galleryIds: [gallery[0].id] });
+
+  const { profile } = await member.edit({ ...PROFILE, photoIds: [member.photo.id] });
+  assert.deepEqual(profile, { ...profile, ...newer, gallery });
+  const seen = await (await server.join()).get(`/profiles/${member.id}`);
+  assert.deepEqual(seen, { ...seen, ...newer, gallery });
+});
+
+test('a photo is in one grid, and moves between them in one request', async () => {
+  const member = await server.join();
+  const [first, second] = [member.photo, (await member.upload()).body];
+  await member.edit({ galleryIds: [second.id] });
+  for (const change of [
+    { galleryIds: [first.id] },
+    { photoIds: [second.id], galleryIds: [second.id] },
+  ])
+    assertRefused(await member.request('PATCH', '/profile', change), 'galleryIds', /once/);
+
+  const { profile } = await member.edit({ photoIds: [second.id], galleryIds: [first.id] });
+  assert.deepEqual([profile.photos, profile.gallery], [[second], [first]]);
 });

@@ -22,7 +22,7 @@ const wordsOf = (text) =>
  */
 function findFits(query) {
   const [first = [], ...parts] = query
-    .split(/[,，、،(]/)
+    .split(/[,，、،]/)
     .map(wordsOf)
     .filter((words) => words.length > 0);
 
@@ -42,7 +42,7 @@ function findFits(query) {
  * @param {ReturnType<typeof findFits>[number]} fit
  */
 const weight = ({ city, isWhole, isAlias, isGuess }) =>
-  ((city.population + 500) * (isWhole ? 1000 : 1)) / (isAlias ? 10 : 1) / (isGuess ? 100 : 1);
+  ((city.population + 500) * (isWhole ? 1000 : 1)) / (isAlias ? 4 : 1) / (isGuess ? 100 : 1);
 
 /**
  * The fits that leave the fewest words unexplained, so an unknown word never discards a good name.

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { brotliDecompressSync } from 'node:zlib';
 
 const NEWLINE = 10;
+const LARGEST_BYTES = 24 * 2 ** 20;
 
 /**
  * A compressed text file, read by line number. It is held as bytes, outside the heap: a million
@@ -9,8 +10,9 @@ const NEWLINE = 10;
  * @param {URL} file
  */
 export function openLineFile(file) {
-  const bytes = brotliDecompressSync(readFileSync(file));
-  const starts = Uint32Array.from(lineStarts(bytes));
+  // In one chunk, as joining many would take twice the memory.
+  const bytes = brotliDecompressSync(readFileSync(file), { chunkSize: LARGEST_BYTES });
+  const starts = lineStarts(bytes);
   const count = starts.length - 1;
 
   /** @param {number} number */
@@ -52,7 +54,11 @@ export function openLineFile(file) {
 }
 
 /** @param {Buffer} bytes */
-function* lineStarts(bytes) {
-  yield 0;
-  for (let at = 0; at < bytes.length; at++) if (bytes[at] === NEWLINE) yield at + 1;
+function lineStarts(bytes) {
+  let count = 0;
+  for (let at = 0; at < bytes.length; at++) if (bytes[at] === NEWLINE) count++;
+  const starts = new Uint32Array(count + 1);
+  for (let at = 0, line = 1; at < bytes.length; at++)
+    if (bytes[at] === NEWLINE) starts[line++] = at + 1;
+  return starts;
 }
