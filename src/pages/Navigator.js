@@ -36,7 +36,7 @@ export function Navigator() {
   const linking = useMemo(() => linkingFrom(home), [home]);
 
   return (
-    <LaterPages awaitsCard={home === 'Tabs'}>
+    <LaterPages>
       <NavigationContainer theme={theme} linking={linking} documentTitle={documentTitle(count)}>
         <Stack.Navigator {...keepPlace} screenOptions={useStackOptions()}>
           {/* No screen outlasts a change of member or of home. */}

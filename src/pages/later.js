@@ -1,22 +1,16 @@
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
-import { firstPhotoShown } from '../components/member/Photo';
 import { Header } from '../components/navigation/Header';
 import { useOnline } from '../components/ui/contexts';
 import { Screen } from '../components/ui/Screen';
 import { Pending } from '../components/ui/StateView';
+import { firstScreenShown, noteFirstScreen } from '../utils/device/firstScreen';
 
 /** @typedef {typeof import('./laterPages')} Pages */
 
-// Discover may have no photo to show.
-const LONGEST_WAIT_MS = 3_000;
-const AFTER_PHOTO_MS = 300;
 const FAILURE = /** @type {const} */ ({
   status: 'offline',
   message: 'This part of the app has not downloaded yet. Check your connection.',
 });
-
-/** @param {number} ms */
-const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 const LaterContext = createContext(
   /** @type {{pages?: Pages, hasFailed?: boolean, load: () => void}} */ ({ load() {} }),
@@ -26,10 +20,11 @@ const LaterContext = createContext(
 export const useLaterPages = () => useContext(LaterContext).pages;
 
 /**
- * Fetches the later pages once the first card has had the connection to itself.
- * @param {{awaitsCard: boolean, children: import('react').ReactNode}} props
+ * Fetches the later pages once the first card has had the connection to itself, and again
+ * when a lost connection returns.
+ * @param {{children: import('react').ReactNode}} props
  */
-export function LaterPages({ awaitsCard, children }) {
+export function LaterPages({ children }) {
   const isOnline = useOnline();
   const [state, setState] = useState(/** @type {{pages?: Pages, hasFailed?: boolean}} */ ({}));
   const load = useCallback(() => {
@@ -42,11 +37,8 @@ export function LaterPages({ awaitsCard, children }) {
 
   const isLoaded = Boolean(state.pages);
   useEffect(() => {
-    if (isLoaded) return undefined;
-    const timer = setTimeout(load, awaitsCard ? LONGEST_WAIT_MS : 0);
-    firstPhotoShown.then(() => pause(AFTER_PHOTO_MS)).then(load);
-    return () => clearTimeout(timer);
-  }, [awaitsCard, isLoaded, isOnline, load]);
+    if (!isLoaded) firstScreenShown.then(load);
+  }, [isLoaded, isOnline, load]);
 
   return (
     <LaterContext value={useMemo(() => ({ ...state, load }), [state, load])}>
@@ -59,6 +51,7 @@ export function LaterPages({ awaitsCard, children }) {
 function Arriving({ navigation }) {
   const { hasFailed, load } = useContext(LaterContext);
   useEffect(load, [load]);
+  useEffect(noteFirstScreen, []);
   const { type, index } = navigation.getState();
   const isPushed = type === 'stack' && index > 0;
   return (

@@ -1,15 +1,12 @@
 import { Image } from 'expo-image';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { noteFirstScreen } from '../../utils/device/firstScreen';
 import { usePhotoSource } from '../../utils/device/photoCache';
 import { themedStyles } from '../../utils/theme/useTheme';
 import { PhotoTokenContext, useOnline } from '../ui/contexts';
 import { Icon } from '../ui/Icon';
 import { ImageOff, UserRound } from '../ui/icons';
-
-let noteShown = () => {};
-/** @type {Promise<void>} Until then, downloads that can wait should. */
-export const firstPhotoShown = new Promise((resolve) => (noteShown = resolve));
 
 /**
  * The props that show a member's first photo, small.
@@ -51,7 +48,7 @@ export function Photo({ path, placeholder, label = '', isWhole, isOverAnother, s
           accessibilityLabel={label}
           onLoad={() => {
             onLoad?.();
-            noteShown();
+            noteFirstScreen();
           }}
           onError={onError}
           style={StyleSheet.absoluteFill}

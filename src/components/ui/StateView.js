@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
+import { noteFirstScreen } from '../../utils/device/firstScreen';
 import { radius, space } from '../../utils/theme/tokens';
 import { themedStyles } from '../../utils/theme/useTheme';
 import { Button } from './Button';
@@ -17,6 +19,7 @@ import { Text } from './Text';
  */
 export function StateView({ icon, title, body, action, otherAction }) {
   const styles = useStyles();
+  useEffect(noteFirstScreen, []);
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.centre}>
       <View style={styles.emblem}>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { Heading } from '../../components/ui/Heading';
@@ -7,6 +8,7 @@ import { EyeOff, MapPin } from '../../components/ui/icons';
 import { Mark } from '../../components/ui/Mark';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
+import { noteFirstScreen } from '../../utils/device/firstScreen';
 import { PAGE_WIDTH, radius, space } from '../../utils/theme/tokens';
 import { useIsWide } from '../../utils/theme/useIsWide';
 import { Hillside } from './Hillside';
@@ -26,6 +28,7 @@ export function Greeting({ children }) {
   const navigation = useNavigation();
   /** @param {'rules' | 'privacy'} topic */
   const read = (topic) => () => navigation.navigate('Reading', { topic });
+  useEffect(noteFirstScreen, []);
 
   return (
     <Screen scrolls maxWidth={isWide ? PAGE_WIDTH : undefined}>
