@@ -1,11 +1,12 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join, relative } from 'node:path';
+import { join, relative, sep } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { ROOT, announce, filesUnder, runTool } from './run.js';
 
 const OUTPUT = join(ROOT, 'dist', 'web');
 const STAMP = join(ROOT, 'dist', 'web.stamp');
+const STORED_OFFLINE = /^\/(_expo\/|assets\/|icons\/192|favicon)/;
 const INPUT_FOLDERS = ['src', 'public', 'assets'];
 const INPUT_FILES = [
   'index.js',
@@ -16,16 +17,30 @@ const INPUT_FILES = [
   'scripts/lib/webBuild.js',
 ];
 
-function fingerprint() {
-  const files = [
-    ...INPUT_FOLDERS.flatMap((folder) => filesUnder(join(ROOT, folder))),
-    ...INPUT_FILES.map((file) => join(ROOT, file)),
-  ];
+/** @param {string[]} files */
+function digest(files) {
   const hash = createHash('sha256');
-  for (const file of files.filter((path) => !path.endsWith('.test.js'))) {
-    hash.update(relative(ROOT, file)).update(readFileSync(file));
-  }
+  for (const file of files) hash.update(relative(ROOT, file)).update(readFileSync(file));
   return hash.digest('hex');
+}
+
+const fingerprint = () =>
+  digest(
+    [
+      ...INPUT_FOLDERS.flatMap((folder) => filesUnder(join(ROOT, folder))),
+      ...INPUT_FILES.map((file) => join(ROOT, file)),
+    ].filter((path) => !path.endsWith('.test.js')),
+  );
+
+/** Tells the service worker which files to store. Any change to them so makes it a new worker. */
+function completeWorker() {
+  const worker = join(OUTPUT, 'service-worker.js');
+  const built = filesUnder(OUTPUT);
+  const files = built
+    .map((file) => `/${relative(OUTPUT, file).replaceAll(sep, '/')}`)
+    .filter((path) => STORED_OFFLINE.test(path));
+  const build = JSON.stringify({ version: digest(built), files });
+  writeFileSync(worker, `const BUILD = ${build};\n${readFileSync(worker, 'utf8')}`);
 }
 
 /** Builds the web app, with compressed copies beside it, unless its sources have not changed. */
@@ -38,6 +53,7 @@ export function ensureWebBuild() {
   runTool('expo/bin/cli', ['export', '--platform', 'web', '--output-dir', OUTPUT], {
     stdio: 'pipe',
   });
+  completeWorker();
   for (const file of filesUnder(OUTPUT).filter((path) => /\.(js|css|html)$/.test(path))) {
     const content = readFileSync(file);
     writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));

@@ -2,6 +2,14 @@ import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
 
 const WEB_BUILD = fileURLToPath(new URL('../../dist/web', import.meta.url));
+const FILES = [
+  '/_expo/*',
+  '/assets/*',
+  '/icons/*',
+  '/favicon.ico',
+  '/manifest.webmanifest',
+  '/service-worker.js',
+];
 const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
 
 /** @type {import('./types.js').Routes} */
@@ -24,7 +32,7 @@ export async function webApp(app) {
   for (const url of ['/', '/app', '/app/*']) {
     app.get(url, options, (_request, reply) => reply.sendFile('index.html'));
   }
-  for (const url of ['/_expo/*', '/assets/*', '/favicon.ico']) {
+  for (const url of FILES) {
     app.get(url, options, (request, reply) => reply.sendFile(request.url.split('?')[0]));
   }
 }

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { aboutMe } from '../scenes.js';
 
-export const OPEN_ROUTES = ['GET /unsubscribe/:token', 'POST /unsubscribe/:token'];
+export const OPEN_ROUTES = [
+  'GET /unsubscribe/:token',
+  'POST /unsubscribe/:token',
+  'GET /icons/*',
+  'GET /manifest.webmanifest',
+  'GET /service-worker.js',
+];
 
 export const SURFACES = {
   'POST /devices': aboutMe(204, 'POST', '/devices', { token: randomUUID() }),

@@ -1,9 +1,75 @@
 import { Header } from '../../components/navigation/Header';
+import { useOnline } from '../../components/ui/contexts';
+import { FieldGroup } from '../../components/ui/FieldGroup';
+import { Heart, Mail, MessageCircle, UsersRound } from '../../components/ui/icons';
+import { RowGroup } from '../../components/ui/RowGroup';
 import { Screen } from '../../components/ui/Screen';
+import { Pending } from '../../components/ui/StateView';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import { useAboutQuery } from '../../utils/api/about';
+import {
+  changeNotificationSetting,
+  useNotificationSettingsQuery,
+} from '../../utils/api/notifications';
+import { useRecovery } from '../../utils/api/queryHooks';
+import { useAction } from '../../utils/forms/useAction';
+import { reportFailure } from '../../utils/session/http';
+import { useAppDispatch } from '../../utils/state/hooks';
+import { ThisDevice } from './ThisDevice';
+import { WHAT_IT_SHOWS } from './words';
+
+/** @import { NotificationSettings } from '../../utils/rules/schemas/notifications' */
+
+/** @param {{name: keyof NotificationSettings, settings: NotificationSettings, title: string, detail?: string, icon: import('../../components/ui/icons').Glyph}} props */
+function Setting({ name, settings, ...row }) {
+  const dispatch = useAppDispatch();
+  const isOnline = useOnline();
+  const { run, isBusy } = useAction((/** @type {boolean} */ isOn) =>
+    dispatch(changeNotificationSetting(name, isOn)).catch((error) =>
+      dispatch(reportFailure(`${row.title} was not changed.`, error)),
+    ),
+  );
+  return <SwitchRow {...row} isOn={settings[name]} disabled={!isOnline || isBusy} onChange={run} />;
+}
 
 /** @param {import('../../utils/navigation/routes').PageProps<'Notifications'>} props */
 export function Notifications({ navigation }) {
+  const aboutQuery = useAboutQuery();
+  const query = useNotificationSettingsQuery(undefined, { refetchOnMountOrArgChange: true });
+  const recovery = useRecovery(query.data ? aboutQuery : query);
+  const [about, settings] = [aboutQuery.data, query.data];
+  const header = <Header title="Notifications" onBack={() => navigation.goBack()} />;
+  if (!about || !settings) {
+    return (
+      <Screen header={header}>
+        <Pending {...recovery} />
+      </Screen>
+    );
+  }
+
   return (
-    <Screen header={<Header title="Notifications" onBack={navigation.goBack} />}>{null}</Screen>
+    <Screen scrolls header={header}>
+      <FieldGroup title="Where" hint={WHAT_IT_SHOWS}>
+        <ThisDevice about={about} />
+        {about.notificationEmails && (
+          <RowGroup>
+            <Setting
+              name="email"
+              settings={settings}
+              icon={Mail}
+              title="Email"
+              detail="At most one a day, and only about something you have not seen"
+            />
+          </RowGroup>
+        )}
+      </FieldGroup>
+      <FieldGroup title="What about" hint="These hold wherever you are notified.">
+        <RowGroup>
+          <Setting name="matches" settings={settings} icon={UsersRound} title="Matches" />
+          <Setting name="messages" settings={settings} icon={MessageCircle} title="Messages" />
+          <Setting name="likes" settings={settings} icon={Heart} title="Likes" />
+        </RowGroup>
+      </FieldGroup>
+    </Screen>
   );
 }

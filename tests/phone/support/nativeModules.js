@@ -34,6 +34,21 @@ jest.mock('react-native/Libraries/PermissionsAndroid/PermissionsAndroid', () => 
 });
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
+// React Native's own stand-in never says that a modal has gone, which iOS does and sheets wait for.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { createElement, useEffect, useRef } = require('react');
+  function Modal(props) {
+    const wasVisible = useRef(props.visible);
+    useEffect(() => {
+      const isIos = require('react-native').Platform.OS === 'ios';
+      if (isIos && wasVisible.current && !props.visible) props.onDismiss?.();
+      wasVisible.current = props.visible;
+    });
+    return props.visible ? createElement('Modal', props) : null;
+  }
+  return { __esModule: true, default: Modal };
+});
+
 // Nothing is laid out here, so lists are told their size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const sized = (height) => () => ({ x: 0, y: 0, width: 400, height });

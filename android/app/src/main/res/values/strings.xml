@@ -1,3 +1,3 @@
 <resources>
-  <string name="app_name">Asexual Dating</string>
+  <string name="app_name">Cake</string>
 </resources>

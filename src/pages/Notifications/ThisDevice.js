@@ -1,0 +1,41 @@
+import { useOnline } from '../../components/ui/contexts';
+import { Bell } from '../../components/ui/icons';
+import { Problem } from '../../components/ui/Problem';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import { Text } from '../../components/ui/Text';
+import { PUSH_HELP, isPushServed } from '../../utils/device/push';
+import { useAction } from '../../utils/forms/useAction';
+import { selectPush, turnPushOff, turnPushOn } from '../../utils/session/push';
+import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
+
+/** @param {{about: import('../../utils/rules/schemas/about').About}} props */
+export function ThisDevice({ about }) {
+  const dispatch = useAppDispatch();
+  const isOnline = useOnline();
+  const { isOn, permission } = useAppSelector(selectPush);
+  const { run, isBusy, failure } = useAction((/** @type {boolean} */ isWanted) =>
+    dispatch(isWanted ? turnPushOn() : turnPushOff()),
+  );
+  const state = isPushServed(about) ? permission : 'unavailable';
+
+  return (
+    <>
+      <RowGroup>
+        <SwitchRow
+          icon={Bell}
+          title="This device"
+          isOn={isOn && state === 'granted'}
+          disabled={!isOnline || isBusy || state === 'unavailable'}
+          onChange={run}
+        />
+      </RowGroup>
+      {(state === 'unavailable' || state === 'blocked') && (
+        <Text variant="label" color="muted" aria-live="polite">
+          {PUSH_HELP[state]}
+        </Text>
+      )}
+      <Problem message={failure?.message} />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+// The page's side of public/service-worker.js. Some private windows have no service workers.
+const workers = /** @type {ServiceWorkerContainer | undefined} */ (navigator.serviceWorker);
+
+const register = () => workers?.register('/service-worker.js');
+
+/**
+ * Resolves once the worker can take pushes, and rejects if it could not be installed.
+ * @returns {Promise<ServiceWorkerRegistration>}
+ */
+export async function startWorker() {
+  const { installing, active } = (await register()) ?? {};
+  const failed = new Promise((_resolve, reject) =>
+    installing?.addEventListener(
+      'statechange',
+      () => !active && installing.state === 'redundant' && reject(new Error('Not installed')),
+    ),
+  );
+  return Promise.race([navigator.serviceWorker.ready, failed]);
+}
+
+/** Stores the app, and keeps it current. Call it once, when the first screen has all it needs. */
+export function keepAppOffline() {
+  // A failure leaves the app as it is, and the next visit tries again.
+  const renew = () =>
+    register()
+      ?.then((registration) => registration?.update())
+      .catch(() => {});
+  renew();
+  document.addEventListener('visibilitychange', () => document.hidden || renew());
+}
+
+// A new version takes over at once if nothing has been done here yet, and otherwise on the next load.
+if (workers?.controller) {
+  workers.addEventListener('controllerchange', () => {
+    if (navigator.userActivation?.hasBeenActive === false) window.location.reload();
+  });
+}

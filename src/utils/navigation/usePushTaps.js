@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { watchPush } from '../device/push';
+import { renewPush } from '../session/push';
+import { useAppDispatch } from '../state/hooks';
+
+/** Opens what a tapped notification is about, and passes on a renewed token. */
+export function usePushTaps() {
+  const dispatch = useAppDispatch();
+  /** @type {import('./routes').Navigation} */
+  const navigation = useNavigation();
+  useEffect(
+    () =>
+      watchPush({
+        onTap: ({ matchId }) =>
+          matchId
+            ? navigation.navigate('Chat', { matchId })
+            : navigation.navigate('Tabs', { screen: 'Likes' }, { pop: true }),
+        onRenewed: () => dispatch(renewPush()),
+      }),
+    [dispatch, navigation],
+  );
+}

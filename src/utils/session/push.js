@@ -1,0 +1,155 @@
+// Keeps this device's push address true to who is signed in, and to what they agreed to.
+import { createSlice } from '@reduxjs/toolkit';
+import pLimit from 'p-limit';
+import {
+  askPushPermission,
+  closePush,
+  isPushServed,
+  openPush,
+  readPushPermission,
+} from '../device/push';
+import { readStored, removeStored, writeStored } from '../device/storage';
+import { accountChanged, selectUserId } from '../state/account';
+import { likeSent, reconnected } from '../state/events';
+import { on } from '../state/listeners';
+import { addSlice } from '../state/slices';
+import { memberKey } from '../state/storageKeys';
+import { isUnanswered, send } from './http';
+import { request } from './request';
+
+/** @import { PushPermission } from '../device/push' */
+/** @import { Thunk } from '../store' */
+
+/** Set while the device has an address. It outlasts a sign-out until that address has been ended. */
+const IS_OPEN_KEY = 'push-open';
+/** @param {string} userId Holds whether they agreed on this device, once they have been asked. */
+const choiceKey = (userId) => memberKey(userId, 'push');
+
+const NO_ADDRESS = {
+  status: 'lost',
+  message: 'This device could not reach its notification service. Try again later.',
+};
+
+const initialState = {
+  permission: /** @type {PushPermission | undefined} */ (undefined),
+  isOn: false,
+  isAsking: false,
+  /** The address that the server last took from us. */
+  registered: '',
+};
+
+const pushSlice = createSlice({
+  name: 'push',
+  initialState,
+  reducers: {
+    /** @type {import('../store').Reducer<typeof initialState, Partial<typeof initialState>>} */
+    pushChanged: (state, { payload }) => ({ ...state, ...payload }),
+  },
+  selectors: { selectPush: (state) => state },
+});
+
+const { pushChanged } = pushSlice.actions;
+export const { selectPush } = addSlice(pushSlice);
+
+// One queue for all accounts, so that one member's address is ended before the next gets theirs.
+const inTurn = pLimit(1);
+
+/** @returns {Thunk<Promise<void>>} */
+const register = () => async (dispatch, getState, accountScope) => {
+  const { signal } = accountScope.current;
+  const about = await dispatch(send({ url: '/about', signal }));
+  if (!isPushServed(about)) return;
+  await writeStored(IS_OPEN_KEY, true);
+  const data = await openPush(about).catch(() => Promise.reject(NO_ADDRESS));
+  const registered = JSON.stringify(data);
+  if (registered === selectPush(getState()).registered) return;
+  await dispatch(request({ method: 'POST', url: '/devices', data, signal }));
+  dispatch(pushChanged({ registered }));
+};
+
+/** @returns {Thunk<Promise<void>>} */
+const unregister = () => async (dispatch, getState) => {
+  if (!(await readStored(IS_OPEN_KEY))) return;
+  dispatch(pushChanged({ registered: '' }));
+  await Promise.all([
+    closePush().catch(() => Promise.reject(NO_ADDRESS)),
+    selectUserId(getState()) && dispatch(request({ method: 'DELETE', url: '/devices' })),
+  ]);
+  await removeStored([IS_OPEN_KEY]);
+};
+
+/** @returns {Thunk<Promise<void>>} */
+const settle = () => (dispatch, getState) =>
+  inTurn(async () => {
+    const userId = selectUserId(getState());
+    const permission = await readPushPermission();
+    const isOn = Boolean(
+      userId && permission === 'granted' && (await readStored(choiceKey(userId))),
+    );
+    // The change of account has its own turn.
+    if (userId !== selectUserId(getState())) return;
+    dispatch(pushChanged({ permission, isOn }));
+    await dispatch(isOn ? register() : unregister());
+  });
+
+/**
+ * The app runs without push if this fails, and it is tried again at the next reconnect.
+ * @returns {Thunk<Promise<void>>}
+ */
+export const renewPush = () => (dispatch) => dispatch(settle()).catch(() => {});
+
+/**
+ * @param {boolean} isWanted
+ * @returns {Thunk<Promise<void>>}
+ */
+const remember = (isWanted) => async (_dispatch, getState) => {
+  const userId = selectUserId(getState());
+  if (userId) await writeStored(choiceKey(userId), isWanted);
+};
+
+/** @returns {Thunk<Promise<void>>} */
+export const turnPushOff = () => async (dispatch) => {
+  await dispatch(remember(false));
+  await dispatch(renewPush());
+};
+
+/**
+ * Call it straight from a tap, which browsers require of a permission prompt.
+ * @returns {Thunk<Promise<void>>}
+ */
+export const turnPushOn = () => async (dispatch, _getState, accountScope) => {
+  const { signal } = accountScope.current;
+  const isAllowed = (await askPushPermission()) === 'granted';
+  // An address left from an earlier sign-in may still have that member's pushes on the way.
+  await inTurn(() => dispatch(unregister()));
+  if (signal.aborted) return;
+  await dispatch(remember(isAllowed));
+  try {
+    await dispatch(settle());
+  } catch (error) {
+    if (isUnanswered(error) || signal.aborted) return;
+    await dispatch(turnPushOff());
+    throw error;
+  }
+};
+
+/** @returns {Thunk<Promise<void>>} */
+export const questionClosed = () => async (dispatch, getState) => {
+  dispatch(pushChanged({ isAsking: false }));
+  if (!selectPush(getState()).isOn) await dispatch(remember(false));
+};
+
+/** @returns {Thunk<Promise<void>>} */
+const askOnce = () => async (dispatch, getState, accountScope) => {
+  const { signal } = accountScope.current;
+  const userId = selectUserId(getState());
+  const { permission } = selectPush(getState());
+  if (!userId || (permission !== 'askable' && permission !== 'granted')) return;
+  if ((await readStored(choiceKey(userId))) !== null) return;
+  const about = await dispatch(send({ url: '/about', signal })).catch(() => undefined);
+  if (about && isPushServed(about)) dispatch(pushChanged({ isAsking: true }));
+};
+
+on(accountChanged, renewPush);
+on(reconnected, renewPush);
+on(likeSent, askOnce);
