@@ -1,21 +1,83 @@
-import { involves } from './matches.js';
+// The one way that a match ends. Whatever the cause, both members hear the same event and find the
+// same entry among their ended chats.
+import { sql } from 'kysely';
+import { announceMatch, involves } from './matches.js';
+
+/** @import { RawBuilder } from 'kysely' */
+/** @import { Transaction } from '../services/database/transaction.js' */
+
+/** @param {string[]} ids */
+const involvesAny = (ids) => sql`(user_a = any(${ids}) or user_b = any(${ids}))`;
 
 /**
- * The one way that a match ends. Both members are told once it is committed.
- * @param {import('../services/database/transaction.js').Transaction} tx
- * @param {string} userId
- * @param {{matchId?: string, otherId?: string}} [only] All of the member's matches by default.
+ * Ends the open matches among these, and seals the last messages of each.
+ * @param {Transaction} tx
+ * @param {RawBuilder<unknown>} which
+ * @param {{isPaused: boolean}} how A paused match keeps its messages.
  */
-export async function endMatches({ db, clock, afterCommit }, userId, { matchId, otherId } = {}) {
-  let update = db
-    .updateTable('matches')
-    .set({ endedAt: clock() })
-    .where(involves(userId))
-    .where('endedAt', 'is', null);
-  if (matchId) update = update.where('id', '=', matchId);
-  if (otherId) update = update.where(involves(otherId));
+async function end({ db, clock, afterCommit }, which, { isPaused }) {
+  const { rows } = await sql`
+    update matches set ended_at = ${clock()}, is_paused = ${isPaused}
+    where ${which} and ended_at is null returning id, user_a, user_b`.execute(db);
+  const ended = /** @type {{id: string, userA: string, userB: string}[]} */ (rows);
+  if (ended.length === 0) return ended;
 
-  const ended = await update.returning(['id', 'userA', 'userB']).execute();
+  // A statement of its own, so that it sees any message that the update had to wait for.
+  const ids = ended.map(({ id }) => id);
+  await sql`select seal_chats(${ids})`.execute(db);
+  if (!isPaused) await sql`delete from messages where match_id = any(${ids})`.execute(db);
   afterCommit(({ live }) => live.matchesEnded(ended));
   return ended;
+}
+
+/**
+ * @param {Transaction} tx
+ * @param {string} userId
+ * @param {{matchId?: string}} [only] All of the member's matches by default.
+ */
+export const endMatches = (tx, userId, { matchId } = {}) =>
+  end(tx, sql`${involves(userId)} and ${matchId ? sql`id = ${matchId}` : sql`true`}`, {
+    isPaused: false,
+  });
+
+/**
+ * Ends every match between two sets of accounts for good, even one that was only paused.
+ * @param {Transaction} tx
+ * @param {string[]} some
+ * @param {string[]} others
+ */
+export async function endMatchesBetween(tx, some, others) {
+  const between = sql`(
+    user_a = any(${some}) and user_b = any(${others}) or user_a = any(${others}) and user_b = any(${some})
+  )`;
+  await end(tx, between, { isPaused: false });
+  await sql`
+    with ended as (update matches set is_paused = false where ${between} and is_paused returning id)
+    delete from messages where match_id in (select id from ended)`.execute(tx.db);
+}
+
+/**
+ * Ends these members' matches in a way that `resumeMatches` can undo.
+ * @param {Transaction} tx
+ * @param {string[]} userIds
+ */
+export const pauseMatches = (tx, userIds) => end(tx, involvesAny(userIds), { isPaused: true });
+
+/**
+ * Brings back these members' paused matches, unless either side is still suspended.
+ * @param {Transaction} tx
+ * @param {string[]} userIds
+ */
+export async function resumeMatches({ db, afterCommit }, userIds) {
+  const { rows } = await sql`
+    with resumed as (
+      update matches set ended_at = null, is_paused = false
+      where ${involvesAny(userIds)} and is_paused and not exists (
+        select from users join suspensions using (mailbox) where users.id in (user_a, user_b)
+      )
+      returning id
+    ), unsealed as (delete from ended_chats where match_id in (select id from resumed))
+    select id from resumed`.execute(db);
+  for (const { id } of /** @type {{id: string}[]} */ (rows))
+    afterCommit((services) => announceMatch(services, id));
 }

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { utcDate } from '../../src/utils/rules/age.js';
 import { GROUPS, GROUP_NAMES } from '../../src/utils/rules/identities.js';
 import { LIMITS } from '../../src/utils/rules/limits.js';
+import { REPORTS_TO_HIDE } from '../../src/utils/rules/reports.js';
 
 /** @import { RawBuilder } from 'kysely' */
 
@@ -52,6 +53,22 @@ const isOutsideTheirFilters = (viewerId, now) => sql`exists (
 )`;
 
 /**
+ * Whether the member in the query's `profiles` row is suspended, or a block stands between them and
+ * the viewer. Both follow the mailbox, so a new account on it gets round neither.
+ * @param {Who} viewerId
+ */
+const isShutOut = (viewerId) => sql`exists (
+  select from (
+    select mailbox as theirs, (select mailbox from users where id = ${viewerId}) as mine
+    from users where id = ${THEM}
+  ) as mailboxes
+  where exists (select from suspensions where mailbox = theirs offset 0)
+    or exists (select from blocks where from_mailbox = mine and to_mailbox = theirs offset 0)
+    or exists (select from blocks where from_mailbox = theirs and to_mailbox = mine offset 0)
+  offset 0
+)`;
+
+/**
  * Who may see whom: the one rule behind every route, photo and event.
  * True if the viewer may see the member in the query's `profiles` row.
  * @param {string} viewerId
@@ -63,21 +80,36 @@ export const visibleTo = (viewerId, now) => sql`(
   ${THEM} = ${viewerId} or (
     -- To see others I need a profile of my own, which only an adult can make.
     exists (select from profiles as mine where mine.user_id = ${viewerId})
-    -- A block, whoever made it, or an ended match hides us from each other for good.
+    -- A match that has ended hides us from each other.
     and ${THEM} not in (
-      select to_id from blocks where from_id = ${viewerId}
-      union all select from_id from blocks where to_id = ${viewerId}
-      union all select other_id from match_sides where user_id = ${viewerId} and ended_at is not null
+      select other_id from match_sides where user_id = ${viewerId} and ended_at is not null
     )
+    -- So does a block, whoever made it. A suspension hides a member from everyone.
+    and not ${isShutOut(viewerId)}
     -- Incognito hides a member from all, and two-way filters from some, but never from those they like.
     and (not (profiles.incognito or ${isOutsideTheirFilters(viewerId, now)}) or ${isLiking(THEM, viewerId)})
   )
 )`;
 
 /**
+ * Whether enough people have open reports about a member to keep them out of Discover.
+ * Several accounts on one mailbox count as one person.
+ * @param {Who} member
+ * @returns {RawBuilder<boolean>}
+ */
+export const isAutoHidden = (member) => sql`((
+  select count(distinct reporter_mailbox) from reports as against
+  where against.reported_id = ${member} and against.state = 'open'
+) >= ${sql.lit(REPORTS_TO_HIDE)})`;
+
+/**
  * What Discover asks of the member in the query's `profiles` row, on top of their being visible.
  * @type {RawBuilder<boolean>}
  */
-export const IS_LISTED = sql`exists (
-  select from photos where user_id = ${THEM} and kind = 'profile' and position is not null offset 0
+export const IS_LISTED = sql`(
+  -- They have a profile photo. A moderator may have removed the last one.
+  exists (
+    select from photos where user_id = ${THEM} and kind = 'profile' and position is not null offset 0
+  )
+  and not ${isAutoHidden(THEM)}
 )`;

@@ -1,20 +1,76 @@
-import { aimedAtSelf } from '../../errors.js';
-import { endMatches } from '../../people/endMatches.js';
-import { lockPair } from '../../people/pairLock.js';
+// A block always gets an entry in the blocker's list, whether or not anyone is behind the id or
+// address. So neither the reply nor the list tells who has joined, left or hidden.
+import { aimedAtSelf, invalid, unauthorized } from '../../errors.js';
+import { endedChatsOf } from '../../people/endedChats.js';
+import { endMatchesBetween } from '../../people/endMatches.js';
+import { lockMailboxes, mailboxOf } from '../../people/mailboxes.js';
+import { visibleTo } from '../../people/visibility.js';
+
+/** @import { Transaction } from '../../services/database/transaction.js' */
 
 /**
- * Hides two members from each other and ends their match. It works on a member the blocker cannot
- * see, and does nothing for one who does not exist, so the reply gives neither away.
- * @param {import('../../services/database/transaction.js').Transaction} tx
- * @param {{fromId: string, toId: string}} pair
+ * @param {Transaction} tx
+ * @param {string} userId
  */
-export async function block(tx, { fromId, toId }) {
-  if (fromId === toId) throw aimedAtSelf();
-  if (!(await lockPair(tx, { fromId, toId }))) return;
+const findAccount = ({ db }, userId) =>
+  db.selectFrom('users').select('mailbox').where('id', '=', userId).executeTakeFirst();
+
+/**
+ * Hides two mailboxes from each other, and ends any match between them.
+ * @param {Transaction} tx
+ * @param {string} fromId
+ * @param {{named: string, toMailbox?: Buffer, label?: string}} entry
+ */
+async function addBlock(tx, fromId, { named, toMailbox, label }) {
+  const fromMailbox = (await findAccount(tx, fromId))?.mailbox;
+  if (!fromMailbox) throw unauthorized();
+  const [mine, theirs = []] = await lockMailboxes(tx, [fromMailbox].concat(toMailbox ?? []));
   await tx.db
     .insertInto('blocks')
-    .values({ fromId, toId, createdAt: tx.clock() })
+    .values({ fromMailbox, toMailbox, named: mailboxOf(named), label, createdAt: tx.clock() })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  await endMatches(tx, fromId, { otherId: toId });
+  await endMatchesBetween(tx, mine, theirs);
+}
+
+/**
+ * @param {Transaction} tx
+ * @param {{fromId: string, toId: string}} pair
+ * @returns {Promise<Buffer | undefined>} Their mailbox, which an ended chat keeps after they leave.
+ */
+export async function blockMember(tx, { fromId, toId }) {
+  if (fromId === toId) throw aimedAtSelf();
+  const them =
+    (await findAccount(tx, toId)) ??
+    (await endedChatsOf(tx, fromId)
+      .select('otherMailbox as mailbox')
+      .where('otherId', '=', toId)
+      .executeTakeFirst());
+  const seen = await tx.db
+    .selectFrom('profiles')
+    .select('displayName')
+    .where('userId', '=', toId)
+    .where(visibleTo(fromId, tx.clock()))
+    .executeTakeFirst();
+  await addBlock(tx, fromId, { named: toId, toMailbox: them?.mailbox, label: seen?.displayName });
+  return them?.mailbox;
+}
+
+/**
+ * Enough for the blocker to know the address again, without keeping an address that is not theirs.
+ * @param {string} email
+ */
+const masked = (email) => email.replace(/^([^@]{1,3})[^@]*/u, '$1…');
+
+/**
+ * @param {Transaction} tx
+ * @param {{userId: string, email: string}} blocker
+ * @param {string} email
+ */
+export async function blockAddress(tx, blocker, email) {
+  const { mine, toMailbox } = await tx.db
+    .selectNoFrom([mailboxOf(blocker.email).as('mine'), mailboxOf(email).as('toMailbox')])
+    .executeTakeFirstOrThrow();
+  if (Buffer.compare(mine, toMailbox) === 0) throw invalid({ email: 'This is your own address.' });
+  await addBlock(tx, blocker.userId, { named: email, toMailbox, label: masked(email) });
 }

@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { assertRefused, newEmail } from '../../testing/client.js';
+import { rejoin, report } from '../../testing/moderation.js';
 import { startTestServer } from '../../testing/testServer.js';
+import { MOST_BLOCKS } from './list.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -26,4 +30,96 @@ test('blocking someone I cannot see still holds when they reappear', async () =>
   await hidden.edit({ incognito: false });
   assert.equal((await me.request('GET', `/profiles/${hidden.id}`)).status, 404);
   assert.equal((await hidden.request('GET', `/profiles/${me.id}`)).status, 404);
+});
+
+const sees = async (viewer, other) =>
+  (await viewer.request('GET', `/profiles/${other.id}`)).status === 200;
+const labels = async (member) => (await member.all('/blocks')).map(({ label }) => label).sort();
+
+test('a block holds whichever of the two leaves and rejoins with a +tag', async () => {
+  const [me, them] = await server.joinMany(2);
+  await me.block(them);
+  await them.deleteAccount();
+  const themAgain = await rejoin(server, them);
+  assert.deepEqual([await sees(me, themAgain), await sees(themAgain, me)], [false, false]);
+
+  await me.deleteAccount();
+  const meAgain = await rejoin(server, me);
+  assert.deepEqual(
+    [await sees(meAgain, themAgain), await sees(themAgain, meAgain)],
+    [false, false],
+  );
+  assert.deepEqual(await labels(meAgain), ['Name not shown']);
+});
+
+test('a block ends my match with their other account too', async () => {
+  const [me, them] = await server.joinMany(2);
+  await me.matchWith(await rejoin(server, them));
+  await me.block(them);
+  assert.deepEqual([await me.ids('/matches'), (await me.all('/ended-chats')).length], [[], 1]);
+});
+
+test('an address can be blocked before it joins, however it is typed, and is not kept', async () => {
+  const me = await server.join();
+  for (const email of [' Former.Boss+work@Example.COM ', 'former.boss+work@example.com'])
+    await me.ok('POST', '/blocks', { email });
+  assert.deepEqual(await labels(me), ['for…@example.com']);
+  assert.doesNotMatch(await server.dump(), /former\.boss/i);
+
+  const boss = await rejoin(server, { email: 'former.boss@example.com' });
+  assert.deepEqual([await sees(me, boss), await sees(boss, me)], [false, false]);
+  await me.ok('DELETE', `/blocks/${(await me.ids('/blocks'))[0]}`);
+  assert.deepEqual([await sees(me, boss), await sees(boss, me)], [true, true]);
+});
+
+test('the list tells nothing of who has joined, left, hidden or changed their name', async () => {
+  const me = await server.join();
+  const [seen, leaver] = await server.joinMany(2, { displayName: 'Robin' });
+  const hidden = await server.join({ incognito: true });
+  for (const other of [seen, leaver, hidden, { id: randomUUID() }]) await me.block(other);
+  // A member's address adds an entry like any other, even if they are blocked already.
+  await me.ok('POST', '/blocks', { email: seen.email });
+  const before = await me.all('/blocks');
+
+  await seen.edit({ displayName: 'Renamed' });
+  await leaver.deleteAccount();
+  await me.block(seen);
+  assert.deepEqual(await me.all('/blocks'), before);
+  assert.deepEqual(
+    before.map(({ label }) => label).sort(),
+    [
+      `${seen.email.slice(0, 3)}…@example.com`,
+      ...['Name not shown', 'Robin'].flatMap((label) => [label, label]),
+    ].sort(),
+  );
+});
+
+test('unblocking restores no match, and nobody can lift a block but its maker', async () => {
+  const { a, b } = await server.matchedPair();
+  await a.block(b);
+  const [id] = await a.ids('/blocks');
+  await b.ok('DELETE', `/blocks/${id}`);
+  assert.deepEqual(await a.ids('/blocks'), [id]);
+
+  await a.ok('DELETE', `/blocks/${id}`);
+  assert.deepEqual([await a.ids('/blocks'), await a.ids('/matches')], [[], []]);
+  assert.deepEqual([await sees(a, b), await sees(b, a)], [false, false]);
+});
+
+test('bad input is refused by name, and blocks nobody', async () => {
+  const me = await server.join();
+  const block = (body) => me.request('POST', '/blocks', body);
+  assertRefused(await block({ email: 'nobody' }), 'email');
+  assertRefused(await block({ email: me.email.replace('@', '+2@') }), 'email', /your own/);
+  assertRefused(await block({ email: newEmail(), userId: randomUUID() }), 'userId', /either/);
+  assert.deepEqual(await me.ids('/blocks'), []);
+});
+
+test('a full list refuses more blocks, but not a report', async () => {
+  const [me, them] = await server.joinMany(2);
+  await server.query(`insert into blocks (from_mailbox, named, created_at)
+    select mailbox_of('${me.email}'), int4send(n), now() from generate_series(1, ${MOST_BLOCKS}) n`);
+  assertRefused(await me.request('POST', '/blocks', { userId: them.id }), 'userId', /full/);
+  await report(me, them);
+  assert.equal(await sees(them, me), false);
 });

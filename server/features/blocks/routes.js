@@ -1,6 +1,16 @@
-import { noContent, otherMember } from '../../http/schemas.js';
+import * as z from 'zod';
+import { blockPage } from '../../../src/utils/rules/schemas/safety.js';
+import { accountEmail, id, noContent, pageQuery } from '../../http/schemas.js';
 import { inTransaction } from '../../services/database/transaction.js';
-import { block } from './block.js';
+import { blockAddress, blockMember } from './block.js';
+import { describeBlock, listBlocks, refuseIfFull, unblock } from './list.js';
+
+const target = z
+  .object({ userId: id.optional(), email: accountEmail.optional() })
+  .refine(({ userId, email }) => !userId !== !email, {
+    path: ['userId'],
+    error: 'Send either a userId or an email.',
+  });
 
 /** @type {import('../../http/types.js').Routes} */
 export function blockRoutes(app, services) {
@@ -8,15 +18,50 @@ export function blockRoutes(app, services) {
     '/blocks',
     {
       schema: {
-        summary: 'Block a member; the reply is the same whether or not they exist',
-        body: otherMember,
+        summary: 'Block a member or an address; the reply is the same whether or not they exist',
+        body: target,
         response: noContent,
       },
     },
-    async ({ member, body }, reply) => {
-      await inTransaction(services, (tx) =>
-        block(tx, { fromId: member.userId, toId: body.userId }),
+    async ({ member, body: { userId, email } }, reply) => {
+      await refuseIfFull(services, member.userId, email ? 'email' : 'userId');
+      await inTransaction(services, async (tx) => {
+        if (userId) await blockMember(tx, { fromId: member.userId, toId: userId });
+        if (email) await blockAddress(tx, member, email);
+      });
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/blocks',
+    {
+      schema: {
+        summary: 'My blocks, newest first',
+        querystring: pageQuery,
+        response: { 200: blockPage },
+      },
+    },
+    async ({ member: { userId }, query: { cursor } }) => {
+      const { rows, nextCursor } = await services.readPage(
+        { list: 'blocks', viewerId: userId, cursor },
+        (after, limit) => listBlocks(services, userId, { after, limit }),
       );
+      return { items: rows.map(describeBlock), nextCursor };
+    },
+  );
+
+  app.delete(
+    '/blocks/:id',
+    {
+      schema: {
+        summary: 'Unblock; this restores no match',
+        params: z.object({ id }),
+        response: noContent,
+      },
+    },
+    async ({ member, params }, reply) => {
+      await unblock(services, member.userId, params.id);
       return reply.code(204).send();
     },
   );

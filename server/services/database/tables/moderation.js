@@ -1,9 +1,52 @@
 /** @import { Generated } from 'kysely' */
+/** @import { Message } from '../../../../src/utils/rules/schemas/replies.js' */
+/** @import { Action, Report, ReportedProfile } from '../../../features/moderation/replies.js' */
+
+/**
+ * @typedef {object} ReportRow
+ * @property {Generated<string>} id
+ * @property {string} reporterId
+ * @property {Buffer} reporterMailbox
+ * @property {Date} reporterJoinedAt
+ * @property {string} reportedId
+ * @property {Buffer} reportedMailbox
+ * @property {Report['reason']} reason
+ * @property {string} note
+ * @property {Generated<Report['additions']>} additions
+ * @property {ReportedProfile | null} profile
+ * @property {Message[]} messages
+ * @property {Generated<Report['state']>} state
+ * @property {Generated<number>} rank
+ * @property {Generated<boolean>} leadsCase
+ * @property {Date} createdAt
+ * @property {Date | null} closedAt
+ */
+
+/**
+ * @typedef {object} LogRow
+ * @property {Generated<string>} id
+ * @property {Generated<number>} number
+ * @property {string} moderatorId
+ * @property {string} moderator
+ * @property {Action['action']} action
+ * @property {string} reason
+ * @property {string | null} memberId
+ * @property {Buffer | null} mailbox
+ * @property {string | null} reportId
+ * @property {Date} createdAt
+ */
 
 /**
  * @typedef {object} Tables
- * @property {{fromId: string, toId: string, createdAt: Date}} blocks
- * @property {{mailbox: Buffer, reason: string, createdAt: Date}} suspensions
+ * @property {{id: Generated<string>, fromMailbox: Buffer, toMailbox: Buffer | null, named: Buffer, label: string | null, createdAt: Date}} blocks
+ * @property {{mailbox: Buffer, memberId: string, reason: string, createdAt: Date}} suspensions
+ * @property {{userId: string, matchId: string, otherId: string, otherMailbox: Buffer, matchedAt: Date, endedAt: Date, messages: Message[]}} endedChats
+ * @property {ReportRow} reports
+ * @property {{reportId: string, id: string}} evidencePhotos
+ * @property {{id: string}} keptPhotos
+ * @property {LogRow} moderationLog
+ * @property {{mailbox: Buffer, triedAt: Date, sentAt: Date | null}} moderatorEmails
+ * @property {{id: Generated<string>, code: string, uses: number, usesLeft: number, createdAt: Date}} invites
  */
 
 export {};

@@ -1,0 +1,65 @@
+import { invalid } from '../../errors.js';
+import { mailboxOfMember } from '../../people/mailboxes.js';
+import { newestFirst } from '../../services/database/newestFirst.js';
+
+/** @import { Place } from '../../services/cursors.js' */
+/** @import { Services } from '../../services/services.js' */
+
+export const MOST_BLOCKS = 10_000;
+const UNNAMED = 'Name not shown';
+
+/**
+ * @param {Services} services
+ * @param {string} userId
+ */
+const blocksOf = ({ db }, userId) =>
+  db.selectFrom('blocks').where('fromMailbox', '=', mailboxOfMember(userId));
+
+/**
+ * @param {Services} services
+ * @param {string} userId
+ * @param {{after?: Place, limit?: number}} [page]
+ */
+export function listBlocks(services, userId, { after, limit } = {}) {
+  const { remaining, order } = newestFirst('createdAt', 'id', after);
+  return blocksOf(services, userId)
+    .select(['id', 'createdAt as at', 'label'])
+    .where(remaining)
+    .orderBy(order)
+    .limit(limit ?? null)
+    .execute();
+}
+
+/** @param {Awaited<ReturnType<typeof listBlocks>>[number]} row */
+export const describeBlock = ({ id, at, label }) => ({
+  id,
+  label: label ?? UNNAMED,
+  createdAt: at.toISOString(),
+});
+
+/**
+ * Any made-up id adds an entry, so the list needs an end.
+ * @param {Services} services
+ * @param {string} userId
+ * @param {string} field
+ */
+export async function refuseIfFull(services, userId, field) {
+  const last = blocksOf(services, userId)
+    .select('id')
+    .offset(MOST_BLOCKS - 1)
+    .limit(1);
+  if (await last.executeTakeFirst())
+    throw invalid({ [field]: 'Your blocked list is full. Unblock someone first.' });
+}
+
+/**
+ * @param {Services} services
+ * @param {string} userId
+ * @param {string} blockId
+ */
+export const unblock = ({ db }, userId, blockId) =>
+  db
+    .deleteFrom('blocks')
+    .where('id', '=', blockId)
+    .where('fromMailbox', '=', mailboxOfMember(userId))
+    .execute();

@@ -1,0 +1,79 @@
+import { randomInt } from 'node:crypto';
+import { sql } from 'kysely';
+import { invalid, notFound } from '../../errors.js';
+import { newestFirst } from '../../services/database/newestFirst.js';
+import { record } from '../moderation/log.js';
+
+/** @import { Place } from '../../services/cursors.js' */
+/** @import { Transaction } from '../../services/database/transaction.js' */
+/** @import { Services } from '../../services/services.js' */
+/** @import { Moderator } from '../moderation/subjects.js' */
+
+// Without the letters and digits that look alike.
+const ALPHABET = 'abcdefghjkmnpqrstuvwxyz23456789';
+const CODE_LENGTH = 16;
+
+/**
+ * The code in what someone typed or pasted, which may be the whole link.
+ * @param {string} given
+ */
+const codeIn = (given) =>
+  (given.match(/[?&]invite=([\w-]*)/i)?.[1] ?? given).toLowerCase().replace(/[^a-z\d]/g, '');
+
+/**
+ * @param {Transaction} tx
+ * @param {Moderator} moderator
+ * @param {number} uses
+ */
+export async function makeInvite(tx, moderator, uses) {
+  const code = Array.from({ length: CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]);
+  await record(tx, 'invite', { moderator, reason: uses === 1 ? '1 use' : `${uses} uses` });
+  return tx.db
+    .insertInto('invites')
+    .values({ code: code.join(''), uses, usesLeft: uses, createdAt: tx.clock() })
+    .returning('code')
+    .executeTakeFirstOrThrow();
+}
+
+/**
+ * @param {Transaction} tx
+ * @param {Moderator} moderator
+ * @param {string} id
+ */
+export async function withdrawInvite(tx, moderator, id) {
+  const withdrawn = tx.db.deleteFrom('invites').where('id', '=', id).returning('id');
+  if (!(await withdrawn.executeTakeFirst())) throw notFound();
+  await record(tx, 'withdraw-invite', { moderator });
+}
+
+/**
+ * Those that can still be used, newest first.
+ * @param {Services} services
+ * @param {{after?: Place, limit: number}} page
+ */
+export async function listInvites({ db }, { after, limit }) {
+  const { remaining, order } = newestFirst('createdAt', 'id', after);
+  const rows = await db
+    .selectFrom('invites')
+    .select(['id', 'code', 'uses', 'usesLeft', 'createdAt as at'])
+    .where('usesLeft', '>', 0)
+    .where(remaining)
+    .orderBy(order)
+    .limit(limit)
+    .execute();
+  return rows.map((row) => ({ ...row, createdAt: row.at.toISOString() }));
+}
+
+/**
+ * A step of making a profile, where joining needs an invitation. Who used which is not kept.
+ * @param {Transaction} tx
+ * @param {string | null | undefined} given
+ */
+export async function spendInvite({ config, db }, given) {
+  if (config.join !== 'invite') return;
+  if (!given?.trim()) throw invalid({ invite: 'You need an invitation to join.' });
+  const { rows } = await sql`update invites set uses_left = uses_left - 1
+    where code = ${codeIn(given)} and uses_left > 0 returning id`.execute(db);
+  if (rows.length === 0)
+    throw invalid({ invite: 'This invitation is unknown or used up. Ask for a new one.' });
+}

@@ -1,0 +1,52 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { PROFILE, assertRefused } from '../../testing/client.js';
+import { startTestServer } from '../../testing/testServer.js';
+
+const MODERATORS = 'moderator@example.com';
+const server = await startTestServer({ env: { MODERATORS, JOIN: 'invite' } });
+after(server.close);
+const moderator = await server.signIn(MODERATORS);
+
+const make = async (uses) => (await moderator.ok('POST', '/moderation/invites', { uses })).code;
+
+/** Signs in, and returns how to try making a profile. */
+async function newcomer() {
+  const account = await server.signIn();
+  const photoIds = [(await account.upload()).body.id];
+  return (fields) => account.request('POST', '/profile', { ...PROFILE, photoIds, ...fields });
+}
+
+test('joining needs an invitation, as a code or a link, and only a new profile uses it up', async () => {
+  const [code, join] = [await make(2), await newcomer()];
+  assertRefused(await join(), 'invite', /need an invitation/);
+  assertRefused(await join({ invite: 'nonsense' }), 'invite', /unknown or used up/);
+  assertRefused(await join({ invite: code, photoIds: [crypto.randomUUID()] }), 'photoIds');
+  for (const _twice of [1, 2])
+    assert.equal(
+      (await join({ invite: ` ${code.toUpperCase().replace(/..../g, '$&-')}` })).status,
+      201,
+    );
+  assert.equal((await moderator.all('/moderation/invites'))[0].usesLeft, 1);
+
+  const link = `https://example.com/?invite=${code}&utm_source=chat`;
+  const rivals = await Promise.all([newcomer(), newcomer(), newcomer()]);
+  const replies = await Promise.all(rivals.map((rival) => rival({ invite: link })));
+  assert.deepEqual(replies.map(({ status }) => status).sort(), [201, 422, 422]);
+  assert.deepEqual(await moderator.all('/moderation/invites'), []);
+});
+
+test('a withdrawn invitation admits nobody, and both steps are logged', async () => {
+  const [invite, join] = [await make(5), await newcomer()];
+  await moderator.ok(
+    'DELETE',
+    `/moderation/invites/${(await moderator.ids('/moderation/invites'))[0]}`,
+  );
+  assertRefused(await join({ invite }), 'invite');
+  const { items } = await moderator.get('/moderation/log');
+  assert.deepEqual(
+    items.slice(0, 2).map(({ action }) => action),
+    ['withdraw-invite', 'invite'],
+  );
+  assertRefused(await moderator.request('POST', '/moderation/invites', { uses: 0 }), 'uses');
+});

@@ -1,0 +1,37 @@
+import * as z from 'zod';
+import { DECISION_REASON } from '../../../src/utils/rules/reports.js';
+import { text } from '../../../src/utils/rules/schemas/fields.js';
+import { id, noContent } from '../../http/schemas.js';
+import { inTransaction } from '../../services/database/transaction.js';
+import { dismiss, erase, reinstate, removePhoto, suspend } from './decisions.js';
+
+const withReason = z.object({
+  reason: text(DECISION_REASON),
+  reportId: id.optional().meta({ description: 'Refuse if this report has been closed meanwhile.' }),
+});
+const reasonIfAny = z.object({ reason: text({ max: DECISION_REASON.max }).nullish() }).nullish();
+
+/** @type {[method: 'POST' | 'DELETE', url: string, summary: string, body: z.ZodType<any>, decide: typeof suspend][]} */
+const DECISIONS = [
+  ['POST', '/reports/:id/dismiss', 'Dismiss a report', reasonIfAny, dismiss],
+  ['POST', '/members/:id/suspend', 'Suspend a member and close their reports', withReason, suspend],
+  ['POST', '/members/:id/reinstate', 'Lift a suspension', reasonIfAny, reinstate],
+  ['DELETE', '/members/:id', 'Erase an account and close its reports', withReason, erase],
+  ['DELETE', '/photos/:id', 'Remove a photo, and tell its member why', withReason, removePhoto],
+];
+
+/** @type {import('../../http/types.js').Routes} */
+export function decisionRoutes(app, services) {
+  for (const [method, url, summary, body, decide] of DECISIONS) {
+    app.route({
+      method,
+      url: `/moderation${url}`,
+      schema: { summary, params: z.object({ id }), body, response: noContent },
+      async handler(request, reply) {
+        const decision = { ...request.body, moderator: request.member };
+        await inTransaction(services, (tx) => decide(tx, request.params.id, decision));
+        return reply.code(204).send();
+      },
+    });
+  }
+}

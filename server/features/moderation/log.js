@@ -1,0 +1,47 @@
+import { newestFirst } from '../../services/database/newestFirst.js';
+import { nameOf } from './subjects.js';
+
+/** @import { Place } from '../../services/cursors.js' */
+/** @import { Transaction } from '../../services/database/transaction.js' */
+/** @import { Services } from '../../services/services.js' */
+/** @import { Action } from './replies.js' */
+/** @import { Moderator, Subject } from './subjects.js' */
+
+/**
+ * @param {Transaction} tx
+ * @param {Action['action']} action
+ * @param {{moderator: Moderator, reason?: string | null, reportId?: string}} decision
+ * @param {Subject} [subject]
+ */
+export const record = ({ db, clock }, action, { moderator, reason, reportId }, subject) =>
+  db
+    .insertInto('moderationLog')
+    .values({
+      action,
+      moderatorId: moderator.userId,
+      moderator: moderator.email,
+      reason: reason ?? '',
+      memberId: subject?.id,
+      mailbox: subject?.mailbox,
+      reportId,
+      createdAt: clock(),
+    })
+    .execute();
+
+/**
+ * Actions, newest first.
+ * @param {Services} services
+ * @param {{after?: Place, limit: number, mailbox?: Buffer}} page `mailbox` keeps to the accounts on it.
+ */
+export async function listActions({ db }, { after, limit, mailbox }) {
+  const { remaining, order } = newestFirst('moderationLog.createdAt', 'number', after);
+  const actions = db
+    .selectFrom('moderationLog')
+    .select(['id', 'action', 'moderatorId', 'moderator', 'reason', 'memberId', 'reportId'])
+    .select(['createdAt as at', 'number as tie', nameOf('moderationLog.memberId').as('name')])
+    .where(remaining)
+    .orderBy(order)
+    .limit(limit);
+  const rows = await (mailbox ? actions.where('mailbox', '=', mailbox) : actions).execute();
+  return rows.map((row) => ({ ...row, createdAt: row.at.toISOString() }));
+}

@@ -1,0 +1,191 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, test } from 'node:test';
+import { assertRefused } from '../../testing/client.js';
+import { makeProfile, rejoin, report, reportsAbout } from '../../testing/moderation.js';
+import { SECRETS } from '../../testing/scenes.js';
+import { startTestServer } from '../../testing/testServer.js';
+
+const server = await startTestServer({ env: { MODERATORS: 'ann@example.com, Bo@Example.com' } });
+after(server.close);
+const ann = await server.signIn('ann@example.com');
+const bo = await makeProfile(await server.signIn('bo@example.com'));
+
+const act = (by, { id }, action, body = { reason: 'Broke the rules.' }) =>
+  action === 'erase'
+    ? by.request('DELETE', `/moderation/members/${id}`, body)
+    : by.request('POST', `/moderation/members/${id}/${action}`, body);
+const decide = async (...what) => assert.equal((await act(ann, ...what)).status, 204);
+const dismiss = (by, { id }) => by.request('POST', `/moderation/reports/${id}/dismiss`);
+const caseOf = ({ id }) => ann.get(`/moderation/members/${id}`);
+const events = async (socket) => (await socket.settle(), socket.heard.map(({ event }) => event));
+
+test('a suspension ends chats and sockets, and reinstating brings each chat back whole', async () => {
+  const { a: them, b: friend, matchId } = await server.matchedPair();
+  const [theirs, friends] = [await them.connect(), await friend.connect()];
+  for (let n = 0; n < 55; n++) await theirs.say(matchId, `message ${n}`);
+  const chat = () =>
+    Promise.all(['', '/messages?after=0'].map((part) => friend.get(`/matches/${matchId}${part}`)));
+  const before = await chat();
+  await friends.settle();
+  friends.heard.length = 0;
+
+  await decide(them, 'suspend');
+  await theirs.closed();
+  await assert.rejects(them.connect(), /suspended/);
+  assert.equal((await them.request('GET', '/discover')).body.reason, 'Broke the rules.');
+  assert.deepEqual([await events(friends), await friend.ids('/matches')], [['match:ended'], []]);
+  assert.equal((await ann.all('/moderation/suspended'))[0].memberId, them.id);
+
+  await decide(them, 'reinstate');
+  assert.deepEqual(await events(friends), ['match:ended', 'match:new']);
+  assert.deepEqual([await chat(), await friend.all('/ended-chats')], [before, []]);
+  assert.equal((await friends.say(matchId, 'Welcome back')).seq, 56);
+});
+
+test('a chat stays ended if the other side has since blocked or reported, or is suspended', async () => {
+  const [them, blocker, reporter, alsoSuspended] = await server.joinMany(4);
+  const [blocked, matchId] = [await them.matchWith(blocker), await them.matchWith(reporter)];
+  const last = await them.matchWith(alsoSuspended);
+  await (await them.connect()).say(blocked, 'hello');
+  await decide(them, 'suspend');
+  await decide(alsoSuspended, 'suspend');
+  await blocker.block(them);
+  await blocker.ok('DELETE', `/blocks/${(await blocker.ids('/blocks'))[0]}`);
+  await report(reporter, { matchId });
+  const [socket, ended] = [await blocker.connect(), await blocker.all('/ended-chats')];
+
+  await decide(them, 'reinstate');
+  assert.deepEqual([await them.ids('/matches'), await events(socket)], [[], []]);
+  assert.deepEqual(await blocker.all('/ended-chats'), ended);
+  assert.deepEqual(await server.query(`select from messages where match_id = '${blocked}'`), []);
+  await decide(alsoSuspended, 'reinstate');
+  assert.deepEqual(await them.ids('/matches'), [last]);
+});
+
+test('a suspension covers the mailbox, and can be lifted after its account is gone', async () => {
+  const [them, me] = await server.joinMany(2);
+  const twin = await rejoin(server, them);
+  await me.matchWith(twin);
+  await report(await server.join(), twin);
+  await decide(them, 'suspend');
+  assert.deepEqual([await me.ids('/matches'), await reportsAbout(ann, twin)], [[], []]);
+
+  await them.deleteAccount();
+  assert.equal((await twin.request('GET', '/me')).status, 403);
+  await decide(them, 'reinstate', {});
+  assert.equal((await twin.ids('/matches')).length, 1);
+  assert.deepEqual(
+    (await caseOf(twin)).decisions.map(({ action, moderator, reason }) => [
+      action,
+      moderator,
+      reason,
+    ]),
+    [
+      ['reinstate', 'ann@example.com', ''],
+      ['suspend', 'ann@example.com', 'Broke the rules.'],
+    ],
+  );
+});
+
+test('removing the last photo takes a member out of Discover until they add another', async () => {
+  const [them, viewer] = await server.joinMany(2);
+  const isListed = async () => (await viewer.ids('/discover')).includes(them.id);
+  const remove = () =>
+    ann.request('DELETE', `/moderation/photos/${them.photo.id}`, { reason: 'Nudity' });
+  assert.deepEqual([(await remove()).status, (await remove()).status], [204, 404]);
+  assert.equal(await isListed(), false);
+  assert.deepEqual((await viewer.get(`/profiles/${them.id}`)).photos, []);
+  assert.equal((await them.edit({ bio: 'Hello' })).profile.photoRemovedFor, 'Nudity');
+
+  const { profile } = await them.edit({ photoIds: [(await them.upload()).body.id] });
+  assert.deepEqual([profile.photoRemovedFor, await isListed()], [null, true]);
+});
+
+test('erasing an account closes its reports and keeps their evidence', async () => {
+  const [them, reporter] = [await server.join({ displayName: 'Kid' }), await server.join()];
+  await report(reporter, them, { reason: 'underage' });
+  await decide(them, 'erase');
+  assert.equal((await them.request('GET', '/me')).status, 401);
+  const { name, joinedAt, profile, reports } = await caseOf(them);
+  assert.deepEqual([name, joinedAt, profile, reports[0].state], ['Kid', null, null, 'actioned']);
+  assert.equal((await act(ann, them, 'erase')).status, 404);
+});
+
+test('of two moderators deciding one report, the second is told and changes nothing', async () => {
+  const [them, reporter] = await server.joinMany(2);
+  await report(reporter, them);
+  const [open] = await reportsAbout(ann, them);
+  const replies = await Promise.all([dismiss(ann, open), dismiss(bo, open)]);
+  assert.deepEqual(replies.map(({ status }) => status).sort(), [204, 422]);
+  for (const action of ['suspend', 'erase'])
+    assertRefused(
+      await act(bo, them, action, { reason: 'x', reportId: open.id }),
+      'reportId',
+      /already closed/,
+    );
+  assertRefused(await act(bo, them, 'reinstate'), 'member', /not suspended/);
+  assertRefused(await act(bo, them, 'suspend', { reason: ' ' }), 'reason');
+  assert.equal((await act(bo, { id: randomUUID() }, 'suspend')).status, 404);
+  assert.equal((await caseOf(them)).decisions.length, 1);
+
+  await decide(them, 'suspend');
+  assertRefused(await act(bo, them, 'suspend'), 'member', /already suspended/);
+});
+
+test('nobody decides a report about or by themselves, unless they are the only moderator', async () => {
+  const [them, reporter] = await server.joinMany(2);
+  await Promise.all([report(bo, them), report(reporter, bo)]);
+  const [[byBo], [aboutBo]] = [await reportsAbout(ann, them), await reportsAbout(ann, bo)];
+  assertRefused(await dismiss(bo, byBo), 'moderator', /You reported/);
+  assertRefused(await act(bo, them, 'suspend'), 'moderator', /You reported/);
+  assertRefused(await dismiss(bo, aboutBo), 'moderator', /about you/);
+
+  assert.equal((await act(bo, ann, 'suspend')).status, 204);
+  assert.equal((await dismiss(bo, aboutBo)).status, 204);
+  assert.equal((await act(bo, ann, 'reinstate')).status, 204);
+  assert.equal((await dismiss(ann, byBo)).status, 204);
+});
+
+test('the queue puts underage and auto-hidden cases first, then the oldest, across pages', async () => {
+  await server.query('delete from reports');
+  const [reporters, members] = [await server.joinMany(3), await server.joinMany(22)];
+  const [hidden, underage, ...rest] = members;
+  const send = (...what) => (server.advanceClock(5), report(...what));
+  for (const [n, member] of rest.entries()) await send(reporters[n % 3], member);
+  for (const reporter of reporters) await send(reporter, hidden);
+  await send(reporters[0], underage, { reason: 'underage' });
+  const ids = (list) => list.map(({ id }) => id);
+  const queue = async () => (await ann.all('/moderation/cases')).map(({ memberId }) => memberId);
+
+  const reports = await ann.all('/moderation/reports');
+  assert.deepEqual(
+    reports.map(({ reportedId }) => reportedId),
+    ids([hidden, hidden, ...members]),
+  );
+  assert.deepEqual(await queue(), ids(members));
+  const [first] = (await ann.get('/moderation/cases')).items;
+  assert.deepEqual([first.openReports, first.isHidden, first.reasons], [3, true, ['spam']]);
+  assert.equal((await ann.get('/moderation/counts')).openReports, 24);
+
+  await dismiss(ann, reports[0]);
+  assert.deepEqual(await queue(), ids([underage, ...rest, hidden]));
+  assert.deepEqual(ids((await ann.get('/moderation/reports?state=dismissed')).items), [
+    reports[0].id,
+  ]);
+  assertRefused(await ann.request('GET', '/moderation/reports?state=new'), 'state');
+});
+
+test('moderators see no email, birth date, place or unreported chat', async () => {
+  const { a: them, b: friend, matchId } = await server.matchedPair(SECRETS, SECRETS);
+  await (await them.connect()).say(matchId, 'private words');
+  await report(await server.join(SECRETS), them);
+  const seen = JSON.stringify([
+    await caseOf(them),
+    await ann.all('/moderation/reports'),
+    await ann.all('/moderation/cases'),
+  ]);
+  assert.doesNotMatch(seen, /@|1991-04|Reykjav|"lat"|incognito|mailbox|private words/i);
+  for (const path of [`/members/${friend.id}`, friend.photo.url])
+    assert.equal((await ann.request('GET', `/moderation${path}`)).status, 404);
+});

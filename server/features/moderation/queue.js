@@ -1,0 +1,94 @@
+// Open reports wait with urgent cases first, then the oldest.
+import { sql } from 'kysely';
+import { isAutoHidden } from '../../people/visibility.js';
+import { nameOf } from './subjects.js';
+
+/** @import { InferResult, RawBuilder } from 'kysely' */
+/** @import { Place } from '../../services/cursors.js' */
+/** @import { Database } from '../../services/database/database.js' */
+/** @import { Services } from '../../services/services.js' */
+/** @import { Report } from './replies.js' */
+
+/** @param {Database} db */
+export const selectReports = (db) =>
+  db
+    .selectFrom('reports')
+    .select(['id', 'reporterId', 'reporterJoinedAt', 'reportedId', 'reason', 'note', 'additions'])
+    .select(['state', 'profile', 'messages', 'createdAt as at', 'rank as ring']);
+
+/**
+ * @param {InferResult<ReturnType<typeof selectReports>>[number]} row
+ * @returns {Report}
+ */
+export const describeReport = ({ at, reporterJoinedAt, profile, messages, ...report }) => ({
+  ...report,
+  createdAt: at.toISOString(),
+  reporterJoinedAt: reporterJoinedAt.toISOString(),
+  evidence: { profile, messages },
+});
+
+const ORDER = sql`reports.rank, reports.created_at, reports.id`;
+
+/**
+ * @param {Place | undefined} place
+ * @returns {RawBuilder<boolean>}
+ */
+const isPast = (place) =>
+  place ? sql`(${ORDER}) > (${place.ring}, ${place.at}, ${place.id})` : sql`true`;
+
+/**
+ * @param {Services} services
+ * @param {{state: Report['state'], after?: Place, limit: number}} page
+ */
+export const listReports = ({ db }, { state, after, limit }) =>
+  selectReports(db)
+    .where('state', '=', sql.lit(state))
+    .where(isPast(after))
+    .orderBy(ORDER)
+    .limit(limit)
+    .execute();
+
+/**
+ * @param {string | RawBuilder<unknown>} member
+ * @returns {RawBuilder<number>}
+ */
+export const openReportsAbout = (member) => sql`(
+  select count(*)::int from reports as open where open.reported_id = ${member} and open.state = 'open'
+)`;
+
+const REPORTED = sql.ref('reports.reportedId');
+
+/** @type {RawBuilder<Report['reason'][]>} */
+const openReasons = sql`array(
+  select distinct said ->> 'reason'
+  from reports as open, jsonb_array_elements(jsonb_build_object('reason', open.reason) || open.additions) as said
+  where open.reported_id = ${REPORTED} and open.state = 'open'
+)`;
+
+/** @type {RawBuilder<string | null>} */
+const firstPhoto = sql`reports.profile #>> '{photos,0,thumbUrl}'`;
+
+/**
+ * One row for each member with open reports.
+ * @param {Services} services
+ * @param {{after?: Place, limit: number}} page
+ */
+export async function listCases({ db }, { after, limit }) {
+  const rows = await db
+    .selectFrom('reports')
+    .select(['id', 'createdAt as at', 'rank as ring', 'reportedId as memberId'])
+    .select([
+      nameOf('reports.reportedId').as('name'),
+      firstPhoto.as('thumbUrl'),
+      openReportsAbout(REPORTED).as('openReports'),
+      openReasons.as('reasons'),
+      isAutoHidden(REPORTED).as('isHidden'),
+    ])
+    .where('state', '=', sql.lit('open'))
+    .where('leadsCase', '=', sql.lit(true))
+    .where(isPast(after))
+    .orderBy(ORDER)
+    .limit(limit)
+    .execute();
+  return rows.map((row) => ({ ...row, waitingSince: row.at.toISOString() }));
+}

@@ -1,0 +1,113 @@
+import * as z from 'zod';
+import { id, pageQuery } from '../../http/schemas.js';
+import { RENDITIONS } from '../../services/photoFiles.js';
+import { listActions } from './log.js';
+import { listSuspended, readCase, readCasePhoto, readCounts } from './members.js';
+import { describeReport, listCases, listReports } from './queue.js';
+import * as replies from './replies.js';
+
+/** @import { Place } from '../../services/cursors.js' */
+/** @import { Services } from '../../services/services.js' */
+
+/**
+ * Adds a paged list.
+ * @param {import('../../http/types.js').App} app
+ * @param {Services} services
+ * @param {{url: string, summary: string, item: z.ZodType}} route
+ * @param {(services: Services, page: {after?: Place, limit: number}) => Promise<Place[]>} list
+ */
+export const addList = (app, services, { url, summary, item }, list) =>
+  app.get(
+    url,
+    { schema: { summary, querystring: pageQuery, response: { 200: replies.pageOf(item) } } },
+    async ({ member, query: { cursor } }) => {
+      const { rows, nextCursor } = await services.readPage(
+        { list: url, viewerId: member.userId, cursor },
+        (after, limit) => list(services, { after, limit }),
+      );
+      return { items: rows, nextCursor };
+    },
+  );
+
+/** @type {import('../../http/types.js').Routes} */
+export function readRoutes(app, services) {
+  app.get(
+    '/moderation/reports',
+    {
+      schema: {
+        summary: 'Reports: underage and auto-hidden cases first, then the oldest',
+        querystring: pageQuery.extend({
+          state: z.preprocess((given) => given || undefined, replies.reportState.default('open')),
+        }),
+        response: { 200: replies.pageOf(replies.report) },
+      },
+    },
+    async ({ member, query: { state, cursor } }) => {
+      const { rows, nextCursor } = await services.readPage(
+        { list: `${state} reports`, viewerId: member.userId, cursor },
+        (after, limit) => listReports(services, { state, after, limit }),
+      );
+      return { items: rows.map(describeReport), nextCursor };
+    },
+  );
+
+  addList(
+    app,
+    services,
+    {
+      url: '/moderation/cases',
+      summary: 'The open reports, grouped by reported member',
+      item: replies.waitingCase,
+    },
+    listCases,
+  );
+  addList(
+    app,
+    services,
+    {
+      url: '/moderation/suspended',
+      summary: 'Suspended members, latest first',
+      item: replies.suspendedMember,
+    },
+    listSuspended,
+  );
+  addList(
+    app,
+    services,
+    { url: '/moderation/log', summary: "Moderators' actions, latest first", item: replies.action },
+    listActions,
+  );
+
+  app.get(
+    '/moderation/members/:id',
+    {
+      schema: {
+        summary: "A reported member's case",
+        params: z.object({ id }),
+        response: { 200: replies.memberCase },
+      },
+    },
+    ({ member, params }) => readCase(services, member, params.id),
+  );
+
+  app.get(
+    '/moderation/photos/:id/:rendition',
+    {
+      config: { unmetered: true },
+      schema: {
+        summary: 'Download a JPEG from evidence, or from a reported profile',
+        params: z.object({ id, rendition: z.enum(RENDITIONS) }),
+      },
+    },
+    async ({ member, params }, reply) => {
+      await services.limits.photoDownloads.spend(member.userId);
+      return reply.type('image/jpeg').send(await readCasePhoto(services, params));
+    },
+  );
+
+  app.get(
+    '/moderation/counts',
+    { schema: { summary: 'How large the community is', response: { 200: replies.counts } } },
+    () => readCounts(services),
+  );
+}

@@ -1,0 +1,115 @@
+// What moderators may be told. The server strips every key that is not listed here.
+import * as z from 'zod';
+import { REASON_CODES } from '../../../src/utils/rules/reports.js';
+import {
+  instant,
+  message,
+  nextCursor,
+  publicProfile,
+} from '../../../src/utils/rules/schemas/replies.js';
+
+/**
+ * @template {z.ZodType} Item
+ * @param {Item} item
+ */
+export const pageOf = (item) => z.object({ items: z.array(item), nextCursor });
+
+// Evidence is never rewritten, so it lacks any field that was added after it was taken.
+const profile = publicProfile
+  .omit({ distanceBand: true, relation: true })
+  .partial()
+  .required({ id: true, displayName: true, age: true, photos: true, gallery: true })
+  .meta({ id: 'ReportedProfile' });
+
+export const reportState = z.enum(
+  ['open', 'actioned', 'dismissed'],
+  'Choose from: open, actioned, dismissed.',
+);
+const said = { reason: z.enum(REASON_CODES), note: z.string() };
+
+export const report = z
+  .object({
+    id: z.string(),
+    reporterId: z.string(),
+    reporterJoinedAt: instant,
+    reportedId: z.string(),
+    ...said,
+    additions: z.array(z.object(said)).meta({ description: 'What the reporter sent later.' }),
+    createdAt: instant,
+    state: reportState,
+    evidence: z.object({ profile: profile.nullable(), messages: z.array(message) }),
+  })
+  .meta({ id: 'Report' });
+
+const name = z.string().nullable();
+
+export const action = z
+  .object({
+    id: z.string(),
+    action: z.enum([
+      'dismiss',
+      'suspend',
+      'reinstate',
+      'erase',
+      'remove-photo',
+      'invite',
+      'withdraw-invite',
+    ]),
+    moderatorId: z.string(),
+    moderator: z.string().meta({ description: "The moderator's email address." }),
+    reason: z.string(),
+    memberId: z.string().nullable(),
+    name,
+    reportId: z.string().nullable(),
+    createdAt: instant,
+  })
+  .meta({ id: 'ModeratorAction' });
+
+export const waitingCase = z.object({
+  memberId: z.string(),
+  name,
+  thumbUrl: z.string().nullable(),
+  openReports: z.int(),
+  reasons: z.array(said.reason),
+  isHidden: z.boolean(),
+  waitingSince: instant,
+});
+
+export const memberCase = z.object({
+  memberId: z.string(),
+  name,
+  joinedAt: instant.nullable().meta({ description: 'Null once the account is deleted.' }),
+  profile: profile.nullable(),
+  suspension: z.object({ reason: z.string(), createdAt: instant }).nullable(),
+  isHidden: z.boolean(),
+  conflict: z.string().nullable().meta({ description: 'Why I may not decide this case.' }),
+  openReports: z.int(),
+  reports: z.array(report).meta({ description: 'Up to 50, the open ones first.' }),
+  decisions: z.array(action),
+});
+
+export const suspendedMember = z.object({
+  memberId: z.string(),
+  name,
+  reason: z.string(),
+  createdAt: instant,
+});
+
+export const counts = z.object({ members: z.int(), activeThisWeek: z.int(), openReports: z.int() });
+
+export const invite = z.object({
+  id: z.string(),
+  code: z.string(),
+  uses: z.int(),
+  usesLeft: z.int(),
+  createdAt: instant,
+});
+
+/** @typedef {z.infer<typeof profile>} ReportedProfile */
+/** @typedef {z.infer<typeof report>} Report */
+/** @typedef {z.infer<typeof action>} Action */
+/** @typedef {z.infer<typeof waitingCase>} WaitingCase */
+/** @typedef {z.infer<typeof memberCase>} MemberCase */
+/** @typedef {z.infer<typeof suspendedMember>} SuspendedMember */
+/** @typedef {z.infer<typeof counts>} Counts */
+/** @typedef {z.infer<typeof invite>} Invite */

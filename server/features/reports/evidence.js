@@ -1,0 +1,65 @@
+import { sql } from 'kysely';
+import { ageOn } from '../../../src/utils/rules/age.js';
+import { EVIDENCE_DAYS } from '../../../src/utils/rules/reports.js';
+import { daysAgo } from '../../people/endedChats.js';
+import { SHOWN_COLUMNS, attachedPhotos, photoGrids } from '../../people/publicProfile.js';
+import { removeDiscardedFiles } from '../photos/storage.js';
+
+/** @import { Photo } from '../../../src/utils/rules/schemas/replies.js' */
+/** @import { Transaction } from '../../services/database/transaction.js' */
+/** @import { Services } from '../../services/services.js' */
+/** @import { ReportedProfile } from '../moderation/replies.js' */
+
+/** @param {Photo} photo */
+const forModerators = (photo) => ({
+  ...photo,
+  url: `/moderation${photo.url}`,
+  thumbUrl: `/moderation${photo.thumbUrl}`,
+});
+
+/**
+ * What moderators may see of a profile: what other members do, less the distance.
+ * @param {Services} services
+ * @param {string} userId
+ * @returns {Promise<ReportedProfile | null>}
+ */
+export async function readReportedProfile({ db, clock }, userId) {
+  const row = await db
+    .selectFrom('profiles')
+    .select([...SHOWN_COLUMNS, 'birthDate', attachedPhotos.as('attached')])
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  if (!row) return null;
+
+  const { birthDate, attached, ...shown } = row;
+  const { photos, gallery } = photoGrids(attached);
+  return {
+    id: userId,
+    ...shown,
+    age: ageOn(birthDate, clock()),
+    photos: photos.map(forModerators),
+    gallery: gallery.map(forModerators),
+  };
+}
+
+/**
+ * Keeps a profile's photo files for as long as this report lasts.
+ * @param {Transaction} tx
+ * @param {string} reportId
+ * @param {ReportedProfile} profile
+ */
+export function keepPhotos({ db }, reportId, { photos, gallery }) {
+  const ids = [...photos, ...gallery].map(({ id }) => id);
+  // The lock makes a deletion wait until it can see that the files are still needed.
+  return sql`insert into evidence_photos
+    select ${reportId}::uuid, id from photos where id = any(${ids}) for key share`.execute(db);
+}
+
+/** @param {Services} services */
+export async function eraseExpiredReports(services) {
+  await services.db
+    .deleteFrom('reports')
+    .where('closedAt', '<=', daysAgo(services, EVIDENCE_DAYS))
+    .execute();
+  await removeDiscardedFiles(services);
+}

@@ -1,0 +1,100 @@
+import { sql } from 'kysely';
+import { notFound } from '../../errors.js';
+import { endedChatsOf } from '../../people/endedChats.js';
+import { activeMatchesOf } from '../../people/matches.js';
+import { blockMember } from '../blocks/block.js';
+import { profileRequired } from '../profiles/ownProfile.js';
+import { keepPhotos, readReportedProfile } from './evidence.js';
+import { lockReports, rankCase } from './ranking.js';
+
+/** @import { Complaint } from '../../../src/utils/rules/schemas/safety.js' */
+/** @import { Transaction } from '../../services/database/transaction.js' */
+
+const MOST_ADDITIONS = 20;
+
+/**
+ * The driver would send a list as an SQL array.
+ * @param {unknown} value
+ */
+const asJson = (value) => sql`${JSON.stringify(value)}::text::jsonb`.$castTo();
+
+/**
+ * The other member in one of my chats, open or lately ended.
+ * @param {Transaction} tx
+ * @param {string} userId
+ * @param {string} matchId
+ */
+async function otherIn(tx, userId, matchId) {
+  const chat = await activeMatchesOf(tx.db, userId)
+    .select('otherId')
+    .where('id', '=', matchId)
+    .unionAll(endedChatsOf(tx, userId).select('otherId').where('matchId', '=', matchId))
+    .executeTakeFirst();
+  if (!chat) throw notFound();
+  return chat.otherId;
+}
+
+/**
+ * A reporter has one open report about a member. Whatever more they say is added to it.
+ * @param {Transaction} tx
+ * @param {{reporterId: string, reportedId: string}} between
+ * @param {{reason: string, note: string}} said
+ * @returns {Promise<boolean>} Whether there was one.
+ */
+async function addToOpenReport({ db }, { reporterId, reportedId }, said) {
+  const { rows } = await sql`
+    update reports set additions = case
+      when (reason, note) = (${said.reason}, ${said.note}) or additions @> ${asJson([said])}
+        or jsonb_array_length(additions) >= ${MOST_ADDITIONS} then additions
+      else additions || ${asJson([said])} end
+    where reported_id = ${reportedId} and reporter_id = ${reporterId} and state = 'open'
+    returning id`.execute(db);
+  return rows.length > 0;
+}
+
+/**
+ * Blocks a member and reports them, with their profile and the end of our chat as evidence.
+ * For an id that names nobody it only adds the block, so the reporter can see no difference.
+ * @param {Transaction} tx
+ * @param {Complaint & {reporterId: string, userId?: string, matchId?: string}} report
+ */
+export async function fileReport(tx, { reporterId, userId, matchId = '', reason, note }) {
+  await lockReports(tx);
+  const reporter = await tx.db
+    .selectFrom('users')
+    .innerJoin('profiles', 'profiles.userId', 'users.id')
+    .select(['mailbox as reporterMailbox', 'createdAt as reporterJoinedAt'])
+    .where('id', '=', reporterId)
+    .executeTakeFirst();
+  if (!reporter) throw profileRequired();
+
+  const reportedId = userId ?? (await otherIn(tx, reporterId, matchId));
+  const reportedMailbox = await blockMember(tx, { fromId: reporterId, toId: reportedId });
+  if (!reportedMailbox) return;
+
+  const between = { reporterId, reportedId };
+  const said = { reason, note: note ?? '' };
+  if (!(await addToOpenReport(tx, between, said))) {
+    const profile = await readReportedProfile(tx, reportedId);
+    // The block has ended any chat, so its messages are sealed by now.
+    const chat = await endedChatsOf(tx, reporterId)
+      .select('messages')
+      .where('otherId', '=', reportedId)
+      .executeTakeFirst();
+    const { id } = await tx.db
+      .insertInto('reports')
+      .values({
+        ...between,
+        ...said,
+        ...reporter,
+        reportedMailbox,
+        profile: profile && asJson(profile),
+        messages: asJson(chat?.messages ?? []),
+        createdAt: tx.clock(),
+      })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    if (profile) await keepPhotos(tx, id, profile);
+  }
+  await rankCase(tx, reportedId);
+}

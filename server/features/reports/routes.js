@@ -1,0 +1,64 @@
+import { complaint, endedChatPage } from '../../../src/utils/rules/schemas/safety.js';
+import { id, noContent, pageQuery } from '../../http/schemas.js';
+import { describeEndedChat, listEndedChats } from '../../people/endedChats.js';
+import { inTransaction } from '../../services/database/transaction.js';
+import { emailModerators } from './emailModerators.js';
+import { fileReport } from './fileReport.js';
+
+const report = complaint
+  .extend({ userId: id.optional(), matchId: id.optional() })
+  .refine(({ userId, matchId }) => !userId !== !matchId, {
+    path: ['userId'],
+    error: 'Send either a userId or a matchId.',
+  });
+
+/** @type {import('../../http/types.js').Routes} */
+export function reportRoutes(app, services) {
+  // Sent beside the request, so that a slow mail server delays no report.
+  let emailing = Promise.resolve();
+  const emailSoon = () =>
+    void (emailing = emailing
+      .then(() => emailModerators(services))
+      .catch((err) => services.log.error({ err }, 'emailing moderators')));
+  app.addHook('onClose', () => emailing);
+
+  app.post(
+    '/reports',
+    {
+      schema: {
+        summary: 'Report and block a member, or the other person in an open or ended chat',
+        body: report,
+        response: noContent,
+      },
+    },
+    async ({ member: { userId: reporterId }, body }, reply) => {
+      await services.limits.reports.spend(reporterId);
+      await inTransaction(services, (tx) => fileReport(tx, { ...body, reporterId })).catch(
+        async (error) => {
+          await services.limits.reports.refund(reporterId);
+          throw error;
+        },
+      );
+      emailSoon();
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/ended-chats',
+    {
+      schema: {
+        summary: 'My chats that ended in the last 30 days, latest first',
+        querystring: pageQuery,
+        response: { 200: endedChatPage },
+      },
+    },
+    async ({ member: { userId }, query: { cursor } }) => {
+      const { rows, nextCursor } = await services.readPage(
+        { list: 'ended chats', viewerId: userId, cursor },
+        (after, limit) => listEndedChats(services, userId, { after, limit }),
+      );
+      return { items: rows.map(describeEndedChat), nextCursor };
+    },
+  );
+}
