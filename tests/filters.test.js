@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { BERLIN } from '../server/testing/client.js';
+import { becomes, cardNames, gone, seen } from './support/steps.js';
+import { startSuite } from './support/suite.js';
+
+const { server, open, joinInOrder } = await startSuite();
+
+const openFilters = (page) => page.getByRole('button', { name: /^Filters/ }).click();
+const toggle = (page, name) => page.getByRole('switch', { name: new RegExp(`^${name}`) }).click();
+
+async function apply(page) {
+  await page.press('Apply');
+  await gone(page.getByRole('dialog'));
+}
+
+test('filters show as chips, and removing one reloads Discover', async () => {
+  await joinInOrder(3, (number) => ({ genders: [number === 2 ? 'man' : 'woman'], openTo: number < 3 ? ['queerplatonic'] : [] }));
+  const me = await server.join();
+  const page = await open({ member: me, viewport: { width: 360, height: 640 } });
+  await openFilters(page);
+  await becomes(async () => {
+    const [last, button] = await Promise.all([page.choice('Sex-ambivalent').boundingBox(), page.button('Apply').boundingBox()]);
+    return last.y + last.height < button.y && button.y < 640;
+  }, true);
+  for (const choice of ['Woman', 'Queerplatonic']) await page.choice(choice).click();
+  await toggle(page, 'Two-way filters');
+  await apply(page);
+  await becomes(() => cardNames(page), ['Member 1']);
+
+  await page.press('Remove Woman');
+  await becomes(() => cardNames(page), ['Member 1', 'Member 2']);
+  const { genders, openTo, twoWay } = await me.get('/filters');
+  assert.deepEqual([genders, openTo, twoWay], [[], ['queerplatonic'], true]);
+});
+
+test('filters that match nobody offer to be widened, and a wrong age range is explained', async () => {
+  await joinInOrder(1);
+  const me = await server.join();
+  const page = await open({ member: me });
+  await openFilters(page);
+  await page.press('More: Ace identity');
+  for (const choice of ['Myrsexual', '25 km']) await page.choice(choice).click();
+  await apply(page);
+  await seen(page.button('Filters, 2 on'));
+  await page.press('Widen filters');
+
+  await page.field('Youngest').fill('40');
+  await page.field('Oldest').fill('30');
+  await page.press('Apply');
+  await seen(page.words('This is above the oldest age.'));
+  await page.field('Youngest').fill('old');
+  await page.press('Apply');
+  await seen(page.words(/whole number/));
+  assert.equal((await me.get('/filters')).ageMin, 18);
+
+  await page.press('Reset');
+  await seen(page.card('Member 1'));
+  await seen(page.button('Filters'));
+});
+
+test('nearest first heads each ring, in miles where they are used, and spans a wide grid', async () => {
+  const north = [8, 0, 0.3, 0];
+  await joinInOrder(4, (number) => ({ location: { ...BERLIN, lat: BERLIN.lat + north[number - 1] } }));
+  const page = await open({ member: await server.join(), locale: 'en-US', isMobile: false, viewport: { width: 1280, height: 2000 } });
+  await openFilters(page);
+  await toggle(page, 'Nearest first');
+  await apply(page);
+
+  const topOf = async (locator) => (await locator.boundingBox()).y;
+  const [near, second, fourth, middle, third, far, first] = [
+    page.heading('Within 3 miles'), page.card('Member 2'), page.card('Member 4'),
+    page.heading('Within 31 miles'), page.card('Member 3'),
+    page.heading('Beyond 311 miles'), page.card('Member 1'),
+  ];
+  await becomes(async () => {
+    const tops = await Promise.all([near, second, middle, third, far, first].map(topOf));
+    return [tops.every((top, at) => at === 0 || top > tops[at - 1]), tops[1] === (await topOf(fourth))];
+  }, [true, true]);
+});
+
+test('a code and a key from a newer server break nothing, and survive Apply', async () => {
+  const me = await server.join();
+  let held = { ...(await me.get('/filters')), touch: ['nose-boops'], pets: ['cat'] };
+  const page = await open({
+    member: me,
+    prepare: (opened) =>
+      opened.route('**/filters', (route) => route.fulfill({ json: (held = route.request().postDataJSON() ?? held) })),
+  });
+  await seen(page.button('Remove Touch I enjoy: nose-boops'));
+  await openFilters(page);
+  await page.choice('Hugs').click();
+  await apply(page);
+  assert.deepEqual([held.touch, held.pets], [['nose-boops', 'hugs'], ['cat']]);
+});

@@ -1,0 +1,75 @@
+// A list never moves unless the member moves it.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { becomes, cardNames, gone, scrollBy, scrollTo, seen } from './support/steps.js';
+import { startSuite } from './support/suite.js';
+
+const { server, open, joinInOrder } = await startSuite();
+
+// Cards of mixed height, as real ones are.
+const mixed = (number) => ({ bio: 'Tea and long walks. '.repeat((number * 3) % 7) });
+const topOf = async (locator) => Math.round((await locator.boundingBox()).y);
+
+/** Scrolls until the card is the one being read, and returns where it is. */
+async function readAt(page, name) {
+  await seen(page.getByRole('article').first());
+  await scrollTo(page, page.card(name));
+  await scrollBy(page, (await topOf(page.card(name))) - 120);
+  return topOf(page.card(name));
+}
+
+test('a like-back on the Likes tab does not move Discover, and a new like does not move Likes', async () => {
+  const members = await joinInOrder(9, mixed);
+  const me = await server.join();
+  for (const member of members.slice(0, 7).reverse()) await member.like(me);
+  const page = await open({ member: me });
+  const inDiscover = await readAt(page, 'Member 6');
+
+  await page.tab('Likes').click();
+  await page.press('Like back: Member 1');
+  await page.press('Later');
+  await gone(page.getByRole('dialog'));
+  const inLikes = await readAt(page, 'Member 5');
+  await page.tab('Discover').click();
+  await becomes(() => topOf(page.card('Member 6')), inDiscover);
+
+  await members[8].like(me);
+  await seen(page.tab('Likes, 7'));
+  await page.tab('Likes').click();
+  await becomes(() => topOf(page.card('Member 5')), inLikes);
+});
+
+test('the next card takes the place of one that I pass, and Undo takes it back', async () => {
+  await joinInOrder(8, mixed);
+  const page = await open({ member: await server.join() });
+  const top = await readAt(page, 'Member 4');
+  await page.button('Not for me: Member 4').dispatchEvent('click');
+  await becomes(() => topOf(page.card('Member 5')), top);
+  await page.press('Undo');
+  await becomes(() => topOf(page.card('Member 4')), top);
+});
+
+test('Discover opens at the same card with no server, and stays there as it refreshes', async () => {
+  const members = await joinInOrder(26, mixed);
+  const me = await server.join();
+  const page = await open({ member: me, serviceWorkers: 'block' });
+  const top = await readAt(page, 'Member 22');
+  const storedPlace = () => page.evaluate((key) => JSON.parse(localStorage[key]).value?.id, `member/${me.id}/stored/place`);
+  await becomes(storedPlace, members[21].id);
+
+  let isOffline = true;
+  await page.route('**/*', (route) => (isOffline && ['xhr', 'fetch'].includes(route.request().resourceType()) ? route.abort() : route.continue()));
+  await page.routeWebSocket(/socket\.io/, (socket) => (isOffline ? socket.close() : socket.connectToServer()));
+  await page.reload();
+  await seen(page.words('You are offline.'));
+  await seen(page.card('Member 22'));
+
+  await server.joinMany(2, { displayName: 'Newcomer' });
+  await members[22].block(me);
+  isOffline = false;
+  await gone(page.card('Member 23'));
+  await becomes(() => topOf(page.card('Member 22')), top);
+  await page.tab('Discover').click();
+  await becomes(async () => (await cardNames(page))[0], 'Newcomer');
+  assert.equal(await page.words('You are offline.').count(), 0);
+});
