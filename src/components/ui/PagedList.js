@@ -45,8 +45,8 @@ function Rows({ items, paging, renderItem, header, columns = 1, edition, getPlac
   const list = useRef(
     /** @type {import('@shopify/flash-list').FlashListRef<Item> | null} */ (null),
   );
-  useScrollToTop(/** @type {any} */ (list));
   const place = useListPlace(list, onPlace);
+  useScrollToTop(useRef(place));
 
   const [start] = useState(() => {
     const { id, offset = 0 } = getPlace?.() ?? {};
@@ -57,10 +57,9 @@ function Rows({ items, paging, renderItem, header, columns = 1, edition, getPlac
   });
   const shownEdition = useRef(edition);
   useEffect(() => {
-    if (edition !== shownEdition.current)
-      list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (edition !== shownEdition.current) place.scrollToTop();
     shownEdition.current = edition;
-  }, [edition]);
+  });
 
   const [isRefreshing, setIsRefreshing] = useState(false);
   const pull = usePullToRefresh(() => {

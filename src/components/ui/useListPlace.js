@@ -58,6 +58,11 @@ export function useListPlace(ref, onPlace) {
       onCommitLayoutEffect,
       maintainVisibleContentPosition: { disabled: true },
     },
+    // Not animated: holding the list still as rows above are measured would cut that short.
+    scrollToTop() {
+      anchor.current = null;
+      ref.current?.scrollToOffset({ offset: 0, animated: false });
+    },
     indexInView: () => anchor.current?.index ?? 0,
   };
 }
