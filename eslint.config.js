@@ -8,25 +8,39 @@ import globals from 'globals';
 const forbid = (target, from, except) => ({ target, from, except });
 const utils = (...folders) => folders.map((folder) => `src/utils/${folder}`);
 
+/** Each may import only those before it. */
+const LAYERS = [
+  'rules',
+  'device',
+  'theme',
+  'format',
+  'state',
+  'session',
+  'api',
+  'chat',
+  'forms',
+  'navigation',
+  'store.js',
+  'start.js',
+];
+/** All that components may import. These import only each other, so no route leads on to the store. */
+const STORELESS = [
+  ...LAYERS.slice(0, LAYERS.indexOf('state')),
+  ...['useAction', 'useForm', 'toggled', 'profileDraft'].map((name) => `forms/${name}.js`),
+];
 /** On a wide window, Chats shows the open chat beside its list. */
 const SHOWS = { Chats: ['./Chat'] };
 
 const IMPORT_RULES = [
   forbid('src', 'server'),
   forbid('server', 'src', ['./utils/rules']),
-  forbid('src/utils/rules', 'src', ['./utils/rules']),
   forbid('src/utils', ['src/pages', 'src/components', 'src/App.js']),
-  forbid('src/components', [
-    'src/pages',
-    'src/App.js',
-    ...utils('store.js', 'state', 'api', 'chat'),
-  ]),
+  ...LAYERS.map((layer, at) => forbid(utils(layer), 'src/utils', LAYERS.slice(0, at + 1))),
+  forbid(['src/components', ...utils(...STORELESS)], 'src/utils', STORELESS),
+  forbid('src/components', ['src/pages', 'src/App.js']),
+  forbid('src/components/ui', 'src/components', ['./ui']),
   forbid('src/App.js', 'src/pages', ['./Navigator.js']),
-  // chat → api → state → device
-  forbid(utils('api'), utils('chat', 'forms')),
-  forbid(utils('state'), utils('chat', 'api', 'forms')),
-  forbid(utils('device', 'theme', 'format'), utils('chat', 'api', 'state', 'forms')),
-  // Only Navigator.js imports pages, so each folder keeps to itself.
+  // Each page's folder keeps to itself.
   ...readdirSync(new URL('src/pages', import.meta.url))
     .filter((name) => !name.endsWith('.js'))
     .map((page) => forbid(`src/pages/${page}`, 'src/pages', [`./${page}`, ...(SHOWS[page] ?? [])])),
@@ -57,12 +71,16 @@ export default defineConfig([
     },
   },
   {
-    files: ['src/components/**'],
+    files: [
+      'src/components/**',
+      ...utils(...STORELESS).map((path) => (path.endsWith('.js') ? path : `${path}/**`)),
+    ],
     rules: { 'no-restricted-imports': ['error', 'react-redux', '@reduxjs/toolkit'] },
   },
   {
     files: ['{server,scripts,tests,bench}/**', '*.config.*'],
     languageOptions: { globals: globals.node },
   },
+  { files: ['server/console/**'], languageOptions: { globals: globals.browser } },
   { files: ['tests/phone/**'], languageOptions: { globals: globals.jest } },
 ]);

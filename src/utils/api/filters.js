@@ -6,7 +6,7 @@ import { searchChanged } from '../state/events';
 import { onChange } from '../state/listeners';
 import { filterSaveEnded, filterSaveStarted } from '../state/search';
 import { api } from './api';
-import './profile';
+import { selectMe } from './profile';
 import { keepQuery } from './storedQueries';
 
 /** @import { Filters } from '../rules/schemas/filters' */
@@ -28,7 +28,6 @@ export { useFiltersQuery };
 keepQuery(endpoints.filters);
 
 const selectFilters = endpoints.filters.select();
-const selectProfile = /** @type {any} */ (api.endpoints).me.select();
 
 // Whichever device changed them, Discover no longer fits.
 onChange(
@@ -36,11 +35,11 @@ onChange(
   () => searchChanged(),
 );
 onChange(
-  (state) => selectProfile(state).data?.profile?.intent,
+  (state) => selectMe(state)?.profile?.intent,
   () => searchChanged(),
 );
 onChange(
-  (state) => selectProfile(state).data?.profile?.location.city,
+  (state) => selectMe(state)?.profile?.location.city,
   () => searchChanged(),
 );
 

@@ -42,6 +42,7 @@ function putInOrder(list, focusAt) {
 /** @param {import('react-native').ViewProps & {index: number, ref: import('react').Ref<unknown>}} props */
 export function ListCell({ index, ref, ...props }) {
   const own = useRef(/** @type {any} */ (null));
+  const lastFocused = useRef(/** @type {HTMLElement | null} */ (null));
   useImperativeHandle(ref, () => own.current);
 
   useLayoutEffect(() => {
@@ -49,9 +50,11 @@ export function ListCell({ index, ref, ...props }) {
     const list = /** @type {HTMLElement} */ (cell.parentElement);
     let { timer, focusAt } = pending.get(list) ?? {};
     // Focus must not ride a reused cell to another member's Like button. It keeps its place instead.
-    if (cell.contains(document.activeElement)) {
+    const control = lastFocused.current;
+    if (control && (control === document.activeElement || !control.isConnected)) {
       focusAt = indexOf(cell);
-      /** @type {HTMLElement} */ (document.activeElement).blur();
+      control.blur();
+      lastFocused.current = null;
     }
     indexes.set(cell, index);
     clearTimeout(timer);
@@ -59,5 +62,11 @@ export function ListCell({ index, ref, ...props }) {
     pending.set(list, { timer, focusAt });
   }, [index]);
 
-  return <View ref={own} {...props} />;
+  return (
+    <View
+      ref={own}
+      onFocus={(/** @type {any} */ { target }) => (lastFocused.current = target)}
+      {...props}
+    />
+  );
 }
