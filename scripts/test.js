@@ -10,7 +10,7 @@ runTool('eslint/bin/eslint.js', ['--max-warnings=0', '.']);
 runTool('prettier/bin/prettier.cjs', ['--check', '--log-level=warn', '.']);
 
 announce('Checking types');
-for (const project of ['tsconfig.json', 'tsconfig.node.json'])
+for (const project of ['tsconfig.json', 'tsconfig.node.json', 'server/console/tsconfig.json'])
   runTool('typescript/bin/tsc', ['-p', project]);
 
 announce('Checking that docs/openapi.json matches the routes');

@@ -3,9 +3,7 @@
 import { sql } from 'kysely';
 import { GROUP_NAMES } from '../../../src/utils/rules/identities.js';
 import { IS_LISTED, THEM, visibleTo } from '../../people/visibility.js';
-import { newestFirst } from '../../services/database/newestFirst.js';
-import { planEachTime } from '../../services/database/postgres.js';
-import { criteria, hidden, isRoughlyWithin, shown } from './criteria.js';
+import { criteria, hidden, isRoughlyWithin, isStillToCome, shown } from './criteria.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Place } from '../../services/cursors.js' */
@@ -13,7 +11,7 @@ import { criteria, hidden, isRoughlyWithin, shown } from './criteria.js';
 /** @import { Area, Searcher } from './criteria.js' */
 
 /** How many members each cheap way may read. */
-export const BUDGETS = { nearby: 1500, recent: 2000, wider: 40_000 };
+export const BUDGETS = { nearby: 1500, recent: 2000, wider: 40_000, gathered: 100 };
 
 /** The activity and place indexes hold all of these, so reading either never touches the table. */
 const COLUMNS = sql.join(
@@ -22,77 +20,111 @@ const COLUMNS = sql.join(
   ),
 );
 
+const ORDER = sql`last_active_at desc, join_number desc`;
+const PLACE = sql`user_id as id, last_active_at as at, join_number as tie`;
+
+/** @typedef {{area: Area, after?: Place, limit: number, budgets: typeof BUDGETS}} Page */
+
+/**
+ * @param {Database} db
+ * @param {RawBuilder<unknown>} query
+ */
+const rowsOf = async (db, query) => /** @type {Place[]} */ ((await query.execute(db)).rows);
+
+/**
+ * The first of these that Discover may show. Each "offset 0" holds the planner to testing them in
+ * order, so that it stops at a full page.
+ * @param {Searcher} searcher
+ * @param {RawBuilder<unknown>} places Already in order.
+ * @param {number} limit
+ */
+const firstVisible = ({ userId, now }, places, limit) => sql`
+  select * from (${places} offset 0) as fit
+  where exists (
+    select from profiles where ${THEM} = fit.id and ${visibleTo(userId, now)} and ${IS_LISTED} offset 0
+  )
+  order by at desc, tie desc limit ${hidden(limit, 'int')}`;
+
+/**
+ * Reads everyone in the area, unless there are too many.
+ * @param {Database} db
+ * @param {Searcher} searcher
+ * @param {Page} page
+ */
+async function amongNearby(db, searcher, { area, after, limit, budgets }) {
+  if (!area.withinKm) return undefined;
+  const isNear = isRoughlyWithin(searcher, area.withinKm, hidden);
+  const most = sql.lit(budgets.nearby);
+  const fits = sql`
+    select ${PLACE} from (select ${COLUMNS} from profiles where is_few and ${isNear} offset 0) as near
+    where ${criteria(searcher, area, hidden)} and ${isStillToCome(searcher, after, hidden)} order by ${ORDER}`;
+  const rows = await rowsOf(
+    db,
+    sql`
+    select page.* from (
+      select count(*) < ${most} as is_few from (select from profiles where ${isNear} limit ${most}) as near
+    ) as census
+    left join lateral (${firstVisible(searcher, fits, limit)}) as page on true
+    where is_few order by at desc, tie desc`,
+  );
+  return rows.length > 0 ? rows.filter(({ id }) => id) : undefined;
+}
+
+/**
+ * Reads the most recently active members, and more of them if the share that fit promises a full page.
+ * @param {Database} db
+ * @param {Searcher} searcher
+ * @param {Page} page
+ */
+async function amongRecent(db, searcher, { area, after, limit, budgets }) {
+  for (const count of [budgets.recent, budgets.wider]) {
+    const fits = sql`
+      select ${PLACE} from (
+        select ${COLUMNS} from profiles where ${isStillToCome(searcher, after, hidden)}
+        order by ${ORDER} limit ${hidden(count, 'int')}
+      ) as recent
+      where ${criteria(searcher, area, hidden)} order by ${ORDER}`;
+    const rows = await rowsOf(db, firstVisible(searcher, fits, limit));
+    if (rows.length === limit) return rows;
+    if ((rows.length / count) * budgets.wider < limit) break;
+  }
+  return undefined;
+}
+
+/**
+ * Has the planner gather all who fit, through whichever indexes suit these filters. Only that short
+ * query is planned for each search: the rule of who is visible would take longer to plan than to run.
+ * @param {Database} db
+ * @param {Searcher} searcher
+ * @param {Page} page
+ */
+async function amongAll(db, searcher, { area, after, limit, budgets }) {
+  for (let count = budgets.gathered; ; count *= 10) {
+    const fits = await rowsOf(
+      db,
+      sql`
+      select ${PLACE} from (
+        select user_id, last_active_at, join_number from profiles where ${criteria(searcher, area, shown)} offset 0
+      ) as fits
+      where ${isStillToCome(searcher, after, shown)} order by ${ORDER} limit ${sql.lit(count)}`,
+    );
+    if (fits.length === 0) return fits;
+
+    const given = sql`
+      select * from json_to_recordset(${hidden(JSON.stringify(fits), 'text')}::json)
+        as given (id uuid, at timestamptz, tie int) order by at desc, tie desc`;
+    const rows = await rowsOf(db, firstVisible(searcher, given, limit));
+    if (rows.length === limit || fits.length < count) return rows;
+  }
+}
+
 /**
  * The members of one area that Discover shows next, most recently active first.
  * @param {Database} db
  * @param {Searcher} searcher
- * @param {{area: Area, after?: Place, limit: number, budgets: typeof BUDGETS}} page
- * @returns {Promise<Place[]>}
+ * @param {Page} page
  */
-export async function searchArea(db, searcher, { area, after, limit, budgets }) {
-  const { userId, now } = searcher;
-  const me = hidden(userId, 'uuid');
-  const { remaining, order } = newestFirst('lastActiveAt', 'joinNumber', after);
-  const wanted = criteria(searcher, area, hidden);
-  // Not me, and nobody I have decided on. A match is always someone I liked.
-  const undecided = sql`user_id <> ${me} and user_id not in (
-    select to_id from likes where from_id = ${me} union all select to_id from passes where from_id = ${me}
-  )`;
-
-  /**
-   * Each "offset 0" holds the planner to testing members in order, so that it stops at a full page.
-   * @param {RawBuilder<unknown>} members
-   * @param {RawBuilder<unknown>} test
-   */
-  const firstPassing = (members, test) => sql`
-    select user_id as id, last_active_at as at, join_number as tie
-    from (
-      select user_id, last_active_at, join_number from (${members}) as members
-      where ${test} order by ${order} offset 0
-    ) as fit
-    where exists (
-      select from profiles where ${THEM} = fit.user_id and ${visibleTo(userId, now)} and ${IS_LISTED} offset 0
-    )
-    order by ${order} limit ${hidden(limit, 'int')}`;
-
-  /** @param {RawBuilder<unknown>} query */
-  const rowsOf = async (query) => /** @type {Place[]} */ ((await query.execute(db)).rows);
-
-  /** @param {number} count */
-  const amongRecent = (count) =>
-    rowsOf(
-      firstPassing(
-        sql`select ${COLUMNS} from profiles where ${remaining} and ${undecided}
-          order by ${order} limit ${hidden(count, 'int')}`,
-        wanted,
-      ),
-    );
-
-  // Where few people live, read them all.
-  if (area.withinKm) {
-    const isNear = isRoughlyWithin(searcher, area.withinKm, hidden);
-    const most = sql.lit(budgets.nearby);
-    const everyone = sql`select ${COLUMNS} from profiles where is_few and ${isNear} offset 0`;
-    const rows = await rowsOf(sql`
-      select page.* from (
-        select count(*) < ${most} as is_few from (select from profiles where ${isNear} limit ${most}) as near
-      ) as census
-      left join lateral (${firstPassing(everyone, sql`${wanted} and ${remaining} and ${undecided}`)}) as page on true
-      where is_few order by at desc, tie desc`);
-    if (rows.length > 0) return rows.filter(({ id }) => id);
-  }
-
-  // Otherwise the most recent members may fill the page, or show how many more would.
-  const recent = await amongRecent(budgets.recent);
-  if (recent.length === limit) return recent;
-  const needed = (budgets.recent * limit) / recent.length;
-  if (needed < budgets.wider) {
-    const wider = await amongRecent(budgets.wider);
-    if (wider.length === limit) return wider;
-  }
-
-  // Few fit, so the planner gathers them all through whichever indexes suit these filters.
-  const fits = sql`select ${planEachTime} user_id, last_active_at, join_number from profiles
-    where ${criteria(searcher, area, shown)} offset 0`;
-  return rowsOf(firstPassing(fits, sql`${remaining} and ${undecided}`));
-}
+export const searchArea = async (db, searcher, page) =>
+  (await amongNearby(db, searcher, page)) ??
+  (await amongRecent(db, searcher, page)) ??
+  amongAll(db, searcher, page);

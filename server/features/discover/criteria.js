@@ -15,11 +15,12 @@ import { LIMITS } from '../../../src/utils/rules/limits.js';
 /** @typedef {{beyondKm: number | null, withinKm: number | null}} Area Null leaves that side open. */
 /** @typedef {(value: unknown, type: string) => RawBuilder<unknown>} Bind How a value enters a query. */
 
-/** @type {Bind} The planner sees the value, and can choose indexes by it. */
-export const shown = (value, type) => sql`${value}::${sql.raw(type)}`;
+/** @type {Bind} As an escaped literal. Such a query is planned afresh, and can choose indexes by it. */
+export const shown = (value, type) =>
+  sql`${sql.lit(Array.isArray(value) ? `{${value}}` : String(value))}::${sql.raw(type)}`;
 
-/** @type {Bind} The planner does not see the value, so it plans the query once for all searchers. */
-export const hidden = (value, type) => sql`(select ${shown(value, type)})`;
+/** @type {Bind} Out of the planner's sight, so that it plans the query once for all searchers. */
+export const hidden = (value, type) => sql`(select ${value}::${sql.raw(type)})`;
 
 /**
  * A rough test of distance, which the place index can answer.
@@ -79,4 +80,22 @@ export function criteria(searcher, { beyondKm, withinKm }, bind) {
     beyondKm && sql`not ${isWithin(searcher, beyondKm, bind)}`,
   ];
   return sql.join(tests.filter(Boolean), sql` and `);
+}
+
+/**
+ * Not me, nobody I have decided on, and nobody that an earlier page held.
+ * @param {Searcher} searcher
+ * @param {import('../../services/cursors.js').Place | undefined} after
+ * @param {Bind} bind
+ */
+export function isStillToCome({ userId }, after, bind) {
+  const me = bind(userId, 'uuid');
+  const [at, tie] = [
+    bind(after?.at.toISOString() ?? 'infinity', 'timestamptz'),
+    bind(after?.tie ?? 0, 'int'),
+  ];
+  // A match is always someone I liked.
+  return sql`(last_active_at, join_number) < (${at}, ${tie}) and user_id <> ${me} and user_id not in (
+    select to_id from likes where from_id = ${me} union all select to_id from passes where from_id = ${me}
+  )`;
 }

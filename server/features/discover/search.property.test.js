@@ -7,9 +7,11 @@ import { snapToGrid } from '../../../src/utils/rules/grid.js';
 import { GROUP_NAMES, byGroup } from '../../../src/utils/rules/identities.js';
 import { INTENTS } from '../../../src/utils/rules/intent.js';
 import { startOfHour } from '../../people/activity.js';
+import { inTransaction } from '../../services/database/transaction.js';
 import { Client } from '../../testing/client.js';
 import { HOUR, startTestServer } from '../../testing/testServer.js';
 import { startSession } from '../auth/sessions.js';
+import { blockMember } from '../blocks/block.js';
 import { readSearcher } from './page.js';
 import { searchMembers } from './search.js';
 
@@ -158,7 +160,7 @@ function expectedItems(me, wanted, everyone, has) {
 }
 
 async function store({ place: [lat, lng], members, ties }) {
-  await sql`truncate users cascade`.execute(db);
+  await sql`truncate users, blocks cascade`.execute(db);
   const everyone = members.map(({ hoursIdle, offset: [north, east], ...fields }, index) => ({
     ...fields,
     ...snapToGrid({
@@ -197,6 +199,10 @@ async function store({ place: [lat, lng], members, ties }) {
       (index) => everyone[index].userId,
     );
     facts.add(`${kind} ${fromId} ${toId}`);
+    if (kind === 'blocks') {
+      await inTransaction(server.services, (tx) => blockMember(tx, { fromId, toId }));
+      continue;
+    }
     if (!kind.endsWith('matched')) {
       await insert(kind, { fromId, toId });
       continue;
@@ -222,7 +228,7 @@ async function idsOnSmallBudgets(viewerId) {
     const page = await searchMembers(db, searcher, {
       after: rows.at(-1),
       limit: 7,
-      budgets: { nearby: 25, recent: 12, wider: 40 },
+      budgets: { nearby: 25, recent: 12, wider: 40, gathered: 3 },
     });
     rows.push(...page);
     if (page.length < 7) return rows.map(({ id }) => id);

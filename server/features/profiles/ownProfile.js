@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { invalid } from '../../errors.js';
 import { startOfHour } from '../../people/activity.js';
 import { SHOWN_COLUMNS, attachedPhotos, photoGrids } from '../../people/publicProfile.js';
+import { spendInvite } from '../invites/invites.js';
 import { arrangePhotos } from '../photos/arrange.js';
 
 /** @import { ProfileInput } from '../../../src/utils/rules/schemas/profile.js' */
@@ -25,6 +26,7 @@ export async function readMe({ db }, userId) {
       ...SHOWN_COLUMNS,
       'birthDate',
       'incognito',
+      'photoRemovedFor',
       'city',
       'locationUpdatedAt',
       attachedPhotos.as('attached'),
@@ -58,12 +60,12 @@ const promptsColumn = (prompts) =>
  * Changes nothing if the profile exists: a device that lags behind must not overwrite it.
  * @param {Transaction} tx
  * @param {string} userId
- * @param {NewProfile} profile
+ * @param {NewProfile & {invite?: string | null}} profile
  */
 export async function createProfile(
   tx,
   userId,
-  { photoIds, galleryIds, place, prompts, ...fields },
+  { photoIds, galleryIds, place, prompts, invite, ...fields },
 ) {
   const now = tx.clock();
   const created = await tx.db
@@ -79,7 +81,9 @@ export async function createProfile(
     .onConflict((conflict) => conflict.column('userId').doNothing())
     .returning('userId')
     .executeTakeFirst();
-  if (created) await arrangePhotos(tx, userId, { photoIds, galleryIds });
+  if (!created) return;
+  await spendInvite(tx, invite);
+  await arrangePhotos(tx, userId, { photoIds, galleryIds });
 }
 
 /**
@@ -99,6 +103,7 @@ export async function updateProfile(
       ...fields,
       ...place,
       prompts: promptsColumn(prompts),
+      photoRemovedFor: photoIds || galleryIds ? null : undefined,
       locationUpdatedAt: place ? tx.clock() : eb.ref('locationUpdatedAt'),
     }))
     .where('userId', '=', userId)

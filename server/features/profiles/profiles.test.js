@@ -33,6 +33,7 @@ test('a new profile is trimmed, given defaults, and returned as Me', async () =>
     touch: [],
     prompts: [],
     gallery: [],
+    photoRemovedFor: null,
     bio: '',
     incognito: false,
     photos: [member.photo],

@@ -34,7 +34,7 @@ export function profileRoutes(app, services) {
     {
       schema: {
         summary: 'Create my profile; if it exists, this changes nothing and returns it',
-        body: input,
+        body: input.extend({ invite: z.string('Send the invitation as text.').nullish() }),
         response: { 201: replies.me },
       },
     },

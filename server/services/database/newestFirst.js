@@ -14,7 +14,7 @@ export function newestFirst(timeColumn, idColumn, after) {
   return {
     remaining: after
       ? /** @type {import('kysely').RawBuilder<boolean>} */ (
-          sql`(${time}, ${id}) < (${after.at}, ${after.tie ?? after.id})`
+          sql`(${time}, ${id}) < (${after.at}, ${after.id})`
         )
       : sql.lit(true),
     order: sql`${time} desc, ${id} desc`,

@@ -15,6 +15,7 @@
  * @property {Generated<string>} bio
  * @property {Intent} intent
  * @property {string | null} pronouns
+ * @property {string | null} photoRemovedFor
  * @property {Generated<{code: string, answer: string}[]>} prompts
  * @property {Generated<boolean>} incognito
  * @property {number} lat
@@ -33,6 +34,7 @@
  * @property {Date} createdAt
  * @property {Date} activeAt
  * @property {Date | null} endedAt
+ * @property {Generated<boolean>} isPaused
  * @property {Generated<number>} lastSeq
  * @property {Generated<number>} unreadA
  * @property {Generated<number>} unreadB
@@ -47,7 +49,7 @@
  * @property {Gesture & {answered: Generated<boolean>}} likes
  * @property {Gesture} passes
  * @property {MatchRow} matches
- * @property {Omit<MatchRow, 'userA' | 'userB' | 'unreadA' | 'unreadB'> & {userId: string, otherId: string, unread: number}} matchSides
+ * @property {Omit<MatchRow, 'userA' | 'userB' | 'unreadA' | 'unreadB' | 'isPaused'> & {userId: string, otherId: string, unread: number}} matchSides
  * @property {{matchId: string, seq: number, senderId: string, id: string, text: string, sentAt: Date}} messages
  */
 

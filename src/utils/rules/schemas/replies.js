@@ -43,6 +43,10 @@ const ownProfile = z.object({
   ...selfDescription,
   birthDate: z.string().meta({ format: 'date' }),
   incognito: z.boolean(),
+  photoRemovedFor: z
+    .string()
+    .nullable()
+    .meta({ description: "A moderator's reason, until the photos are next saved." }),
   location: z.object({
     source: z.enum(['device', 'city']),
     city: z.string().nullable(),
