@@ -34,6 +34,7 @@ export async function aboutRoutes(app, services) {
     // Off, unless their features say otherwise.
     passkeys: false,
     fcm: false,
+    notificationEmails: false,
     webPushKey: null,
   };
 

@@ -22,7 +22,7 @@ test('joining needs an invitation, as a code or a link, and only a new profile u
   assertRefused(await join(), 'invite', /need an invitation/);
   assertRefused(await join({ invite: 'nonsense' }), 'invite', /unknown or used up/);
   assertRefused(await join({ invite: code, photoIds: [crypto.randomUUID()] }), 'photoIds');
-  for (const _twice of [1, 2])
+  for (let sent = 0; sent < 2; sent++)
     assert.equal(
       (await join({ invite: ` ${code.toUpperCase().replace(/..../g, '$&-')}` })).status,
       201,

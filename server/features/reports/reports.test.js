@@ -108,7 +108,7 @@ test('three people hide a member from Discover alone, until fewer reports are op
 test('sending again, even at once, makes one report and loses no words', async () => {
   const [me, them] = await server.joinMany(2);
   await Promise.all([1, 2, 3].map(() => report(me, them, { note: 'One' })));
-  for (const _twice of [1, 2]) await report(me, them, { reason: 'underage', note: 'Two' });
+  for (let sent = 0; sent < 2; sent++) await report(me, them, { reason: 'underage', note: 'Two' });
   const [only, ...others] = await reportsAbout(moderator, them);
   assert.deepEqual(
     [only.note, only.additions, others],

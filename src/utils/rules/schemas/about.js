@@ -11,6 +11,7 @@ export const about = z
     mail: z.boolean().meta({ description: "False if codes are printed in the server's terminal." }),
     passkeys: z.boolean(),
     fcm: z.boolean(),
+    notificationEmails: z.boolean(),
     webPushKey: z.string().nullable(),
     invitations: z.boolean().meta({ description: 'Whether making a profile needs one.' }),
   })
