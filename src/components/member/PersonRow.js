@@ -12,6 +12,7 @@ import { Photo, thumbOf } from './Photo';
  * @param {string} props.title
  * @param {string} props.detail
  * @param {string} [props.label]
+ * @param {string} [props.tag] A word or two beside the title.
  * @param {'muted' | 'text' | 'danger'} [props.tone] Of the detail.
  * @param {boolean} [props.isCurrent] It is the one shown beside the list.
  * @param {unknown} [props.place] As for Touchable.
@@ -23,6 +24,7 @@ export function PersonRow({
   title,
   detail,
   label = `${title}. ${detail}`,
+  tag,
   tone = 'muted',
   isCurrent,
   children,
@@ -33,9 +35,12 @@ export function PersonRow({
     <Touchable label={label} style={[styles.row, isCurrent && styles.current]} {...control}>
       <Photo {...thumbOf(profile)} style={styles.photo} />
       <View style={styles.words}>
+        <View style={styles.titleRow}>
         <Line numberOfLines={1} style={styles.title}>
           {title}
         </Line>
+        {tag && (<View style={styles.tag}><Line variant="caption" color="warm" maxScale={1.3} style={styles.title}>{tag}</Line></View>)}
+        </View>
         <Line
           variant="label"
           color={tone}
@@ -63,6 +68,8 @@ const useStyles = themedStyles((colors) => ({
   current: { backgroundColor: colors.aceFill },
   photo: { width: 60, borderRadius: radius.pill },
   words: { flex: 1, gap: 2, overflow: 'hidden' },
-  title: { fontWeight: '600' },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  title: { flexShrink: 1, fontWeight: '600' },
+  tag: { paddingLeft: space.sm, paddingRight: space.xs + 1, paddingVertical: 2, borderRadius: radius.pill, backgroundColor: colors.warmFill },
   quiet: { fontWeight: '400' },
 }));

@@ -22,16 +22,14 @@ export function ChatList({ openId, onOpen }) {
   );
 
   return (
-    <>
-      {newest && <NewMatches matches={newMatches} onOpen={onOpen} onEndReached={paging.loadMore} />}
-      <PagedList
-        items={query.data && chats}
-        paging={paging}
-        renderItem={({ item: { id, match, unsent }, index }) => (
-          <ChatRow {...{ match, unsent, today, onOpen }} place={index} isCurrent={id === openId} />
-        )}
-        empty={empty}
-      />
-    </>
+    <PagedList
+      header={newest && <NewMatches matches={newMatches} onOpen={onOpen} onEndReached={paging.loadMore} />}
+      items={query.data && chats}
+      paging={paging}
+      renderItem={({ item: { id, match, unsent }, index }) => (
+        <ChatRow {...{ match, unsent, today, onOpen }} place={newest ? index + 1 : index} isCurrent={id === openId} />
+      )}
+      empty={empty}
+    />
   );
 }

@@ -1,13 +1,12 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PersonRow } from '../../components/member/PersonRow';
 import { Badge, briefCount } from '../../components/ui/Badge';
 import { Line } from '../../components/ui/Text';
 import { nameOf } from '../../utils/format/profile';
 import { briefTime } from '../../utils/format/time';
 import { inline } from '../../utils/format/typed';
-import { radius, space } from '../../utils/theme/tokens';
-import { themedStyles } from '../../utils/theme/useTheme';
+import { space } from '../../utils/theme/tokens';
 
 /** @import { Unsent } from '../../utils/chat/outbox' */
 /** @import { Match } from '../../utils/rules/schemas/replies' */
@@ -30,15 +29,14 @@ function preview({ lastMessage, profile }, unsent) {
 
 /** @param {{match: Match, unsent?: Unsent, today: number, place: number, isCurrent: boolean, onOpen: (match: Match) => void}} props */
 function Row({ match, unsent, today, place, isCurrent, onOpen }) {
-  const styles = useStyles();
   const { profile, lastMessage, unreadCount, createdAt } = match;
   const hasFailed = unsent !== undefined && unsent.status !== 'sending';
-  const isMyTurn = lastMessage?.senderId === profile.id && !unsent;
+  const turn = lastMessage?.senderId === profile.id && !unsent ? 'Your turn' : undefined;
   const detail = preview(match, unsent);
   const time = briefTime(unsent?.writtenAt ?? lastMessage?.sentAt ?? createdAt, today);
   const notes = [
     time,
-    isMyTurn && 'Your turn',
+    turn,
     unreadCount > 0 && `${briefCount(unreadCount)} unread`,
   ];
 
@@ -46,6 +44,7 @@ function Row({ match, unsent, today, place, isCurrent, onOpen }) {
     <PersonRow
       profile={profile}
       title={nameOf(profile)}
+      tag={turn}
       detail={detail}
       label={`${nameOf(profile)}. ${detail} ${notes.filter(Boolean).join(', ')}`}
       tone={hasFailed ? 'danger' : unreadCount > 0 ? 'text' : 'muted'}
@@ -57,14 +56,7 @@ function Row({ match, unsent, today, place, isCurrent, onOpen }) {
         <Line variant="caption" color="muted" maxScale={1.3}>
           {time}
         </Line>
-        <View style={styles.marks}>
-          {isMyTurn && (
-            <Line variant="caption" color="warm" maxScale={1.3} style={styles.turn}>
-              Your turn
-            </Line>
-          )}
-          <Badge count={unreadCount} />
-        </View>
+        <Badge count={unreadCount} />
       </View>
     </PersonRow>
   );
@@ -72,16 +64,4 @@ function Row({ match, unsent, today, place, isCurrent, onOpen }) {
 
 export const ChatRow = memo(Row);
 
-const useStyles = themedStyles((colors) => ({
-  end: { alignItems: 'flex-end', gap: space.xs + 2 },
-  marks: { minHeight: 20, flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  turn: {
-    overflow: 'hidden',
-    paddingLeft: space.sm,
-    paddingRight: space.sm - 3,
-    paddingVertical: 2,
-    borderRadius: radius.pill,
-    backgroundColor: colors.warmFill,
-    fontWeight: '600',
-  },
-}));
+const styles = StyleSheet.create({ end: { minHeight: 44, alignItems: 'flex-end', gap: space.xs + 2 } });

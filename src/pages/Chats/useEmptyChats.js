@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { EyeOff, Heart, MessageCircle } from '../../components/ui/icons';
-import { useLikesInfiniteQuery } from '../../utils/api/likes';
+import { useLikeCount } from '../../utils/api/likeLists';
 import { useMeQuery } from '../../utils/api/profile';
 
 const TITLE = 'No matches yet';
@@ -13,7 +13,7 @@ const TITLE = 'No matches yet';
 export function useEmptyChats(newest) {
   /** @type {import('../../utils/navigation/routes').Navigation} */
   const navigation = useNavigation();
-  const isLiked = Boolean(useLikesInfiniteQuery('received').data?.pages[0].items.length);
+  const isLiked = useLikeCount() > 0;
   const isIncognito = useMeQuery().data?.profile?.incognito;
 
   /** @type {(title: string, screen: 'Discover' | 'Likes') => {title: string, onPress: () => void}} */

@@ -3,10 +3,10 @@ import { nameOf } from '../format/profile';
 import { asFailure, reportFailure } from '../session/http';
 import { find, request } from '../session/request';
 import { write } from '../session/write';
-import { matchEnded, matchMade, memberHidden } from '../state/events';
+import { matchEnded, memberHidden } from '../state/events';
 import { noticeShown } from '../state/notices';
 import { BY_CURSOR, api, pageRequest } from './api';
-import { keepQuery } from './storedQueries';
+import { firstPages, keepQuery } from './storedQueries';
 
 /** @import { Match, MatchPage, PublicProfile } from '../rules/schemas/replies' */
 /** @import { State, Thunk } from '../store' */
@@ -36,7 +36,7 @@ export const matchesApi = api.injectEndpoints({
 
 export const { useMatchesInfiniteQuery, useMatchQuery } = matchesApi;
 
-keepQuery(matchesApi.endpoints.matches);
+keepQuery(matchesApi.endpoints.matches, undefined, firstPages);
 
 /** The Chats list, as far as it has been loaded. */
 export const selectChats = createSelector(
@@ -73,8 +73,6 @@ export const cacheMatch = (value) =>
  */
 export const endMatch = (matchId) => (dispatch, getState) =>
   dispatch(matchEnded({ matchId, userId: selectMatch(getState(), matchId)?.profile.id }));
-
-export const announceMatch = matchMade;
 
 /**
  * Tells the outcome in a notice, since with no reply it may not be known for a long time.

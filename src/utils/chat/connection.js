@@ -13,7 +13,6 @@ import { restoreDrafts } from './drafts';
 import { stalledChanged } from './link';
 import { restoreOutbox } from './outbox';
 import { holdSocket } from './socket';
-import './latestPages';
 
 /** @import { Socket } from 'socket.io-client' */
 /** @import { Store } from '../store' */

@@ -36,7 +36,7 @@ function change(state, matchId, changesTo) {
   state[matchId] = { ...conversation, ...changesTo(conversation) };
 }
 
-export const conversationsSlice = createSlice({
+const conversationsSlice = createSlice({
   name: 'conversations',
   initialState,
   reducers: {
@@ -50,8 +50,10 @@ export const conversationsSlice = createSlice({
         hasEnded: false,
       })),
     /** @type {Reducer<string>} */
-    olderPagesDropped: (state, { payload }) =>
-      change(state, payload, ({ messages }) => ({ messages: messages.slice(-PAGE_SIZE) })),
+    olderPagesDropped(state, { payload: matchId }) {
+      // A chat also closes as its member signs out, and must leave no trace for the next.
+      if (matchId in state) change(state, matchId, ({ messages }) => ({ messages: messages.slice(-PAGE_SIZE) }));
+    },
     /** @type {Reducer<Conversations>} */
     conversationsRestored(state, { payload }) {
       for (const [matchId, stored] of Object.entries(payload)) {

@@ -32,7 +32,7 @@ const initialState = /** @type {Unsent[]} */ ([]);
  * @typedef {import('../store').Reducer<typeof initialState, Payload>} Reducer
  */
 
-export const outboxSlice = createSlice({
+const outboxSlice = createSlice({
   name: 'outbox',
   initialState,
   reducers: {

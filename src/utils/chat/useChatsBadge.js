@@ -1,12 +1,9 @@
-import { selectChats, useMatchesInfiniteQuery } from '../api/matches';
+import { selectChats } from '../api/matches';
 import { useAppSelector } from '../state/hooks';
 import { selectUnopenedIds } from './newMatches';
 
-const NOTHING = {};
-
-/** How much waits in Chats, and the same in words. It also keeps the list loaded. */
+/** How much waits in Chats, and the same in words. */
 export function useChatsBadge() {
-  useMatchesInfiniteQuery(undefined, { selectFromResult: () => NOTHING });
   const unread = useAppSelector((state) => selectChats(state).unreadTotal);
   const matches = useAppSelector((state) => selectUnopenedIds(state).length);
   const words = [
