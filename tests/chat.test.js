@@ -59,7 +59,6 @@ test('a row shows a message that is still sending, which leaves the device if it
   await becomes(() => keysWith(page, '/outbox/'), []);
 });
 
-
 test('a message whose acknowledgement is lost settles by itself', async () => {
   let tap;
   const { page, stored } = await openChat(suite, {
@@ -77,7 +76,9 @@ test('a message whose acknowledgement is lost settles by itself', async () => {
 });
 
 test('after 30 seconds offline a message fails, keeps its place, and waits for Retry or Delete', async () => {
-  const { page, stored, baySays } = await openChat(suite, { prepare: (fresh) => fresh.clock.install() });
+  const { page, stored, baySays } = await openChat(suite, {
+    prepare: (fresh) => fresh.clock.install(),
+  });
   await page.context().setOffline(true);
   await say(page, 'one');
   await say(page, 'two');

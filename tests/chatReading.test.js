@@ -29,7 +29,10 @@ test('in 400 messages of mixed length, each older page moves the view by 0 px', 
     await nextFrame(page);
     assert.equal(await topOf(page, oldest), before);
   }
-  assert.deepEqual(await bubbles(page), texts.map((text) => `Bay: ${text}`));
+  assert.deepEqual(
+    await bubbles(page),
+    texts.map((text) => `Bay: ${text}`),
+  );
 
   await say(page, 'back down');
   await becomes(() => isOnScreen(page, 'back down'), true);
@@ -51,7 +54,9 @@ test('messages that arrive together come into view, unless I am reading further 
   assert.equal(await topOf(page, 'message 12'), before);
   assert.equal(await unread(), 3);
 
-  await page.getByText(long(4), { exact: true }).evaluate((node) => node.scrollIntoView({ block: 'end' }));
+  await page
+    .getByText(long(4), { exact: true })
+    .evaluate((node) => node.scrollIntoView({ block: 'end' }));
   await becomes(unread, 2);
   await page.press('2 new messages');
   await becomes(unread, 0);
@@ -85,7 +90,10 @@ test('a missed message shows as a gap until it can be fetched, and is not marked
   await page.unrouteAll();
   await page.context().setOffline(false);
   const all = ['first', 'missed', 'last', ...numbered(4, 123)];
-  await becomes(() => bubbles(page), all.map((text) => `Bay: ${text}`));
+  await becomes(
+    () => bubbles(page),
+    all.map((text) => `Bay: ${text}`),
+  );
   assert.ok(await isOnScreen(page, 'message 123'));
   await becomes(unread, 0);
 });
@@ -110,7 +118,9 @@ test('reading on one device clears the other, and "Today" becomes "Yesterday" on
 });
 
 test('each line takes its own direction, and piled marks stay inside their bubble', async () => {
-  const { page } = await openChat(suite, { earlier: [`e${'\u0301'.repeat(20)}x`, 'שלום!\nHow are you?'].concat('end') });
+  const { page } = await openChat(suite, {
+    earlier: [`e${'\u0301'.repeat(20)}x`, 'שלום!\nHow are you?'].concat('end'),
+  });
   const [piled, mixed] = await page.getByRole('article').all();
   assert.equal(await piled.textContent(), `e${'\u0301'.repeat(5)}x`);
   assert.equal(await piled.evaluate((node) => getComputedStyle(node).overflow), 'hidden');

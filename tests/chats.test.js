@@ -37,7 +37,10 @@ test('on a wide window the open chat is beside the list, and stays open as the w
   await page.row('Bay').click();
   await page.reload();
   await becomes(() => bubbles(page), ['Bay: hello']);
-  const [row, box] = [await page.row('Bay').boundingBox(), await page.field('Message').boundingBox()];
+  const [row, box] = [
+    await page.row('Bay').boundingBox(),
+    await page.field('Message').boundingBox(),
+  ];
   assert.ok(row.x + row.width < box.x && box.width > 500);
 
   await page.setViewportSize({ width: 500, height: 800 });

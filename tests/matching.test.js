@@ -16,7 +16,10 @@ import { startSuite } from './support/suite.js';
 const { server, open, joinInOrder } = await startSuite();
 
 test('check 6: liking back makes a match that both see live, and they chat', async () => {
-  const [ash, bay] = [await server.join(ASH), await server.join({ ...BAY, intent: 'friendship', aceIdentities: ['asexual', 'aceflux'] })];
+  const [ash, bay] = [
+    await server.join(ASH),
+    await server.join({ ...BAY, intent: 'friendship', aceIdentities: ['asexual', 'aceflux'] }),
+  ];
   const [ashPage, bayPage] = [await open({ member: ash }), await open({ member: bay })];
   await ashPage.press('Like: Bay');
   await ashPage.tab('Chats').click();

@@ -6,7 +6,8 @@ import { startStoreSuite } from './support/app.js';
 
 const { server, launch } = await startStoreSuite();
 
-const becomes = (read, expected) => eventually(async () => assert.deepEqual(await read(), expected));
+const becomes = (read, expected) =>
+  eventually(async () => assert.deepEqual(await read(), expected));
 const storedOf = (app) => JSON.stringify([...app.storage]);
 
 /** Adds the chat's modules to an app, and ways to read them. */
@@ -24,7 +25,10 @@ async function withChat(app) {
 }
 
 async function matched(texts = []) {
-  const { a, b, matchId } = await server.matchedPair({ displayName: 'Ash' }, { displayName: 'Bay' });
+  const { a, b, matchId } = await server.matchedPair(
+    { displayName: 'Ash' },
+    { displayName: 'Bay' },
+  );
   const socket = await b.connect();
   for (const text of texts) await socket.say(matchId, text);
   const app = await withChat(await launch({ member: a }));
@@ -40,7 +44,10 @@ test("a chat's latest page is there after a restart with no network, though it w
   await becomes(() => app.texts(matchId).at(-1), 'live');
 
   const again = await withChat(await app.restart({ isOffline: true }));
-  assert.deepEqual([again.listed(), again.texts(matchId)], [[matchId], [...texts.slice(-49), 'live']]);
+  assert.deepEqual(
+    [again.listed(), again.texts(matchId)],
+    [[matchId], [...texts.slice(-49), 'live']],
+  );
 });
 
 test('a chat that ended while the app was closed leaves the device, with its draft', async () => {

@@ -10,10 +10,21 @@ export const numbered = (from, to) =>
 async function storeHistory({ services: { db } }, matchId, sender, texts) {
   const sentAt = new Date();
   const rows = texts.map((text, index) => ({ seq: index + 1, id: `earlier-${index}`, text }));
-  await db.insertInto('messages').values(rows.map((row) => ({ ...row, matchId, senderId: sender.id, sentAt }))).execute();
-  const { userA } = await db.selectFrom('matches').select('userA').where('id', '=', matchId).executeTakeFirst();
+  await db
+    .insertInto('messages')
+    .values(rows.map((row) => ({ ...row, matchId, senderId: sender.id, sentAt })))
+    .execute();
+  const { userA } = await db
+    .selectFrom('matches')
+    .select('userA')
+    .where('id', '=', matchId)
+    .executeTakeFirst();
   const unread = userA === sender.id ? 'unreadB' : 'unreadA';
-  await db.updateTable('matches').set({ lastSeq: texts.length, [unread]: texts.length }).where('id', '=', matchId).execute();
+  await db
+    .updateTable('matches')
+    .set({ lastSeq: texts.length, [unread]: texts.length })
+    .where('id', '=', matchId)
+    .execute();
 }
 
 /** Ash's open chat with Bay, who has already sent `earlier`. */

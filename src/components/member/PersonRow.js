@@ -36,10 +36,16 @@ export function PersonRow({
       <Photo {...thumbOf(profile)} style={styles.photo} />
       <View style={styles.words}>
         <View style={styles.titleRow}>
-        <Line numberOfLines={1} style={styles.title}>
-          {title}
-        </Line>
-        {tag && (<View style={styles.tag}><Line variant="caption" color="warm" maxScale={1.3} style={styles.title}>{tag}</Line></View>)}
+          <Line numberOfLines={1} style={styles.title}>
+            {title}
+          </Line>
+          {tag && (
+            <View style={styles.tag}>
+              <Line variant="caption" color="warm" maxScale={1.3} style={styles.title}>
+                {tag}
+              </Line>
+            </View>
+          )}
         </View>
         <Line
           variant="label"
@@ -70,6 +76,12 @@ const useStyles = themedStyles((colors) => ({
   words: { flex: 1, gap: 2, overflow: 'hidden' },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   title: { flexShrink: 1, fontWeight: '600' },
-  tag: { paddingLeft: space.sm, paddingRight: space.xs + 1, paddingVertical: 2, borderRadius: radius.pill, backgroundColor: colors.warmFill },
+  tag: {
+    paddingLeft: space.sm,
+    paddingRight: space.xs + 1,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.warmFill,
+  },
   quiet: { fontWeight: '400' },
 }));

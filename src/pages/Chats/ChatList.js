@@ -23,11 +23,17 @@ export function ChatList({ openId, onOpen }) {
 
   return (
     <PagedList
-      header={newest && <NewMatches matches={newMatches} onOpen={onOpen} onEndReached={paging.loadMore} />}
+      header={
+        newest && <NewMatches matches={newMatches} onOpen={onOpen} onEndReached={paging.loadMore} />
+      }
       items={query.data && chats}
       paging={paging}
       renderItem={({ item: { id, match, unsent }, index }) => (
-        <ChatRow {...{ match, unsent, today, onOpen }} place={newest ? index + 1 : index} isCurrent={id === openId} />
+        <ChatRow
+          {...{ match, unsent, today, onOpen }}
+          place={newest ? index + 1 : index}
+          isCurrent={id === openId}
+        />
       )}
       empty={empty}
     />

@@ -34,11 +34,7 @@ function Row({ match, unsent, today, place, isCurrent, onOpen }) {
   const turn = lastMessage?.senderId === profile.id && !unsent ? 'Your turn' : undefined;
   const detail = preview(match, unsent);
   const time = briefTime(unsent?.writtenAt ?? lastMessage?.sentAt ?? createdAt, today);
-  const notes = [
-    time,
-    turn,
-    unreadCount > 0 && `${briefCount(unreadCount)} unread`,
-  ];
+  const notes = [time, turn, unreadCount > 0 && `${briefCount(unreadCount)} unread`];
 
   return (
     <PersonRow
@@ -64,4 +60,6 @@ function Row({ match, unsent, today, place, isCurrent, onOpen }) {
 
 export const ChatRow = memo(Row);
 
-const styles = StyleSheet.create({ end: { minHeight: 44, alignItems: 'flex-end', gap: space.xs + 2 } });
+const styles = StyleSheet.create({
+  end: { minHeight: 44, alignItems: 'flex-end', gap: space.xs + 2 },
+});

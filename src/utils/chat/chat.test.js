@@ -16,23 +16,50 @@ const sent = (seq, minute = seq, senderId = 'them') => ({
   text: String(seq),
   sentAt: new Date(at(minute)).toISOString(),
 });
-const failed = (minute, fields) => ({ id: 'u', text: 'mine', status: 'failed', writtenAt: at(minute), ...fields });
+const failed = (minute, fields) => ({
+  id: 'u',
+  text: 'mine',
+  status: 'failed',
+  writtenAt: at(minute),
+  ...fields,
+});
 const drawn = (messages, unsent = []) =>
   rowsOf(messages, unsent, 'me').map((row) => row.message?.text ?? row.count ?? row.kind);
 
 test('in whatever order messages come, each is drawn once, in order, and the gaps count the rest', () => {
-  const batches = fc.array(fc.array(fc.integer({ min: 1, max: 40 }), { minLength: 1 }), { minLength: 1 });
+  const batches = fc.array(fc.array(fc.integer({ min: 1, max: 40 }), { minLength: 1 }), {
+    minLength: 1,
+  });
   fc.assert(
     fc.property(batches, (arrivals) => {
-      const held = arrivals.reduce((all, batch) => merge(all, batch.map((seq) => sent(seq))), []);
+      const held = arrivals.reduce(
+        (all, batch) =>
+          merge(
+            all,
+            batch.map((seq) => sent(seq)),
+          ),
+        [],
+      );
       const numbers = [...new Set(arrivals.flat())].sort((a, b) => a - b);
       const rows = rowsOf(held, [], 'me');
       const gaps = rows.filter(({ kind }) => kind === 'gap');
-      assert.deepEqual(rows.flatMap(({ message }) => message?.seq ?? []), numbers);
+      assert.deepEqual(
+        rows.flatMap(({ message }) => message?.seq ?? []),
+        numbers,
+      );
       assert.equal(gaps.length, gapsIn(held).length);
-      assert.equal(gaps.reduce((sum, { count }) => sum + count, numbers.length), numbers.at(-1) - numbers[0] + 1);
+      assert.equal(
+        gaps.reduce((sum, { count }) => sum + count, numbers.length),
+        numbers.at(-1) - numbers[0] + 1,
+      );
       assert.equal(new Set(rows.map(({ key }) => key)).size, rows.length);
-      assert.equal(merge(held, numbers.map((seq) => sent(seq))), held);
+      assert.equal(
+        merge(
+          held,
+          numbers.map((seq) => sent(seq)),
+        ),
+        held,
+      );
     }),
     SEEDED,
   );
@@ -44,7 +71,13 @@ test("a failed message keeps its place in time, even if the device's clock is wr
   assert.deepEqual(drawn(messages, [failed(2.5, { afterSeq: 1 })]), between);
   assert.deepEqual(drawn(messages, [failed(-60, { afterSeq: 2 })]), between);
   assert.deepEqual(drawn(messages, [failed(60, { afterSeq: 2, beforeSeq: 3 })]), between);
-  assert.deepEqual(drawn(messages, [failed(0, { status: 'sending' })]), ['day', '1', '2', '3', 'mine']);
+  assert.deepEqual(drawn(messages, [failed(0, { status: 'sending' })]), [
+    'day',
+    '1',
+    '2',
+    '3',
+    'mine',
+  ]);
 });
 
 test('a message that has arrived is not also drawn as unsent, unless only its id is the same', () => {
@@ -53,23 +86,42 @@ test('a message that has arrived is not also drawn as unsent, unless only its id
 });
 
 test('a run ends with a change of sender, a pause, a gap or a new day', () => {
-  const messages = [sent(1), sent(2), sent(3, 3, 'me'), sent(4, 30, 'me'), sent(6, 31, 'me'), sent(7, 719), sent(8, 721)];
+  const messages = [
+    sent(1),
+    sent(2),
+    sent(3, 3, 'me'),
+    sent(4, 30, 'me'),
+    sent(6, 31, 'me'),
+    sent(7, 719),
+    sent(8, 721),
+  ];
   const ends = rowsOf(messages, [], 'me').flatMap((row) => (row.endsRun ? row.message.seq : []));
   assert.deepEqual(ends, [2, 3, 4, 6, 7, 8]);
 });
 
 test('only web addresses are links, each with the host that it really leads to', () => {
   const hostsIn = (text) => partsOf(text).flatMap(({ url }) => url?.host ?? []);
-  assert.deepEqual(hostsIn('See example.org/a, or (http://example.com:8080/b).'), ['example.org', 'example.com:8080']);
+  assert.deepEqual(hostsIn('See example.org/a, or (http://example.com:8080/b).'), [
+    'example.org',
+    'example.com:8080',
+  ]);
   assert.deepEqual(hostsIn('https://bank.example@example.net'), ['example.net']);
   assert.deepEqual(hostsIn('https://\u0430pple.com'), ['xn--pple-43d.com']);
-  assert.deepEqual(hostsIn('javascript:alert(1) file:///etc ftp://example.org me@example.org ok.then'), []);
+  assert.deepEqual(
+    hostsIn('javascript:alert(1) file:///etc ftp://example.org me@example.org ok.then'),
+    [],
+  );
 
   const pieces = fc.array(fc.oneof(fc.string({ unit: 'grapheme' }), fc.webUrl(), fc.domain()));
   fc.assert(
     fc.property(pieces, (words) => {
       const text = words.join(' ');
-      assert.equal(partsOf(text).map((part) => part.text).join(''), text);
+      assert.equal(
+        partsOf(text)
+          .map((part) => part.text)
+          .join(''),
+        text,
+      );
     }),
     SEEDED,
   );

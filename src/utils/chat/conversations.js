@@ -52,7 +52,8 @@ const conversationsSlice = createSlice({
     /** @type {Reducer<string>} */
     olderPagesDropped(state, { payload: matchId }) {
       // A chat also closes as its member signs out, and must leave no trace for the next.
-      if (matchId in state) change(state, matchId, ({ messages }) => ({ messages: messages.slice(-PAGE_SIZE) }));
+      if (matchId in state)
+        change(state, matchId, ({ messages }) => ({ messages: messages.slice(-PAGE_SIZE) }));
     },
     /** @type {Reducer<Conversations>} */
     conversationsRestored(state, { payload }) {
