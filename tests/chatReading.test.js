@@ -14,7 +14,6 @@ const nextFrame = (page) => page.evaluate(() => new Promise(requestAnimationFram
 test('in 400 messages of mixed length, each older page moves the view by 0 px', async () => {
   const texts = numbered(1, 400).map((text, index) => text + ' and so on'.repeat((index * 7) % 31));
   const { page } = await openChat(suite, { earlier: texts });
-  await becomes(() => countOf(page), 50);
   assert.ok(await isOnScreen(page, texts.at(-1)));
 
   const waiting = [];
@@ -71,14 +70,20 @@ test('messages that arrive together come into view, unless I am reading further 
 
 test('a missed message shows as a gap until it can be fetched, and is not marked read', async () => {
   let tap;
+  let isRefusing = false;
   const { page, baySays, unread } = await openChat(suite, {
     earlier: ['first'],
-    prepare: async (fresh) => (tap = await tapSocket(fresh)),
+    async prepare(fresh) {
+      tap = await tapSocket(fresh);
+      await fresh.route(/\/matches/, async (route) => {
+        const response = await route.fetch();
+        const refusal = { status: 503, json: { error: 'unavailable', message: 'Later.' } };
+        await route.fulfill(isRefusing ? refusal : { response });
+      });
+    },
   });
   await becomes(unread, 0);
-  await page.route(/\/matches/, (route) =>
-    route.fulfill({ status: 503, json: { error: 'unavailable', message: 'Later.' } }),
-  );
+  isRefusing = true;
   tap.drop = (frame) => frame.includes('missed');
   await baySays(['missed', 'last']);
   await becomes(() => bubbles(page), ['Bay: first', 'Bay: last']);
@@ -87,7 +92,7 @@ test('a missed message shows as a gap until it can be fetched, and is not marked
   assert.equal(await unread(), 2);
 
   await baySays(numbered(4, 123));
-  await page.unrouteAll();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.context().setOffline(false);
   const all = ['first', 'missed', 'last', ...numbered(4, 123)];
   await becomes(
@@ -119,7 +124,7 @@ test('reading on one device clears the other, and "Today" becomes "Yesterday" on
 
 test('each line takes its own direction, and piled marks stay inside their bubble', async () => {
   const { page } = await openChat(suite, {
-    earlier: [`e${'\u0301'.repeat(20)}x`, 'שלום!\nHow are you?'].concat('end'),
+    earlier: [`e${'\u0301'.repeat(20)}x`, 'שלום!\nHow are you?'],
   });
   const [piled, mixed] = await page.getByRole('article').all();
   assert.equal(await piled.textContent(), `e${'\u0301'.repeat(5)}x`);
@@ -140,7 +145,7 @@ test('each line takes its own direction, and piled marks stay inside their bubbl
 test('a link opens only after a question that shows its real host', async () => {
   const link = 'https://bank.example@elsewhere.example/a?b=1';
   const { page } = await openChat(suite, {
-    earlier: [`See ${link}.`, 'end'],
+    earlier: [`See ${link}.`],
     prepare: (fresh) =>
       fresh.addInitScript(() => {
         window.opened = [];

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { removePhoto } from '../server/testing/moderation.js';
 import { openChat } from './support/chats.js';
 import { becomes, bubbles, gone, say, seen } from './support/steps.js';
 import { startSuite } from './support/suite.js';
@@ -68,7 +69,7 @@ test('a chat can be reported from its menu, and still can once the other person 
 
 test('a match with no photo breaks neither the chat nor the list', async () => {
   const { page, b } = await openChat(suite, { earlier: ['hello'] });
-  await server.query(`delete from photos where user_id = '${b.id}'`);
+  await removePhoto(server, b);
   await page.reload();
   await becomes(() => page.button('Bay: view profile').locator('svg').count(), 1);
   await page.press('Back');

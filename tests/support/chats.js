@@ -1,4 +1,4 @@
-import { seen } from './steps.js';
+import { becomes, seen } from './steps.js';
 
 export const ASH = { displayName: 'Ash' };
 export const BAY = { displayName: 'Bay' };
@@ -34,7 +34,8 @@ export async function openChat({ server, open }, { earlier = [], bay, ...options
   const baySays = (texts) => Promise.all(texts.map((text) => baySocket.say(matchId, text)));
   if (earlier.length > 0) await storeHistory(server, matchId, b, earlier);
   const page = await open({ member: a, path: `/app/chats/${matchId}`, ...options });
-  await seen(page.words(earlier.at(-1) ?? 'You matched with Bay'));
+  if (earlier.length === 0) await seen(page.words('You matched with Bay'));
+  await becomes(() => page.getByRole('article').count(), Math.min(earlier.length, 50));
   const stored = async () =>
     (await a.get(`/matches/${matchId}/messages`)).items.map(({ text }) => text);
   const unread = async () => (await a.get('/matches')).unreadTotal;

@@ -1,15 +1,20 @@
-import { FlatList, View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
 import { Photo, thumbOf } from '../../components/member/Photo';
 import { Heading } from '../../components/ui/Heading';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { selectUnopenedIds } from '../../utils/chat/newMatches';
+import { ListCell } from '../../utils/device/ListCell';
 import { nameOf } from '../../utils/format/profile';
 import { useAppSelector } from '../../utils/state/hooks';
 import { radius, space } from '../../utils/theme/tokens';
 import { themedStyles } from '../../utils/theme/useTheme';
 
 /** @import { Match } from '../../utils/rules/schemas/replies' */
+
+// Otherwise the newest match would be added out of sight.
+const NO_ANCHOR = { disabled: true };
 
 /**
  * The matches that nobody has written to yet. One that I have not opened is ringed.
@@ -19,7 +24,7 @@ export function NewMatches({ matches, onOpen, onEndReached }) {
   const styles = useStyles();
   const unopenedIds = useAppSelector(selectUnopenedIds);
 
-  /** @type {import('react-native').ListRenderItem<Match>} */
+  /** @type {import('@shopify/flash-list').ListRenderItem<Match>} */
   function renderItem({ item, index }) {
     const name = nameOf(item.profile);
     const isUnopened = unopenedIds.includes(item.id);
@@ -45,10 +50,13 @@ export function NewMatches({ matches, onOpen, onEndReached }) {
       <Heading variant="label" color="muted" style={styles.heading}>
         New matches
       </Heading>
-      <FlatList
+      <FlashList
         horizontal
         data={matches}
         renderItem={renderItem}
+        keyExtractor={({ id }) => id}
+        CellRendererComponent={ListCell}
+        maintainVisibleContentPosition={NO_ANCHOR}
         onEndReached={onEndReached}
         contentContainerStyle={styles.matches}
       />
@@ -57,9 +65,14 @@ export function NewMatches({ matches, onOpen, onEndReached }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  strip: { marginBottom: space.sm, borderBottomWidth: 1, borderColor: colors.divider },
-  heading: { paddingHorizontal: space.lg, paddingTop: space.xs },
-  matches: { paddingHorizontal: space.sm, paddingTop: space.sm, paddingBottom: space.md },
+  strip: {
+    paddingBottom: space.md,
+    marginBottom: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
+  heading: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm },
+  matches: { paddingHorizontal: space.sm },
   match: { width: 88, alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
   ring: { padding: 3, borderWidth: 2.5, borderRadius: radius.pill, borderColor: 'transparent' },
   unopened: { borderColor: colors.primary },

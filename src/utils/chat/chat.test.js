@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { partsOf } from './links.js';
 import { gapsIn, merge } from './messages.js';
 import { rowsOf } from './rows.js';

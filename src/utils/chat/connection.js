@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
-import { api } from '../api/api';
 import { endMatch } from '../api/matches';
+import { firstScreenShown } from '../device/firstScreen';
 import { checkSuspension } from '../session/suspension';
 import { renewTokens } from '../session/tokens';
 import { checkServer } from '../session/upkeep';
@@ -17,8 +17,6 @@ import { holdSocket } from './socket';
 /** @import { Socket } from 'socket.io-client' */
 /** @import { Store } from '../store' */
 
-const LONGEST_HEAD_START_MS = 3_000;
-
 /** What each of the server's events becomes. @type {Record<string, (payload: any) => any>} */
 const SERVER_EVENTS = {
   // Events are not kept for us while we are away, so the first connect and every later one catch up.
@@ -29,18 +27,6 @@ const SERVER_EVENTS = {
   'match:new': matchMade,
   'match:ended': ({ matchId }) => endMatch(matchId),
 };
-
-/**
- * The socket's script is fetched on first use, so it lets the first screen's requests go first.
- * @param {Store} store
- */
-const firstScreenLoaded = ({ dispatch }) =>
-  new Promise((resolve) => {
-    const timer = setTimeout(resolve, LONGEST_HEAD_START_MS);
-    Promise.all(dispatch(api.util.getRunningQueriesThunk()))
-      .then(resolve)
-      .then(() => clearTimeout(timer));
-  });
 
 /**
  * The one owner of the socket. It is open while this member is signed in, the server is reachable
@@ -92,12 +78,16 @@ export function startChat(store, userId) {
   }
 
   const unsubscribe = store.subscribe(follow);
-  Promise.allSettled([dispatch(restoreOutbox(userId)), dispatch(restoreDrafts(userId))])
-    .then(() => firstScreenLoaded(store))
-    .then(() => {
-      isReady = true;
-      follow();
-    });
+  // The socket's script is fetched on first use, and must not hold up the first screen.
+  const preparations = [
+    dispatch(restoreOutbox(userId)),
+    dispatch(restoreDrafts(userId)),
+    firstScreenShown,
+  ];
+  Promise.allSettled(preparations).then(() => {
+    isReady = true;
+    follow();
+  });
 
   return () => {
     stopper.abort();
