@@ -112,10 +112,9 @@ export function createCourier(services) {
           if (!isMore) await sleep(EVERY_MS, undefined, { signal }).catch(() => {});
         }
       })();
-      return async () => {
+      return () => {
         stopping.abort();
-        await running;
-        await Promise.all(inFlight);
+        return running;
       };
     },
   };

@@ -32,6 +32,10 @@ const GIVE_UP_MS = 3 * 24 * 60 * 60_000;
  */
 export async function takeDue({ db, clock }, limit) {
   const now = clock();
+  // Most rounds find nothing, and need touch no other table.
+  const first = db.selectFrom('notifications').select('id').where('dueAt', '<=', now);
+  if (!(await first.orderBy('dueAt').limit(1).executeTakeFirst())) return [];
+
   const { rows } = await sql`
     with taken as (
       update notifications set due_at = ${new Date(now.getTime() + LEASE_MS)}, tries = tries + 1
