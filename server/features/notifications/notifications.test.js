@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { inTransaction } from '../../services/database/transaction.js';
 import { assertRefused } from '../../testing/client.js';
+import { suspend } from '../../testing/moderation.js';
 import { LIKE, MATCH, MESSAGE, watchQueue } from '../../testing/notifications.js';
 import { startPushService } from '../../testing/pushService.js';
 import { MINUTE, startTestServer } from '../../testing/testServer.js';
@@ -34,10 +35,6 @@ async function chat() {
   const say = async () => (await from.say(matchId, 'a secret')).seq;
   return { a, b, matchId, phone, say, read: (upTo) => to.ask('message:read', { matchId, upTo }) };
 }
-
-const suspend = ({ id }) =>
-  server.query(`insert into suspensions (mailbox, reason, created_at)
-    select mailbox, 'Spam', now() from users where id = '${id}'`);
 
 test('a like is pushed to one and a match to both, with no name in either', async () => {
   const [a, b] = await server.joinMany(2);
@@ -116,8 +113,8 @@ const PARTINGS = {
   'they block me': (them, me) => them.block(me),
   'I block them': (them, me) => me.block(them),
   'they delete their account': (them) => them.deleteAccount(),
-  'they are suspended': suspend,
-  'I am suspended': (_them, me) => suspend(me),
+  'they are suspended': (them) => suspend(server, them),
+  'I am suspended': (_them, me) => suspend(server, me),
 };
 for (const [parting, part] of Object.entries(PARTINGS)) {
   test(`nothing that was queued is sent once ${parting}`, async () => {
@@ -202,7 +199,8 @@ test('each sign-in has its own device, and registering is safe to repeat', async
 test('messages go through while their recipient signs devices in and out', async () => {
   const { b, say } = await chat();
   const churn = async () => {
-    for (let round = 0; round < 15; round++) await push.phoneOf(b).then(() => b.ok('DELETE', '/devices'));
+    for (let round = 0; round < 15; round++)
+      await push.phoneOf(b).then(() => b.ok('DELETE', '/devices'));
   };
   const talk = async () => {
     for (let seq = 1; seq <= 40; seq++) assert.equal(await say(), seq);
