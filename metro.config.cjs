@@ -8,7 +8,7 @@ config.transformer.getTransformOptions = async () => ({
 });
 
 // Metro drops no unused code. These imports, by the file that makes them, are of parts that the app
-// never uses. The libraries' versions are pinned, and tests/scriptSize.test.js watches the total.
+// never uses. The libraries' versions are pinned, and tests/opening.test.js watches the total.
 const UNUSED = [[/\/zod\//, /\/locales\/index\.c?js$/]];
 const UNUSED_ON_THE_WEB = [
   ...UNUSED,

@@ -1,0 +1,180 @@
+// What the UI kit must do on a phone, which the browser cannot show.
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { AccessibilityInfo, Modal, Platform } from 'react-native';
+import { PanGestureHandler } from 'react-native-gesture-handler';
+import { Photo } from '../../src/components/member/Photo';
+import { useStackOptions } from '../../src/components/navigation/navigationOptions';
+import { AppFrame } from '../../src/components/ui/AppFrame';
+import { Button } from '../../src/components/ui/Button';
+import { PhotoTokenContext } from '../../src/components/ui/contexts';
+import { NoticeStack } from '../../src/components/ui/NoticeStack';
+import { Sheet } from '../../src/components/ui/Sheet';
+import { Text } from '../../src/components/ui/Text';
+import { TextField } from '../../src/components/ui/TextField';
+import { clearPhotoCache } from '../../src/utils/device/photoCache';
+
+// The library moves these on the UI thread, so here they are only told apart by name.
+jest.mock('react-native-keyboard-controller', () => ({
+  KeyboardProvider: 'KeyboardProvider',
+  KeyboardAvoidingView: 'KeyboardAvoidingView',
+  KeyboardStickyView: 'KeyboardStickyView',
+}));
+// Unlike the shared stand-in, this one leaves it to a test to say when it has been dismissed.
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: ({ visible, children }) => visible && children,
+}));
+
+const isIos = Platform.OS === 'ios';
+const show = (ui) => render(ui, { wrapper: AppFrame });
+const ignore = () => {};
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
+});
+afterEach(() => act(async () => {}));
+
+test('a sheet and the notices make way for the keyboard', async () => {
+  const notices = [{ id: '1', kind: 'info', text: 'Saved' }];
+  show(
+    <>
+      <Sheet isOpen title="Say hi" onClose={ignore}>
+        <TextField label="Message" />
+      </Sheet>
+      <NoticeStack notices={notices} actionFor={ignore} onDismiss={ignore} />
+    </>,
+  );
+  await screen.findByLabelText('Message');
+  const heard = within(screen.UNSAFE_getByType('KeyboardProvider'));
+  // A modal is a window of its own, so the room must be made inside it.
+  const room = within(heard.UNSAFE_getByType(Modal)).UNSAFE_getByType('KeyboardAvoidingView');
+  expect(room.props.behavior).toBe('padding');
+  expect(within(room).getByLabelText('Message')).toBeTruthy();
+  expect(within(heard.UNSAFE_getByType('KeyboardStickyView')).getByText('Saved')).toBeTruthy();
+});
+
+test('a second sheet waits until the first has natively gone', async () => {
+  const onClosed = jest.fn();
+  const sheets = (isFirstOpen) => (
+    <>
+      <Sheet title="First" isOpen={isFirstOpen} onClose={ignore} onClosed={onClosed} />
+      <Sheet title="Second" isOpen onClose={ignore} />
+    </>
+  );
+  show(sheets(true));
+  await screen.findByText('First');
+  expect(screen.queryByText('Second')).toBeNull();
+
+  screen.rerender(sheets(false));
+  await waitFor(() => expect(screen.queryByText('First')).toBeNull());
+  if (isIos) {
+    expect([onClosed.mock.calls, screen.queryByText('Second')]).toEqual([[], null]);
+    act(() => screen.UNSAFE_getAllByType(Modal)[0].props.onDismiss());
+  }
+  await screen.findByText('Second');
+  expect(onClosed).toHaveBeenCalledTimes(1);
+});
+
+test('a screen reader hears each error once', () => {
+  show(<TextField label="Email" />);
+  for (const error of ['Enter an address.', 'Enter an address.', 'Try later.'])
+    screen.rerender(<TextField label="Email" error={error} />);
+
+  const spoken = AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls;
+  expect(spoken.map(([text]) => text)).toEqual(isIos ? ['Enter an address.', 'Try later.'] : []);
+  const region = screen.UNSAFE_getAllByProps({ 'aria-live': 'polite' })[0];
+  expect(within(region).getByText('Try later.')).toBeTruthy();
+});
+
+test('Reduce Motion stops the animation and keeps swipe-back', async () => {
+  const Stack = createStackNavigator();
+  const Page = () => <Text>{useStackOptions().animation}</Text>;
+  const Pages = () => (
+    <NavigationContainer initialState={{ routes: [{ name: 'List' }, { name: 'Detail' }] }}>
+      <Stack.Navigator screenOptions={useStackOptions()}>
+        <Stack.Screen name="List" component={Page} />
+        <Stack.Screen name="Detail" component={Page} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+  show(<Pages />);
+  await screen.findByText('none');
+  // Android goes back by the system's own gesture.
+  expect(screen.UNSAFE_getAllByType(PanGestureHandler).at(-1).props.enabled).toBe(isIos);
+});
+
+test('a loaded photo keeps its request when the token is renewed, until that request fails', () => {
+  const photo = (token, key) => (
+    <PhotoTokenContext value={token}>
+      <Photo key={key} path="/photos/1" />
+    </PhotoTokenContext>
+  );
+  const image = () => screen.UNSAFE_getByType(Image).props;
+  const authorization = () => image().source.headers.Authorization;
+
+  show(photo('old'));
+  act(() => image().onLoad());
+  screen.rerender(photo('new'));
+  expect(authorization()).toBe('Bearer old');
+  screen.rerender(photo('new', 'on another screen'));
+  expect(authorization()).toBe('Bearer old');
+
+  act(() => image().onError());
+  expect(authorization()).toBe('Bearer new');
+
+  act(() => image().onLoad());
+  jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
+  clearPhotoCache();
+  screen.rerender(photo('another member'));
+  expect(authorization()).toBe('Bearer another member');
+});
+
+describe('a tap', () => {
+  let now = 1e9;
+  let pressed;
+  const button = (title, place) => (
+    <Button title={title} place={place} onPress={() => pressed.push(title)} />
+  );
+  function tap(afterMs, pageY) {
+    now += afterMs;
+    fireEvent.press(screen.getByRole('button'), pageY && { nativeEvent: { pageX: 100, pageY } });
+  }
+
+  beforeEach(() => {
+    pressed = [];
+    jest.spyOn(performance, 'now').mockImplementation(() => now);
+    show(button('Block', 0));
+    tap(1000, 500);
+  });
+  afterEach(() => performance.now.mockRestore());
+
+  test('on what has just appeared under the finger waits half a second from its appearing', () => {
+    now += 200;
+    screen.rerender(button('Confirm', 0));
+    tap(100, 510);
+    tap(399, 500);
+    expect(pressed).toEqual(['Block']);
+    tap(1, 500);
+    expect(pressed).toEqual(['Block', 'Confirm']);
+  });
+
+  test('on what has just moved is ignored, wherever the last one was', () => {
+    now += 5000;
+    screen.rerender(button('Block', 1));
+    tap(300, 200);
+    expect(pressed).toEqual(['Block']);
+  });
+
+  test('works at once on the same control, elsewhere, or from a screen reader', () => {
+    tap(50, 500);
+    screen.rerender(button('Elsewhere', 0));
+    tap(50, 300);
+    screen.rerender(button('Spoken', 0));
+    tap(50);
+    expect(pressed).toEqual(['Block', 'Block', 'Elsewhere', 'Spoken']);
+  });
+});
