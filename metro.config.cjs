@@ -2,6 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// The server's address is written into the code, and the cache would keep an old one.
+config.cacheVersion += process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+
 // Runs each module when it is first used, so that opening the app does not wait for all of them.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

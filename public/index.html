@@ -8,6 +8,9 @@
     />
     <meta name="color-scheme" content="light dark" />
     <meta name="robots" content="noindex" />
+    <meta name="apple-mobile-web-app-title" content="Cake" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/192.png" />
     <title>Welcome</title>
     <style>
       @font-face {

@@ -8,7 +8,6 @@ const { server, open } = await startSuite();
 
 const get = (path, headers) => server.guest().request('GET', path, undefined, headers);
 const holdingBack = (pattern) => ({
-  serviceWorkers: 'block',
   prepare: (page) => page.route(pattern, (route) => route.abort()),
 });
 
@@ -39,12 +38,15 @@ test('the mark is drawn before any script has arrived', async () => {
   await seen(page.getByRole('img', { name: 'Loading' }));
 });
 
-test('a page that could not be downloaded says so, and opens on Try again', async () => {
+test('a page that could not be downloaded says so, and opens once the network is back', async () => {
   const page = await open({ member: await server.join(), ...holdingBack('**/laterPages-*') });
   await page.tab('Profile').click();
   await seen(page.words('has not downloaded yet'));
+  await page.context().setOffline(true);
   await page.unrouteAll();
   await page.press('Try again');
+  await seen(page.words('has not downloaded yet'));
+  await page.context().setOffline(false);
   await seen(page.button('Edit'));
 });
 

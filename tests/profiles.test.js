@@ -88,7 +88,7 @@ test('a profile alternates photos and words, defines a chip, and opens photos at
 test('a photo that has not arrived shows its blurred placeholder', async () => {
   await server.join({ displayName: 'Ash' });
   const prepare = (page) => page.route('**/photos/**', (route) => route.abort());
-  const page = await open({ member: await server.join(), prepare, serviceWorkers: 'block' });
+  const page = await open({ member: await server.join(), prepare });
   await picturesLoad(page.card('Ash'));
 });
 
@@ -127,7 +127,7 @@ test('no photo, and codes from a newer server, break no screen', async () => {
         await route.fulfill({ response, body });
       },
     );
-  const page = await open({ member: me, prepare, serviceWorkers: 'block' });
+  const page = await open({ member: me, prepare });
 
   await seen(page.card('Ash').getByText('An answer.'));
   await page.tab('Likes').click();

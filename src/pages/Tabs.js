@@ -6,6 +6,7 @@ import { Compass, EyeOff, Heart, MessageCircle, UserRound } from '../components/
 import { refreshLocation } from '../utils/api/locationRefresh';
 import { useMeQuery } from '../utils/api/profile';
 import { useChatsBadge } from '../utils/chat/useChatsBadge';
+import { usePushTaps } from '../utils/navigation/usePushTaps';
 import { useAppDispatch, useAppSelector } from '../utils/state/hooks';
 import { selectIsForeground } from '../utils/state/network';
 import { useIsWide } from '../utils/theme/useIsWide';
@@ -24,6 +25,7 @@ export function Tabs({ onCount }) {
   const likes = { count: 0 };
   const isIncognito = useMeQuery().data?.profile?.incognito;
 
+  usePushTaps();
   useEffect(() => {
     if (isForeground) dispatch(refreshLocation());
   }, [dispatch, isForeground]);
@@ -53,6 +55,7 @@ export function Tabs({ onCount }) {
         <Tab.Screen name="Profile" component={LaterPage} />
       </Tab.Navigator>
       {later && <later.MatchSheet />}
+      {later && <later.PushQuestion />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useOnline } from '../components/ui/contexts';
 import { Screen } from '../components/ui/Screen';
 import { Pending } from '../components/ui/StateView';
 import { firstScreenShown, noteFirstScreen } from '../utils/device/firstScreen';
+import { keepAppOffline } from '../utils/device/worker';
 
 /** @typedef {typeof import('./laterPages')} Pages */
 
@@ -39,6 +40,9 @@ export function LaterPages({ children }) {
   useEffect(() => {
     if (!isLoaded) firstScreenShown.then(load);
   }, [isLoaded, isOnline, load]);
+  useEffect(() => {
+    if (isLoaded) keepAppOffline();
+  }, [isLoaded]);
 
   return (
     <LaterContext value={useMemo(() => ({ ...state, load }), [state, load])}>

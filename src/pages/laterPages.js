@@ -9,6 +9,7 @@ export { EditProfile } from './EditProfile/EditProfile';
 export { EndedChats } from './EndedChats/EndedChats';
 export { Likes } from './Likes/Likes';
 export { Notifications } from './Notifications/Notifications';
+export { PushQuestion } from './Notifications/PushQuestion';
 export { Onboarding } from './Onboarding/Onboarding';
 export { Passed } from './Passed/Passed';
 export { Passkeys } from './Passkeys/Passkeys';

@@ -33,10 +33,11 @@ const show = (ui) => render(ui, { wrapper: AppFrame });
 const ignore = () => {};
 
 beforeEach(() => {
+  // Animations and the system's settings update the screen in their own time.
+  global.IS_REACT_ACT_ENVIRONMENT = false;
   jest.clearAllMocks();
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
 });
-afterEach(() => act(async () => {}));
 
 test('a sheet and the notices make way for the keyboard', async () => {
   const notices = [{ id: '1', kind: 'info', text: 'Saved' }];

@@ -100,12 +100,16 @@ export async function openPhone(browser, server, { member, ...options } = {}) {
   const localStorage = account ? [{ name: 'account', value: JSON.stringify(account) }] : [];
   const context = await browser.newContext({
     ...PHONE,
+    serviceWorkers: 'block',
     baseURL: server.url,
     storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
     ...options,
   });
   context.setDefaultTimeout(20_000);
   await context.addInitScript(passClicksAsKeys);
+  // Without a worker there is no push, and so no question about it after a first like.
+  if (options.serviceWorkers !== 'allow')
+    await context.addInitScript(() => delete window.PushManager);
 
   const page = withLocators(await context.newPage());
   page.faults = [];
