@@ -4,6 +4,7 @@ import ipaddr from 'ipaddr.js';
 import * as z from 'zod';
 import { StartupError } from './errors.js';
 import { accountEmail } from './http/schemas.js';
+import { isLoopback } from './services/networks.js';
 
 /** Each setting with its help text. */
 export const SETTINGS = {
@@ -12,6 +13,11 @@ export const SETTINGS = {
   DATA_DIR:
     "Folder for photos, the secret key and the embedded database (default: this user's data folder)",
   DATABASE_URL: 'Use this PostgreSQL instead of the embedded database',
+  SECRET_KEY: 'The key that several servers share (default: the file in DATA_DIR)',
+  S3_URL: 'Keep photos in this bucket, as https://host/bucket, instead of in DATA_DIR',
+  S3_ACCESS_KEY: "The bucket's access key; required with S3_URL",
+  S3_SECRET_KEY: "The bucket's secret key; required with S3_URL",
+  S3_REGION: "The bucket's region, if its address does not name it (default us-east-1)",
   SMTP_URL: 'Send sign-in codes through this mail server instead of printing them',
   MAIL_FROM: 'Sender of those emails; required with SMTP_URL',
   TRUST_PROXY: 'Comma-separated proxies whose X-Forwarded-For is believed (default loopback)',
@@ -31,10 +37,6 @@ export const SETTINGS = {
 
 const PORT_MESSAGE = 'must be a number from 0 to 65535';
 const PROXY_NAMES = ['loopback', 'linklocal', 'uniquelocal'];
-
-/** @param {string} host */
-const isLoopback = (host) =>
-  host === 'localhost' || (ipaddr.isValid(host) && ipaddr.process(host).range() === 'loopback');
 
 /** @param {string} proxy */
 const isProxy = (proxy) =>
@@ -56,6 +58,23 @@ const commaSeparated = z
   .string()
   .transform((list) => list.split(',').flatMap((item) => item.trim() || []));
 
+/**
+ * The bytes of `secret.key`, written in hex or base64, are the same key as the file.
+ * @param {string} text
+ */
+function keyBytes(text) {
+  if (/^[0-9a-f]{64}$/i.test(text)) return Buffer.from(text, 'hex');
+  return Buffer.from(text, /^[A-Za-z0-9+/]{43}=$/.test(text) ? 'base64' : 'utf8');
+}
+
+/** Each setting that another makes necessary. */
+const REQUIRED_WITH = /** @type {const} */ ([
+  ['MAIL_FROM', 'SMTP_URL'],
+  ['S3_ACCESS_KEY', 'S3_URL'],
+  ['S3_SECRET_KEY', 'S3_URL'],
+  ['S3_URL', 'S3_ACCESS_KEY'],
+]);
+
 const settings = z
   .object({
     HOST: z
@@ -69,6 +88,18 @@ const settings = z
       .default(3000),
     DATA_DIR: z.string().default(envPaths('asexual-dating', { suffix: '' }).data),
     DATABASE_URL: urlOf('postgres://', 'postgresql://').optional(),
+    SECRET_KEY: z
+      .string()
+      .min(32, 'must have at least 32 characters; `openssl rand -hex 32` makes one')
+      .transform(keyBytes)
+      .optional(),
+    S3_URL: urlOf('https://', 'http://')
+      .regex(/^\w+:\/\/[^/@?#]+(\/[^/?#]+)?\/?$/, 'must name a bucket, as https://host/bucket')
+      .transform((url) => url.replace(/\/$/, ''))
+      .optional(),
+    S3_ACCESS_KEY: z.string().optional(),
+    S3_SECRET_KEY: z.string().optional(),
+    S3_REGION: z.string().optional(),
     SMTP_URL: urlOf('smtp://', 'smtps://').optional(),
     MAIL_FROM: z
       .string()
@@ -106,9 +137,15 @@ const settings = z
     APPLE_APP_ID: z.string().optional(),
     ANDROID_FINGERPRINTS: commaSeparated.default([]),
   })
-  .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {
-    path: ['MAIL_FROM'],
-    error: 'is required when SMTP_URL is set',
+  .superRefine((given, context) => {
+    for (const [name, other] of REQUIRED_WITH) {
+      if (!given[other] || given[name]) continue;
+      context.addIssue({
+        code: 'custom',
+        path: [name],
+        message: `is required when ${other} is set`,
+      });
+    }
   })
   .refine(({ SMTP_URL, HOST }) => SMTP_URL || isLoopback(HOST), {
     path: ['HOST'],
@@ -132,6 +169,15 @@ export function readConfig(env) {
     port: data.PORT,
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
+    secretKey: data.SECRET_KEY,
+    bucket: data.S3_URL
+      ? {
+          url: data.S3_URL,
+          accessKeyId: String(data.S3_ACCESS_KEY),
+          secretAccessKey: String(data.S3_SECRET_KEY),
+          region: data.S3_REGION,
+        }
+      : undefined,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     trustProxy: data.TRUST_PROXY,

@@ -56,8 +56,8 @@ test('after each of ten kill -9s, everything acknowledged is there, once', async
   }
 });
 
-test('a second server on the same DATA_DIR stops, even while the first is paused', async (t) => {
-  const env = await emptyStorage();
+test('a second server on one embedded database stops, even while the first is paused', async (t) => {
+  const env = { DATA_DIR: tempFolder(), PORT: '0' };
   const first = await running(t, env);
   const member = await first.join();
   process.kill(first.pid, 'SIGSTOP');

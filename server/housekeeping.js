@@ -5,28 +5,47 @@ import { loadFeatures } from './features/features.js';
 
 const EVERY_MS = 15 * 60_000;
 
-/** @param {Services} services */
+/**
+ * Erases what has expired. A sweep that fails does not keep the others from running.
+ * @param {Services} services
+ */
 export async function tidy(services) {
-  for (const { sweep } of await loadFeatures()) await sweep?.(services);
+  /** @type {unknown[]} */
+  const faults = [];
+  for (const { sweep } of await loadFeatures())
+    await sweep?.(services).catch((fault) => faults.push(fault));
   // The embedded database has no background workers to do this.
   if (!services.config.databaseUrl) {
     await sql`vacuum analyze`.execute(services.db);
     await sql`checkpoint`.execute(services.db);
   }
+  if (faults.length > 0) throw faults[0];
 }
 
 /**
- * Tidies now and at intervals.
+ * Does a chore now and at intervals, on one of the servers.
  * @param {Services} services
- * @param {(error: unknown) => void} onError
+ * @param {number} everyMs
+ * @param {(services: Services, stopped: AbortSignal) => Promise<unknown>} chore
  * @returns {() => Promise<void>} Stops, once any round in progress has finished.
  */
-export function startHousekeeping(services, onError) {
-  const run = () => tidy(services).catch(onError);
+export function repeat(services, everyMs, chore) {
+  const stopped = new AbortController();
+  async function run() {
+    try {
+      if (await services.cluster.leads()) await chore(services, stopped.signal);
+    } catch (err) {
+      services.log.error({ err }, 'housekeeping');
+    }
+  }
   let round = run();
-  const timer = setInterval(() => (round = round.then(run)), EVERY_MS);
+  const timer = setInterval(() => (round = round.then(run)), everyMs);
   return () => {
     clearInterval(timer);
+    stopped.abort();
     return round;
   };
 }
+
+/** @param {Services} services */
+export const startHousekeeping = (services) => repeat(services, EVERY_MS, tidy);

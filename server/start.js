@@ -2,7 +2,8 @@ import { buildApp } from './app.js';
 import { StartupError, codeOf } from './errors.js';
 import { loadFeatures } from './features/features.js';
 import { startHousekeeping } from './housekeeping.js';
-import { loadCities } from './services/cities/cityIndex.js';
+import { joinCluster } from './services/cluster/cluster.js';
+import { serveRelay } from './services/database/relay.js';
 import { openServices } from './services/services.js';
 
 /** @import { Config } from './config.js' */
@@ -12,30 +13,47 @@ import { openServices } from './services/services.js';
 /** @typedef {Surroundings & {extend?: (app: App, services: Services) => unknown}} StartOptions */
 
 /**
+ * @param {App} app
+ * @param {Config} config
+ */
+const listen = (app, { host, port }) =>
+  app.listen({ host, port }).catch((error) => {
+    throw new StartupError(
+      codeOf(error) === 'EADDRINUSE'
+        ? `PORT ${port} is already in use. Stop what is using it, or set another.`
+        : `Cannot listen on HOST ${host} and PORT ${port} (${codeOf(error)}).`,
+    );
+  });
+
+/**
  * Migrates, then serves the API, the socket and the web app.
  * @param {Config} config
  * @param {StartOptions} [options]
  */
 export async function startServer(config, { extend, ...surroundings } = {}) {
   const services = await openServices(config, surroundings);
-  loadCities();
-  const app = await buildApp(services, (built) => extend?.(built, services));
-  const stopHousekeeping = startHousekeeping(services, (err) =>
-    app.log.error({ err }, 'housekeeping'),
-  );
-  const features = await loadFeatures();
-  const stops = features.flatMap(({ start }) => start?.(services) ?? []);
 
+  /** @type {(() => unknown)[]} Undone last first. */
+  const started = [services.close];
   async function close() {
-    await app.close();
-    await Promise.all(stops.map((stop) => stop()));
-    await stopHousekeeping();
-    await services.close();
+    for (const stop of started.splice(0).reverse()) await stop();
   }
 
-  const { host, port } = config;
   try {
-    const url = await app.listen({ host, port });
+    if (config.databaseUrl) {
+      services.cluster = await joinCluster(config.databaseUrl, services);
+      started.push(services.cluster.leave);
+    } else {
+      started.push(await serveRelay(config.dataDir, services.borrowConnection));
+    }
+
+    const app = await buildApp(services, (built) => extend?.(built, services));
+    const features = await loadFeatures();
+    started.push(startHousekeeping(services));
+    for (const { start } of features) if (start) started.push(start(services));
+    started.push(() => app.close());
+
+    const url = await listen(app, config);
     services.listening.port = Number(new URL(url).port);
     return {
       url,
@@ -45,10 +63,6 @@ export async function startServer(config, { extend, ...surroundings } = {}) {
     };
   } catch (error) {
     await close();
-    throw new StartupError(
-      codeOf(error) === 'EADDRINUSE'
-        ? `PORT ${port} is already in use. Stop what is using it, or set another.`
-        : `Cannot listen on HOST ${host} and PORT ${port} (${codeOf(error)}).`,
-    );
+    throw error;
   }
 }

@@ -13,9 +13,24 @@ const sessionRoom = (sessionId) => `session ${sessionId}`;
 /** Everything the server tells connected devices. */
 export function createLive() {
   const io = new Server({ serveClient: false, maxHttpBufferSize: PACKET_BYTES });
+  let hasPeers = () => false;
+
+  /**
+   * A server that is alone passes nothing through the database.
+   * @param {...string} rooms
+   */
+  const to = (...rooms) => (hasPeers() ? io : io.local).to(rooms);
 
   return {
     io,
+
+    /** @param {() => boolean} condition Whether other servers are running. */
+    shareWhile: (condition) => void (hasPeers = condition),
+
+    /** For when events may have been lost. A device that reconnects is checked again, and catches up. */
+    makeAllReconnect() {
+      for (const socket of io.sockets.sockets.values()) socket.conn.close(true);
+    },
 
     /**
      * @param {Socket} socket
@@ -30,18 +45,20 @@ export function createLive() {
      * @param {Message} message
      */
     messageSent: (origin, recipientId, message) =>
-      origin.to([userRoom(recipientId), userRoom(message.senderId)]).emit('message:new', message),
+      to(userRoom(recipientId), userRoom(message.senderId))
+        .except(origin.id)
+        .emit('message:new', message),
 
     /**
      * @param {string} userId
      * @param {Match} match As that member sees it.
      */
-    matchMade: (userId, match) => io.to(userRoom(userId)).emit('match:new', match),
+    matchMade: (userId, match) => to(userRoom(userId)).emit('match:new', match),
 
     /** @param {{id: string, userA: string, userB: string}[]} matches */
     matchesEnded(matches) {
       for (const { id, userA, userB } of matches) {
-        io.to([userRoom(userA), userRoom(userB)]).emit('match:ended', { matchId: id });
+        to(userRoom(userA), userRoom(userB)).emit('match:ended', { matchId: id });
       }
     },
 
@@ -50,18 +67,19 @@ export function createLive() {
      * @param {string} userId
      * @param {{matchId: string, unreadCount: number, unreadTotal: number}} counts
      */
-    chatRead: (origin, userId, counts) => origin.to(userRoom(userId)).emit('chat:read', counts),
+    chatRead: (origin, userId, counts) =>
+      to(userRoom(userId)).except(origin.id).emit('chat:read', counts),
 
     /**
      * @param {string} userId
      * @param {number} total
      */
-    likeArrived: (userId, total) => io.to(userRoom(userId)).emit('like:new', { total }),
+    likeArrived: (userId, total) => to(userRoom(userId)).emit('like:new', { total }),
 
     /** @param {string} sessionId */
-    dropSession: (sessionId) => io.in(sessionRoom(sessionId)).disconnectSockets(true),
+    dropSession: (sessionId) => to(sessionRoom(sessionId)).disconnectSockets(true),
 
     /** @param {string} userId */
-    dropMember: (userId) => io.in(userRoom(userId)).disconnectSockets(true),
+    dropMember: (userId) => to(userRoom(userId)).disconnectSockets(true),
   };
 }

@@ -1,43 +1,108 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
-import { codeOf, notFound } from '../errors.js';
+import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import { notFound } from '../errors.js';
+import { bucketStore } from './photos/bucketStore.js';
+import { folderStore } from './photos/folderStore.js';
+import { refuseForNow, serverTrouble } from './trouble.js';
 
 export const RENDITIONS = /** @type {const} */ (['full', 'thumb']);
 
 /** @typedef {(typeof RENDITIONS)[number]} Rendition */
 
-/** @param {string} root */
-export function createPhotoFiles(root) {
+/**
+ * @typedef {object} Store A folder or a bucket.
+ * @property {string} name For the host.
+ * @property {(key: string, bytes: Buffer) => Promise<void>} put
+ * @property {(key: string) => Promise<{stream: import('node:stream').Readable, size: number} | undefined>} open
+ * @property {(key: string) => Promise<void>} remove
+ * @property {(prefix: string) => AsyncIterable<string>} list In order.
+ */
+
+const PHOTO_KEY = /^[0-9a-f]{2}\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\.\w+\.jpg$/;
+
+/**
+ * @param {string} id
+ * @param {Rendition} rendition
+ */
+const keyOf = (id, rendition) => `${id.slice(0, 2)}/${id}.${rendition}.jpg`;
+
+/**
+ * Empty files beside the photos, by which the processes that share a store tell each other things.
+ * @param {Store} store
+ */
+const marksIn = (store) => ({
+  /** @param {string} name */
+  add: (name) => store.put(`marks/${name}`, Buffer.alloc(0)).catch(refuseForNow),
+  /** @param {string} name */
+  remove: (name) => store.remove(`marks/${name}`).catch(refuseForNow),
+  /** @param {string} start */
+  async startingWith(start) {
+    const names = [];
+    try {
+      for await (const key of store.list('marks/')) names.push(key.replace('marks/', ''));
+    } catch (error) {
+      throw serverTrouble(error);
+    }
+    return names.filter((name) => name.startsWith(start));
+  },
+});
+
+/** @param {Pick<import('../config.js').Config, 'bucket' | 'dataDir'>} config */
+export function createPhotoFiles({ bucket, dataDir }) {
+  const store = bucket ? bucketStore(bucket) : folderStore(join(dataDir, 'photos'));
+
   /**
    * @param {string} id
    * @param {Rendition} rendition
    */
-  const pathOf = (id, rendition) => join(root, id.slice(0, 2), `${id}.${rendition}.jpg`);
+  async function open(id, rendition) {
+    const file = await store.open(keyOf(id, rendition)).catch(refuseForNow);
+    if (!file) throw notFound();
+    return file;
+  }
+
+  /**
+   * Waits for every rendition even if one fails, so that none is written after a clean-up.
+   * @param {(rendition: Rendition) => Promise<void>} work
+   */
+  async function forEachRendition(work) {
+    for (const result of await Promise.allSettled(RENDITIONS.map(work)))
+      if (result.status === 'rejected') throw serverTrouble(result.reason);
+  }
 
   return {
+    name: store.name,
+    marks: marksIn(store),
+    open,
+
+    /** @param {Parameters<typeof open>} wanted */
+    read: async (...wanted) => buffer((await open(...wanted)).stream),
+
     /**
      * @param {string} id
      * @param {Record<Rendition, Buffer>} images
      */
-    async write(id, images) {
-      await mkdir(dirname(pathOf(id, 'full')), { recursive: true, mode: 0o700 });
-      await Promise.all(
-        RENDITIONS.map((name) => writeFile(pathOf(id, name), images[name], { flush: true })),
-      );
-    },
-
-    /**
-     * @param {string} id
-     * @param {Rendition} rendition
-     */
-    read: (id, rendition) =>
-      readFile(pathOf(id, rendition)).catch((error) => {
-        throw codeOf(error) === 'ENOENT' ? notFound() : error;
-      }),
+    write: (id, images) => forEachRendition((name) => store.put(keyOf(id, name), images[name])),
 
     /** @param {string} id */
-    async remove(id) {
-      await Promise.all(RENDITIONS.map((name) => rm(pathOf(id, name), { force: true })));
+    remove: (id) => forEachRendition((name) => store.remove(keyOf(id, name))),
+
+    /** The id of every photo that has a file, a few hundred at a time. */
+    async *batches() {
+      /** @type {string[]} */
+      let ids = [];
+      for await (const key of store.list('')) {
+        const id = key.match(PHOTO_KEY)?.[1];
+        if (!id || id === ids.at(-1)) continue;
+        if (ids.length === 500) {
+          yield ids;
+          ids = [];
+        }
+        ids.push(id);
+      }
+      if (ids.length > 0) yield ids;
     },
   };
 }
+
+/** @typedef {ReturnType<typeof createPhotoFiles>} PhotoFiles */

@@ -1,12 +1,13 @@
-import { join } from 'node:path';
 import { createLog } from '../http/logging.js';
+import { ALONE } from './cluster/cluster.js';
 import { createPaging } from './cursors.js';
 import { openDatabase } from './database/database.js';
-import { openDataFolder } from './dataFolder.js';
+import { claimDataFolder } from './dataFolder.js';
 import { createLive } from './live.js';
 import { createMail } from './mail.js';
 import { createPhotoFiles } from './photoFiles.js';
 import { createRateLimits } from './rateLimits.js';
+import { deriveKey, readSecret } from './secretKey.js';
 
 /** @import { Config } from '../config.js' */
 
@@ -18,20 +19,19 @@ import { createRateLimits } from './rateLimits.js';
  */
 
 /**
- * Opens what the features share.
+ * What the features share, around a database that is open.
  * @param {Config} config
+ * @param {Awaited<ReturnType<typeof openDatabase>>} database
  * @param {Surroundings} surroundings
  */
-export async function openServices(
+export async function createServices(
   config,
+  database,
   { clock = () => new Date(), print = console.log, accessTokenSeconds = 15 * 60 },
 ) {
-  const folder = openDataFolder(config.dataDir);
-  const db = await openDatabase(config).catch((error) => {
-    folder.close();
-    throw error;
-  });
-  const { keys } = folder;
+  const secret = readSecret(config);
+  /** @param {string} purpose */
+  const keyFor = (purpose) => deriveKey(secret, purpose);
   /** With PORT 0, the port is known only once the server listens. */
   const listening = { port: config.port };
   const hmac = { name: 'HMAC', hash: 'SHA-256' };
@@ -45,22 +45,47 @@ export async function openServices(
     /** The address that members use, if it is known. */
     publicUrl: () =>
       config.publicUrl ?? (config.smtpUrl ? undefined : `http://localhost:${listening.port}`),
-    db,
-    codeKey: keys.signInCode,
+    ...database,
+    keyFor,
+    codeKey: keyFor('sign-in code'),
     accessTokens: {
-      key: await crypto.subtle.importKey('raw', keys.accessToken, hmac, false, ['sign', 'verify']),
+      key: await crypto.subtle.importKey('raw', keyFor('access token'), hmac, false, [
+        'sign',
+        'verify',
+      ]),
       seconds: accessTokenSeconds,
     },
-    readPage: createPaging(keys.cursor),
-    photoFiles: createPhotoFiles(join(config.dataDir, 'photos')),
+    readPage: createPaging(keyFor('cursor')),
+    photoFiles: createPhotoFiles(config),
     mail: createMail(config, print),
-    limits: createRateLimits({ config, db, clock, key: keys.signInCode }),
+    limits: createRateLimits({ clock }),
     live: createLive(),
-    async close() {
-      await db.destroy();
-      folder.close();
-    },
+    /** Replaced when a server joins others on PostgreSQL. */
+    cluster: ALONE,
   };
 }
 
-/** @typedef {Awaited<ReturnType<typeof openServices>>} Services */
+/** @typedef {Awaited<ReturnType<typeof createServices>>} Services */
+
+/**
+ * Claims the data folder, brings the database up to date, and makes the services.
+ * @param {Config} config
+ * @param {Surroundings} surroundings
+ * @returns {Promise<Services>}
+ */
+export async function openServices(config, surroundings) {
+  const releaseFolder = claimDataFolder(config);
+  /** @type {Awaited<ReturnType<typeof openDatabase>> | undefined} */
+  let database;
+  async function close() {
+    await database?.close();
+    releaseFolder();
+  }
+  try {
+    database = await openDatabase(config);
+    return await createServices(config, { ...database, close }, surroundings);
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

@@ -1,17 +1,29 @@
 import { sql } from 'kysely';
 import * as z from 'zod';
+import { requireRoom } from '../../services/dataFolder.js';
+import { refuseForNow } from '../../services/trouble.js';
 
 /** @type {import('../../http/types.js').Routes} */
-function healthRoute(app, { db }) {
+function healthRoute(app, { db, config }) {
   const schema = {
-    summary: 'Check that the database answers',
+    summary: 'Check that the database answers, and that the disk has room',
     response: { 200: z.object({ status: z.literal('ok') }) },
   };
   app.get('/health', { schema }, async () => {
     await sql`select 1`.execute(db);
+    await requireRoom(config.dataDir).catch(refuseForNow);
     return { status: /** @type {const} */ ('ok') };
   });
 }
 
 /** @type {import('../features.js').Feature} */
-export const feature = { routes: { public: healthRoute } };
+export const feature = {
+  routes: { public: healthRoute },
+  checks: {
+    async disk({ config: { dataDir } }) {
+      const free = Math.round((await requireRoom(dataDir)) / 1e6);
+      return `${free.toLocaleString('en')} MB are free in ${dataDir}.`;
+    },
+  },
+  notExported: { socketIoAttachments: 'Long events on their way between servers, for a minute.' },
+};

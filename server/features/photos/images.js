@@ -1,85 +1,99 @@
-import { fileTypeFromBuffer } from 'file-type';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
+import { rgbaToThumbHash } from 'thumbhash';
 import { LIMITS } from '../../../src/utils/rules/limits.js';
-import { invalid, tooLarge } from '../../errors.js';
+import { inspect, refuseDamaged } from './inspect.js';
 
-const ACCEPTED = ['jpg', 'png', 'apng'];
 const THUMB_PIXELS = 640;
+const PLACEHOLDER_PIXELS = 32;
 // Only a picture of pure noise needs more than the first.
 const QUALITIES = [82, 60, 30];
+const END_OF_JPEG = Buffer.from([0xff, 0xd9]);
 
-// Node has four worker threads, which token checks and file reads need too.
-const twoAtATime = pLimit(2);
+// Node has four worker threads, which token checks and file reads need too, so photos get two.
+// One is kept for photos of the size that the app sends, which never queue behind large ones.
+const [quickLane, slowLane] = [pLimit(1), pLimit(1)];
+const QUICK = { bytes: 3_000_000, pixels: 4_000_000 };
 
-// libvips would otherwise keep recent uploads in memory.
+// libvips would otherwise keep recent uploads in memory, and a strip of each for every core.
 sharp.cache(false);
+sharp.concurrency(1);
 
-/** @param {Buffer} bytes */
-async function checkFormat(bytes) {
-  if (bytes.length === 0)
-    throw invalid({ photo: 'This file is empty. Choose a JPEG or PNG photo.' });
-
-  const type = await fileTypeFromBuffer(bytes);
-  if (type && ACCEPTED.includes(type.ext)) return;
-  // SVG is text, so it has no signature to find.
-  const format = bytes.subarray(0, 1024).includes('<svg') ? 'svg' : type?.ext;
-  throw invalid({
-    photo: format
-      ? `This file is in ${format.toUpperCase()} format. Save it as a JPEG or PNG and try again.`
-      : 'This file is not a picture. Choose a JPEG or PNG photo.',
-  });
-}
-
-/** @returns {never} */
-function refuseDamaged() {
-  throw invalid({ photo: 'This photo is damaged or incomplete. Choose another.' });
-}
-
-/** @param {ReturnType<typeof sharp>} upload */
-async function encode(upload) {
-  const { pixels, bytes: maxBytes } = LIMITS.storedPhoto;
-  const { data, info } = await upload
+/**
+ * @param {Buffer} bytes
+ * @param {'error' | 'warning'} failOn
+ */
+const toPixels = (bytes, failOn) =>
+  sharp(bytes, { failOn, limitInputPixels: false })
+    .resize(LIMITS.storedPhoto.pixels, LIMITS.storedPhoto.pixels, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
     .autoOrient()
-    .resize(pixels, pixels, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .toColourspace('srgb')
     .raw()
-    .toBuffer({ resolveWithObject: true })
+    .toBuffer({ resolveWithObject: true });
+
+/**
+ * Some cameras write harmless flaws, so warnings pass. Some programs leave out a JPEG's end marker:
+ * with one added, a whole picture reads cleanly, and one that is cut short gives a warning.
+ * @param {Buffer} bytes
+ */
+const decode = (bytes) =>
+  toPixels(bytes, 'error')
+    .catch(() => toPixels(Buffer.concat([bytes, END_OF_JPEG]), 'warning'))
     .catch(refuseDamaged);
+
+/**
+ * A ThumbHash, in base64.
+ * @param {Buffer} jpeg
+ */
+export async function placeholderOf(jpeg) {
+  const { data, info } = await sharp(jpeg)
+    .resize(PLACEHOLDER_PIXELS, PLACEHOLDER_PIXELS, { fit: 'inside' })
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
+}
+
+/**
+ * Makes what is stored of a picture: upright, in sRGB, and with no metadata, since it is encoded
+ * from bare pixels.
+ * @param {Buffer} bytes
+ */
+export async function renderPhoto(bytes) {
+  const { data, info } = await decode(bytes);
   const picture = () => sharp(data, { raw: info });
 
   /** @returns {Promise<Buffer>} */
   async function encodeFull(attempt = 0) {
     const jpeg = await picture().jpeg({ quality: QUALITIES[attempt] }).toBuffer();
-    return jpeg.length <= maxBytes || attempt === QUALITIES.length - 1
+    return jpeg.length <= LIMITS.storedPhoto.bytes || attempt === QUALITIES.length - 1
       ? jpeg
       : encodeFull(attempt + 1);
   }
 
   // Lists show a square, so the thumbnail keeps that many pixels on its shorter side.
-  const thumbnail = picture()
+  const thumb = await picture()
     .resize(THUMB_PIXELS, THUMB_PIXELS, { fit: 'outside', withoutEnlargement: true })
-    .jpeg({ quality: 72 });
-  return { full: await encodeFull(), thumb: await thumbnail.toBuffer() };
+    .jpeg({ quality: 72 })
+    .toBuffer();
+  return { full: await encodeFull(), thumb, placeholder: await placeholderOf(thumb) };
 }
 
+/** @typedef {Awaited<ReturnType<typeof renderPhoto>>} Rendered */
+
 /**
- * Makes the stored renditions from an upload: upright, in sRGB, and with no metadata, since they
- * are encoded from bare pixels. The type comes from the bytes, never from a name or header.
- * @param {Buffer} bytes
+ * Checks and renders a member's file, which is in memory only during its turn.
+ * @param {{size: number, read: () => Promise<Buffer>}} upload
  */
-export async function renderPhoto(bytes) {
-  await checkFormat(bytes);
-
-  // Some cameras write harmless flaws that the default, 'warning', would refuse.
-  const upload = sharp(bytes, { failOn: 'error', limitInputPixels: false });
-  const { width, height } = await upload.metadata().catch(refuseDamaged);
-  const { megapixels } = LIMITS.upload;
-  // Counted as cameras do: a "64 MP" sensor has a little over 64 million pixels.
-  if (Math.round((width * height) / 1e6) > megapixels) {
-    throw tooLarge('photo', `This photo is over ${megapixels} megapixels. Choose a smaller one.`);
+export async function renderUpload(upload) {
+  async function render(maxPixels = Infinity) {
+    const bytes = await upload.read();
+    return (await inspect(bytes)) <= maxPixels ? renderPhoto(bytes) : undefined;
   }
-
-  return twoAtATime(() => encode(upload));
+  const quick = upload.size <= QUICK.bytes && (await quickLane(render, QUICK.pixels));
+  return quick || /** @type {Rendered} */ (await slowLane(render));
 }

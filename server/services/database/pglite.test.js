@@ -4,18 +4,19 @@ import { syncBuiltinESMExports } from 'node:module';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { tempFolder } from '../../testing/storage.js';
-import { openPglitePool } from './pglite.js';
+import { openPglite } from './pglite.js';
 
-const folder = join(tempFolder(), 'database');
-const pool = await openPglitePool(folder);
-after(pool.end);
+const dataDir = tempFolder();
+const folder = join(dataDir, 'database');
+const pool = await openPglite(dataDir);
+after(pool.close);
 
 test('the storage format is the released one; another needs a migration first', () => {
   assert.equal(fs.readFileSync(join(folder, 'PG_VERSION'), 'utf8').trim(), '19');
 });
 
 test('a commit syncs the write-ahead log before it returns', async (t) => {
-  const client = await pool.connect();
+  const client = await pool.usual();
   t.after(client.release);
   await client.query('create table notes (text text)', []);
 

@@ -1,29 +1,17 @@
-import { sql } from 'kysely';
 import pg from 'pg';
-import { unavailable } from '../../errors.js';
+import { isPassingFault, refuseForNow, serverTrouble } from '../trouble.js';
 
-/** @import { PostgresPool } from 'kysely' */
+/** @import { Pools } from './database.js' */
 
-const REPLAN = '/* replan */';
-
-/** Put in a query whose best plan depends on its values. All others are prepared once. */
-export const planEachTime = sql.raw(REPLAN);
-
-// Lost connection, read-only standby, deadlock, exhausted resources, shutdown.
-const PASSING_FAULT = /^(08|25006|40|53|57)/;
-
-/** @param {unknown} cause */
-const databaseUnavailable = (cause) =>
-  unavailable('The server is having trouble. Try again in a moment.', cause);
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.DATE, (date) => date);
 
 /**
+ * A pool that outlives its connections.
  * @param {string} url
- * @returns {PostgresPool}
+ * @param {pg.PoolConfig} [settings]
  */
-export function openPostgresPool(url) {
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.DATE, (date) => date);
-
+export function createPool(url, settings) {
   const pool = new pg.Pool({
     connectionString: url,
     types,
@@ -33,49 +21,64 @@ export function openPostgresPool(url) {
     query_timeout: 10_000,
     // Compiling a query, or starting a worker for it, takes longer than most of ours run.
     options: '-c jit=off -c max_parallel_workers_per_gather=0',
+    ...settings,
   });
   // A dropped connection emits an error that would end the process. Its queries report it instead.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
+  return pool;
+}
+
+/**
+ * Lends connections whose passing faults are refusals, and which are not used again after one.
+ * @param {pg.Pool} pool
+ * @param {(text: string) => string} [nameOf] Names a statement that has parameters, to prepare it.
+ * @returns {Pools['usual']}
+ */
+const lender = (pool, nameOf) => async () => {
+  const client = await pool.connect().catch(refuseForNow);
+  /** @type {Error | undefined} */
+  let fault;
+  return {
+    async query(text, values) {
+      if (fault) throw fault;
+      try {
+        const name = values.length > 0 ? nameOf?.(text) : undefined;
+        return await client.query({ text, values, name });
+      } catch (error) {
+        if (error instanceof pg.DatabaseError && !isPassingFault(error)) throw error;
+        throw (fault = serverTrouble(error));
+      }
+    },
+    release: () => client.release(fault),
+  };
+};
+
+/**
+ * @param {string} url
+ * @returns {Pools}
+ */
+export function openPostgres(url) {
+  const pool = createPool(url);
+  const patient = createPool(url, {
+    query_timeout: 0,
+    idleTimeoutMillis: 1_000,
+    keepAlive: true,
+    options: '-c statement_timeout=0 -c idle_in_transaction_session_timeout=0',
+  });
 
   /** @type {Map<string, string>} */
-  const statementNames = new Map();
-
-  /**
-   * @param {string} text
-   * @param {unknown[]} values
-   */
-  function statement(text, values) {
-    if (values.length === 0 || text.includes(REPLAN)) return { text, values };
-    if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-    return { text, values, name: statementNames.get(text) };
+  const names = new Map();
+  /** @param {string} text */
+  function nameOf(text) {
+    const name = names.get(text) ?? `s${names.size}`;
+    names.set(text, name);
+    return name;
   }
 
   return {
-    async connect() {
-      const client = await pool
-        .connect()
-        .catch((error) => Promise.reject(databaseUnavailable(error)));
-      /** @type {Error | undefined} */
-      let fault;
-
-      /**
-       * @param {string} text
-       * @param {unknown[]} values
-       */
-      async function query(text, values) {
-        if (fault) throw fault;
-        try {
-          return await client.query(statement(text, values));
-        } catch (error) {
-          if (error instanceof pg.DatabaseError && !PASSING_FAULT.test(error.code ?? ''))
-            throw error;
-          throw (fault = databaseUnavailable(error));
-        }
-      }
-
-      return { query: /** @type {any} */ (query), release: () => client.release(fault) };
-    },
-    end: () => pool.end(),
+    usual: lender(pool, nameOf),
+    patient: lender(patient),
+    close: () => Promise.all([pool.end(), patient.end()]),
   };
 }

@@ -1,0 +1,68 @@
+import { codeOf } from '../errors.js';
+import { loadFeatures } from '../features/features.js';
+import { databaseOn } from '../services/database/database.js';
+import {
+  MIGRATIONS,
+  appliedMigrations,
+  databaseName,
+  migrate,
+  refuseNewerData,
+} from '../services/database/migrate.js';
+import { createServices } from '../services/services.js';
+import { describeFault } from '../services/trouble.js';
+import { countOf } from './progress.js';
+import { reachDatabase } from './reachDatabase.js';
+import { countRows, run } from './tables.js';
+
+/** @import { Services } from '../services/services.js' */
+
+const UNDEFINED_TABLE = '42P01';
+
+/**
+ * Sets up a new database, as the other checks need its tables, but leaves an upgrade to the server.
+ * @param {Services} services
+ */
+async function checkDatabase({ db, config }) {
+  const name = databaseName(config);
+  const applied = (await appliedMigrations(db)).map((migration) => migration.name);
+  refuseNewerData(applied, name);
+  if (applied.length === 0) await migrate(db, config);
+  // It changes no row, but needs the right to.
+  await run(db, 'update users set id = id where false');
+  const [{ encoding }] = await run(db, `select current_setting('server_encoding') as encoding`);
+  if (encoding !== 'UTF8') throw new Error(`${name} is encoded in ${encoding}, and not in UTF8.`);
+
+  const found = `${name} works, and has ${countOf(await countRows(db, 'users'), 'account')}.`;
+  const isOld = applied.length > 0 && applied.length < MIGRATIONS.length;
+  return isOld ? `${found} It will be upgraded at the next start.` : found;
+}
+
+/**
+ * Runs every check, whichever fail, and says what each found.
+ * @param {import('../config.js').Config} config
+ */
+export async function check(config) {
+  const database = await reachDatabase(config).catch((error) =>
+    databaseOn({ usual: () => Promise.reject(error), close: async () => {} }),
+  );
+  const services = await createServices(config, database, { print: () => {} });
+  const features = await loadFeatures();
+  const checks = [{ database: checkDatabase }, ...features.map((feature) => feature.checks ?? {})];
+
+  let failures = 0;
+  for (const [name, test] of checks.flatMap((set) => Object.entries(set))) {
+    const label = name[0].toUpperCase() + name.slice(1);
+    try {
+      console.log(`ok      ${label}: ${await test(services)}`);
+    } catch (error) {
+      if (codeOf(error) === UNDEFINED_TABLE && name !== 'database') {
+        console.log(`skipped ${label}: It needs the database to be upgraded first.`);
+        continue;
+      }
+      failures += 1;
+      console.log(`FAILED  ${label}: ${describeFault(error)}`);
+    }
+  }
+  await database.close();
+  if (failures > 0) throw new Error(`${countOf(failures, 'check')} failed.`);
+}

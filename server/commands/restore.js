@@ -1,0 +1,129 @@
+import { stat } from 'node:fs/promises';
+import { OTHER_SERVERS } from '../services/cluster/cluster.js';
+import {
+  appliedMigrations,
+  databaseName,
+  migrate,
+  refuseNewerData,
+} from '../services/database/migrate.js';
+import { createPhotoFiles } from '../services/photoFiles.js';
+import { replaceSecret } from '../services/secretKey.js';
+import { readBackup, verifyBackup } from './backupFile.js';
+import { countOf, interruption, startProgress } from './progress.js';
+import { openDirectly } from './reachDatabase.js';
+import { PLAIN_TEXT, countRows, insertRows, listTables, replaceRows, run } from './tables.js';
+
+/** @import { Config } from '../config.js' */
+/** @import { Database } from '../services/database/database.js' */
+/** @import { PhotoFiles } from '../services/photoFiles.js' */
+/** @typedef {Awaited<ReturnType<typeof verifyBackup>>} Contents */
+
+/** What a community leaves in a database. One that was only started has nothing but keys. */
+const COMMUNITY_TABLES = ['users', 'suspensions', 'reports'];
+
+/**
+ * @param {Database} db
+ * @param {Config} config
+ * @param {Contents} contents
+ */
+async function requireEmptyDatabase(db, config, { migrations }) {
+  const name = databaseName(config);
+  const applied = await appliedMigrations(db);
+  for (const table of await listTables(db)) {
+    const counts = applied.length === 0 || COMMUNITY_TABLES.includes(table);
+    if (counts && (await countRows(db, table)) > 0)
+      throw new Error(`${name} is not empty. Restore into a new one.`);
+  }
+  if ((await run(db, OTHER_SERVERS)).length > 0)
+    throw new Error('A server is running on this database. Stop it first.');
+  if (applied.length > migrations.length)
+    throw new Error(
+      `${name} was set up by a later version than the backup. Restore into a new one.`,
+    );
+}
+
+/**
+ * Loads all of it, or none.
+ * @param {{db: Database, photoFiles: PhotoFiles}} stores
+ * @param {string} file
+ * @param {Contents} contents
+ */
+async function load({ db, photoFiles }, file, contents) {
+  const signal = interruption();
+  /** @type {string[]} */
+  const written = [];
+
+  /** @param {Database} trx */
+  async function fill(trx) {
+    const countRow = startProgress('Restoring rows', contents.rows);
+    /** @type {typeof countRow | undefined} */
+    let countPhoto;
+    for await (const entry of readBackup(file)) {
+      signal.throwIfAborted();
+      if ('table' in entry) {
+        await insertRows(trx, entry);
+        countRow(entry.rows.length);
+      } else if ('photo' in entry) {
+        countPhoto ??= startProgress('Restoring photos', contents.photos);
+        written.push(entry.photo);
+        const [full, thumb] = [entry.full, entry.thumb].map((text) => Buffer.from(text, 'base64'));
+        await photoFiles.write(entry.photo, { full, thumb });
+        countPhoto();
+      }
+    }
+  }
+
+  await db.transaction().execute(async (trx) => {
+    try {
+      await run(trx, PLAIN_TEXT);
+      await replaceRows(trx, contents, () => fill(trx));
+    } catch (error) {
+      for (const id of written) await photoFiles.remove(id).catch(() => {});
+      throw error;
+    }
+  });
+}
+
+/** @param {unknown} cause */
+const refuse = (cause) => Promise.reject(new Error('Nothing was restored', { cause }));
+
+/**
+ * @param {Config} config
+ * @param {string} file
+ */
+export async function restore(config, file) {
+  const photoFiles = createPhotoFiles(config);
+
+  async function prepare() {
+    const advance = startProgress('Checking the file, in bytes', (await stat(file)).size);
+    const contents = await verifyBackup(file, advance);
+    refuseNewerData(contents.migrations, file);
+    return { contents, database: await openDirectly(config) };
+  }
+  const { contents, database } = await prepare().catch(refuse);
+  const db = database.patientDb;
+
+  async function fillEmptyStore() {
+    await requireEmptyDatabase(db, config, contents);
+    if (!(await photoFiles.batches().next()).done)
+      throw new Error(`${photoFiles.name} is not empty. Restore into a new DATA_DIR or bucket.`);
+    // The rows go into the tables that they came from, and are brought up to date afterwards.
+    await migrate(db, config, contents.migrations.at(-1));
+    await load({ db, photoFiles }, file, contents);
+  }
+
+  const secret = Buffer.from(contents.secret, 'base64');
+  try {
+    await fillEmptyStore().catch(refuse);
+    if (!config.secretKey) replaceSecret(config, secret);
+    await migrate(db, config);
+    await run(db, 'analyze');
+  } finally {
+    await database.close();
+  }
+
+  const { rows, photos, madeAt } = contents;
+  console.log(`Restored ${countOf(rows, 'row')} and ${countOf(photos, 'photo')}, as of ${madeAt}.`);
+  if (config.secretKey && !secret.equals(config.secretKey))
+    console.log("SECRET_KEY is not the backup's key, so sign-in codes already sent will not work.");
+}

@@ -1,0 +1,69 @@
+import { totalmem } from 'node:os';
+import { fileTypeFromBuffer } from 'file-type';
+import sharp from 'sharp';
+import { LIMITS } from '../../../src/utils/rules/limits.js';
+import { invalid, tooLarge } from '../../errors.js';
+
+const ACCEPTED = ['jpg', 'png', 'apng'];
+// What decoding needs besides the picture itself.
+const WORKING_BYTES = 64_000_000;
+
+/** @returns {never} */
+export function refuseDamaged() {
+  throw invalid({ photo: 'This photo is damaged or incomplete. Choose another.' });
+}
+
+/**
+ * The type comes from the bytes, never from a name or header.
+ * @param {Buffer} bytes
+ */
+async function checkFormat(bytes) {
+  if (bytes.length === 0)
+    throw invalid({ photo: 'This file is empty. Choose a JPEG or PNG photo.' });
+
+  const type = await fileTypeFromBuffer(bytes);
+  if (type && ACCEPTED.includes(type.ext)) return;
+  // SVG is text, so it has no signature to find.
+  const format = bytes.subarray(0, 1024).includes('<svg') ? 'svg' : type?.ext;
+  throw invalid({
+    photo: format
+      ? `This file is in ${format.toUpperCase()} format. Save it as a JPEG or PNG and try again.`
+      : 'This file is not a picture. Choose a JPEG or PNG photo.',
+  });
+}
+
+/**
+ * Most pictures are decoded a strip at a time, but a progressive or interlaced one is held whole.
+ * @param {import('sharp').Metadata} picture
+ */
+function fitsInMemory({ isProgressive, width, height, channels, format, depth }) {
+  if (!isProgressive) return true;
+  const sampleBytes = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
+  const allowed = Math.min(process.constrainedMemory() || Infinity, totalmem());
+  const needed = width * height * channels * sampleBytes;
+  return needed < WORKING_BYTES / 2 || process.memoryUsage.rss() + needed + WORKING_BYTES < allowed;
+}
+
+/**
+ * Refuses, from its header alone, a file that should not be decoded.
+ * @param {Buffer} bytes
+ * @returns {Promise<number>} How many pixels it has.
+ */
+export async function inspect(bytes) {
+  await checkFormat(bytes);
+  const picture = await sharp(bytes, { failOn: 'error', limitInputPixels: false })
+    .metadata()
+    .catch(refuseDamaged);
+  const { width, height } = picture;
+  const { megapixels, side } = LIMITS.upload;
+
+  /** @param {string} what */
+  const refusal = (what) => tooLarge('photo', `This photo is ${what}. Choose a smaller one.`);
+  // Counted as cameras do: a "64 MP" sensor has a little over 64 million pixels.
+  if (Math.round((width * height) / 1e6) > megapixels)
+    throw refusal(`over ${megapixels} megapixels`);
+  if (Math.max(width, height) > side)
+    throw refusal(`over ${side.toLocaleString('en')} pixels wide or tall`);
+  if (!fitsInMemory(picture)) throw refusal('too large for this server');
+  return width * height;
+}

@@ -1,0 +1,46 @@
+import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:crypto';
+import { open, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { requireRoom } from '../../services/dataFolder.js';
+import { refuseForNow } from '../../services/trouble.js';
+
+const CIPHER = 'aes-256-ctr';
+
+/**
+ * A place on disk for an upload to arrive and wait, so that many, or slow ones, cost no memory.
+ * It still has its GPS tags, so the file has no name, and its key is only ever in memory.
+ * @param {string} folder
+ */
+export async function openSpool(folder) {
+  await requireRoom(folder).catch(refuseForNow);
+  const path = join(folder, `upload-${randomUUID()}`);
+  const file = await open(path, 'wx+', 0o600).catch(refuseForNow);
+  await rm(path);
+
+  const [key, counter] = [randomBytes(32), randomBytes(16)];
+  const cipher = createCipheriv(CIPHER, key, counter);
+
+  const spool = {
+    size: 0,
+
+    /** @param {Buffer} chunk */
+    async append(chunk) {
+      await file.appendFile(cipher.update(chunk)).catch(refuseForNow);
+      spool.size += chunk.length;
+    },
+
+    async read() {
+      const decipher = createDecipheriv(CIPHER, key, counter);
+      const bytes = Buffer.alloc(spool.size);
+      for (let at = 0; at < bytes.length;) {
+        const { bytesRead } = await file.read(bytes, at, Math.min(1 << 18, bytes.length - at), at);
+        if (bytesRead === 0) refuseForNow(new Error('The upload was cut short on disk.'));
+        at += decipher.update(bytes.subarray(at, at + bytesRead)).copy(bytes, at);
+      }
+      return bytes;
+    },
+
+    close: () => file.close(),
+  };
+  return spool;
+}

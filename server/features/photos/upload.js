@@ -1,0 +1,78 @@
+import multipart from '@fastify/multipart';
+import { UPLOAD_BYTES, UPLOAD_TOO_LARGE } from '../../../src/utils/rules/limits.js';
+import * as replies from '../../../src/utils/rules/schemas/replies.js';
+import { ApiError, invalid, tooLarge } from '../../errors.js';
+import { photoLinks } from '../../people/publicProfile.js';
+import { renderUpload } from './images.js';
+import { openSpool } from './spool.js';
+import { storePhoto } from './storage.js';
+import { STALLED_MS, createTurns } from './turns.js';
+
+/** @import { FastifyRequest } from 'fastify' */
+
+const FORM_OVERHEAD_BYTES = 64 * 1024;
+
+const malformed = () => invalid({ photo: 'Send one file, in a multipart field named "photo".' });
+const oversize = () => tooLarge('photo', UPLOAD_TOO_LARGE);
+
+/**
+ * @param {FastifyRequest} request
+ * @param {Awaited<ReturnType<typeof openSpool>>} spool
+ */
+async function receive(request, spool) {
+  // It was given up while it waited, so no more of it will come.
+  if (request.raw.destroyed) throw malformed();
+  request.socket.setTimeout(STALLED_MS);
+  try {
+    const part = await request.file();
+    if (part?.fieldname !== 'photo') throw malformed();
+    for await (const chunk of part.file) await spool.append(chunk);
+    if (part.file.truncated) throw oversize();
+  } catch (error) {
+    throw error instanceof ApiError ? error : malformed();
+  } finally {
+    request.socket.setTimeout(0);
+  }
+}
+
+/** @type {import('../../http/types.js').Routes} */
+export async function uploadRoute(app, services) {
+  const inTurn = createTurns({
+    atOnce: 3,
+    waiting: 20,
+    message: 'Too many photos are uploading. Try again when some have finished.',
+  });
+
+  /** @param {FastifyRequest} request */
+  async function accept(request) {
+    const spool = await openSpool(services.config.dataDir);
+    try {
+      await receive(request, spool);
+      const images = await renderUpload(spool);
+      const id = await storePhoto(services, request.member.userId, images);
+      return photoLinks({ id, placeholder: images.placeholder });
+    } finally {
+      await spool.close();
+    }
+  }
+
+  // In a scope of its own, so that no other route reads multipart bodies.
+  await app.register(async (scope) => {
+    await scope.register(multipart, {
+      // Its own check misses a file that is only just over, so `receive` looks at `truncated`.
+      throwFileSizeLimit: false,
+      limits: { fileSize: UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 1024 },
+    });
+    const schema = {
+      summary: 'Upload a JPEG or PNG, as the multipart field `photo`',
+      consumes: ['multipart/form-data'],
+      response: { 201: replies.photo },
+    };
+    scope.post('/photos', { schema }, async (request, reply) => {
+      if (Number(request.headers['content-length']) > UPLOAD_BYTES + FORM_OVERHEAD_BYTES)
+        throw oversize();
+      const photo = await inTurn(request.member.userId, () => accept(request));
+      return reply.code(201).send(photo);
+    });
+  });
+}

@@ -1,0 +1,121 @@
+// The servers on one PostgreSQL. Each holds an advisory lock on its listening session, so the
+// database knows which are there, and a lost lock means that events may have been lost too.
+import { setTimeout as sleep } from 'node:timers/promises';
+import { StartupError } from '../../errors.js';
+import { describeFault } from '../trouble.js';
+import { openChannel } from './channel.js';
+import { answerGreetings, greet } from './greeting.js';
+
+/** @import { Session } from './channel.js' */
+
+/**
+ * @typedef {object} Cluster
+ * @property {() => Promise<boolean>} leads Whether this server does the work that only one should.
+ * @property {() => Promise<void>} leave
+ */
+
+/** `present` is shared by all; `door` is held while one joins; `lead` by the one that does the chores. */
+const LOCKS = { present: 0xace001, door: 0xace002, lead: 0xace003 };
+const LOOK_EVERY_MS = 1000;
+
+/** The process ids of the other servers' sessions. */
+export const OTHER_SERVERS = `select pid from pg_locks
+  where locktype = 'advisory' and classid = 0 and objid = ${LOCKS.present} and pid <> pg_backend_pid()
+    and database = (select oid from pg_database where datname = current_database())`;
+
+/** @type {(session: Session) => Promise<number[]>} */
+const others = async (session) => (await session(OTHER_SERVERS)).map(({ pid }) => pid);
+
+/** @type {(session: Session, lock: number) => Promise<boolean>} */
+const tryLock = async (session, lock) =>
+  (await session(`select pg_try_advisory_lock(${lock}) as held`))[0].held;
+
+/**
+ * Joins the other servers, or throws if this one differs from them.
+ * @param {string} url
+ * @param {import('./greeting.js').Parts} parts
+ * @returns {Promise<Cluster>}
+ */
+export async function joinCluster(url, parts) {
+  const { live, log } = parts;
+  const channel = openChannel(url, live.io, log);
+  /** @type {Set<number>} */
+  const peers = new Set();
+  /** @type {Set<number>} Those that said goodbye, and so have sent everything. */
+  const leaving = new Set();
+  /** @type {{session: Session, pid: number}} */
+  let place;
+
+  live.io.on('server', (/** @type {string} */ news, /** @type {number} */ pid) => {
+    (news === 'leaving' ? leaving : peers).add(pid);
+    if (news === 'returned') live.makeAllReconnect();
+  });
+
+  /**
+   * @param {Session} session
+   * @param {'joined' | 'returned'} news
+   */
+  async function takePlace(session, news) {
+    const [{ pid }] = await session(
+      `select pg_advisory_lock_shared(${LOCKS.present}), pg_backend_pid() as pid`,
+    );
+    for (const other of await others(session)) peers.add(other);
+    place = { session, pid };
+    live.io.serverSideEmit('server', news, pid);
+  }
+
+  async function look() {
+    const session = channel.session();
+    if (!session) return;
+    const hasReturned = session !== place.session;
+    if (hasReturned) await takePlace(session, 'returned');
+
+    const known = [...peers];
+    const present = await others(session);
+    const gone = known.filter((pid) => !present.includes(pid));
+    for (const pid of gone) peers.delete(pid);
+    for (const pid of present) peers.add(pid);
+    const died = gone.filter((pid) => !leaving.delete(pid));
+    if (died.length > 0 || (hasReturned && known.length > 0)) live.makeAllReconnect();
+  }
+
+  try {
+    const session = await channel.firstSession();
+    while (!(await tryLock(session, LOCKS.door))) await sleep(100);
+    await greet(parts, async () => (await others(session)).length > 0);
+    answerGreetings(parts);
+    await takePlace(session, 'joined');
+    await channel.flush();
+    await session(`select pg_advisory_unlock(${LOCKS.door})`);
+  } catch (error) {
+    await channel.close();
+    if (error instanceof StartupError) throw error;
+    throw new StartupError(`The database at DATABASE_URL cannot be used: ${describeFault(error)}`);
+  }
+  live.shareWhile(() => peers.size > 0);
+
+  /** @type {Promise<unknown> | undefined} */
+  let looking;
+  const timer = setInterval(() => {
+    looking ??= look()
+      .catch((err) => log.error({ err }, 'between servers'))
+      .finally(() => (looking = undefined));
+  }, LOOK_EVERY_MS);
+
+  return {
+    async leads() {
+      const session = channel.session();
+      return session !== undefined && tryLock(session, LOCKS.lead);
+    },
+
+    async leave() {
+      clearInterval(timer);
+      await looking;
+      live.io.serverSideEmit('server', 'leaving', place.pid);
+      await channel.close();
+    },
+  };
+}
+
+/** @type {Cluster} The embedded database has only one server. */
+export const ALONE = { leads: async () => true, leave: async () => {} };
