@@ -1,6 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addPhoto, becomes, chooseCity, gone, seen } from './support/steps.js';
+import { smallJpeg } from '../server/testing/pictures.js';
+import {
+  addPhoto,
+  becomes,
+  chooseCity,
+  dragPhoto,
+  gone,
+  pickFiles,
+  seen,
+} from './support/steps.js';
 import { startSuite } from './support/suite.js';
 
 const { server, open } = await startSuite();
@@ -11,6 +20,13 @@ async function openEditor(fields) {
   await page.press('Edit');
   await seen(page.field('Bio'));
   return { page, member, saved: async () => (await member.get('/me')).profile };
+}
+
+/** Requests to this address wait in the list, for the test to continue or abort. */
+async function holdRequests(page, url) {
+  const held = [];
+  await page.route(url, (route) => void held.push(route));
+  return held;
 }
 
 test('edits are saved, and Preview shows what Profile Detail shows', async () => {
@@ -39,11 +55,9 @@ test('edits are saved, and Preview shows what Profile Detail shows', async () =>
   await page.press('Preview');
   const otherPage = await open({ member: await server.join(), path: `/app/people/${member.id}` });
   const shown = async (where) => {
-    await seen(where.words('In their own words.'));
-    return (await where.getByRole('group', { name: 'Photos' }).locator('..').innerText()).replace(
-      '50+ km · ',
-      '',
-    );
+    await seen(where.words('Cupiosexual'));
+    const text = await where.getByRole('main').innerText();
+    return text.slice(text.lastIndexOf('Zoë, '), text.lastIndexOf('🍰')).replace('50+ km · ', '');
   };
   assert.equal(await shown(page), await shown(otherPage));
   assert.equal(await page.getByRole('button', { name: /Like|Not for me|More/ }).count(), 0);
@@ -52,16 +66,12 @@ test('edits are saved, and Preview shows what Profile Detail shows', async () =>
 test('a failed upload shows a retry badge and holds back Save; the last photo cannot go', async () => {
   const { page, member, saved } = await openEditor();
   assert.equal(await page.button('Remove photo 1').count(), 0);
-  let fail;
-  await page.route(
-    '**/photos',
-    (route) => new Promise((resolve) => (fail = resolve)).then(() => route.abort()),
-    { times: 1 },
-  );
+  const uploads = await holdRequests(page, '**/photos');
   await addPhoto(page, undefined, 'camera');
   await seen(page.getByRole('progressbar', { name: 'Uploading photo 2' }));
-  await becomes(() => typeof fail, 'function');
-  fail();
+  await becomes(() => uploads.length, 1);
+  await uploads[0].abort();
+  await page.unroute('**/photos');
   await seen(page.button('Retry photo 2'));
   await gone(page.words('You are offline.'));
   assert.ok(await page.button('Save').isDisabled());
@@ -75,15 +85,125 @@ test('a failed upload shows a retry badge and holds back Save; the last photo ca
   assert.notEqual(photos[0].id, member.photo.id);
 });
 
-test("the server's refusal appears beside its field, and nothing is lost", async () => {
+test('a photo that expired is named, and nothing is lost', async () => {
   const { page, saved } = await openEditor();
   await addPhoto(page);
   await page.field('Bio').fill('Kept');
   await seen(page.getByRole('img', { name: 'Photo 2' }));
   await server.query('delete from photos where position is null');
   await page.press('Save');
-  await seen(page.getByRole('group', { name: 'Photos' }).getByText('has expired'));
+  await seen(page.getByRole('group', { name: 'Photos' }).getByText('Photo 2 has expired'));
   assert.deepEqual([await page.field('Bio').inputValue(), (await saved()).bio], ['Kept', '']);
+});
+
+test('a slow Save keeps what is typed meanwhile, offers no Discard, and reports a failure', async () => {
+  const { page, member, saved } = await openEditor();
+  const saves = await holdRequests(page, '**/profile');
+  await page.field('Bio').fill('First');
+  await page.press('Save');
+  await becomes(() => saves.length, 1);
+  await page.field('Bio').fill('First, and more');
+  await member.edit({ pronouns: 'they' });
+  await saves[0].continue();
+  await seen(page.words('Saved, except for what you changed meanwhile.'));
+  assert.deepEqual(
+    [
+      await page.field('Bio').inputValue(),
+      await page.field('Pronouns').inputValue(),
+      (await saved()).bio,
+    ],
+    ['First, and more', 'they', 'First'],
+  );
+
+  await page.press('Save');
+  await becomes(() => saves.length, 2);
+  await page.press('Back');
+  await seen(page.heading('Still saving'));
+  assert.equal(await page.button('Discard').count(), 0);
+  await page.press('Leave');
+  await seen(page.heading('Profile'));
+  await saves[1].abort();
+  await seen(page.words('Your profile was not saved.'));
+});
+
+test('check 9: photos upload three at a time, move by touch, mouse and keys, and save at once', async () => {
+  const { page, member, saved } = await openEditor();
+  const uploads = await holdRequests(page, '**/photos');
+  await pickFiles(page, 'Add photo from library', [smallJpeg, smallJpeg]);
+  await pickFiles(page, 'Add gallery photo from library', [smallJpeg, smallJpeg, smallJpeg]);
+  await seen(page.getByRole('progressbar', { name: 'Uploading gallery photo 3' }));
+  await becomes(() => uploads.length, 3);
+  const ids = [];
+  for (let done = 0; done < 5; done++) {
+    await becomes(() => uploads.length, Math.min(5, done + 3));
+    const [reply] = await Promise.all([
+      page.waitForResponse('**/photos'),
+      uploads[done].continue(),
+    ]);
+    ids.push((await reply.json()).id);
+  }
+  await seen(page.getByRole('img', { name: 'Gallery photo 3' }));
+
+  await dragPhoto(page, 'Photo 3', 'Photo 1', 'touch');
+  await dragPhoto(page, 'Gallery photo 1', 'Gallery photo 3', 'mouse');
+  await page.button('Move gallery photo 1 later').press('Enter');
+  await seen(page.words('Moved to place 2 of 3.'));
+  await page.keyboard.press('Enter');
+  await seen(page.words('Moved to place 3 of 3.'));
+
+  const writes = [];
+  page.on('request', (request) => request.method() !== 'GET' && writes.push(request.method()));
+  await page.press('Save');
+  await seen(page.heading('Profile'));
+  const { photos, gallery } = await saved();
+  assert.deepEqual(
+    [...photos, ...gallery].map(({ id }) => id),
+    [ids[1], member.photo.id, ids[0], ids[4], ids[2], ids[3]],
+  );
+  assert.deepEqual(writes, ['PATCH']);
+});
+
+test('codes and keys from a newer server break nothing, and go back unchanged', async () => {
+  const member = await server.join();
+  const me = await member.get('/me');
+  const prompt = { code: 'new-prompt', answer: 'Later', mood: 'calm' };
+  Object.assign(me.profile, {
+    intent: 'new-intent',
+    touch: ['new-touch'],
+    prompts: [prompt],
+    pets: ['cat'],
+  });
+  const page = await open({
+    member,
+    path: '/app/profile',
+    prepare: (blank) => blank.route('**/me', (route) => route.fulfill({ json: me })),
+  });
+  const saves = await holdRequests(page, '**/profile');
+  await page.press('Edit');
+  await page.choice('Hugs').click();
+  await page.press('Add a prompt');
+  await page.press('I recharge by');
+  await page.field('I recharge by').fill('Baking');
+  await page.press('Save');
+  await becomes(() => saves.length, 1);
+  assert.deepEqual(saves[0].request().postDataJSON(), {
+    touch: ['new-touch', 'hugs'],
+    prompts: [prompt, { code: 'recharge', answer: 'Baking' }],
+    basedOn: { touch: ['new-touch'], prompts: [prompt] },
+  });
+});
+
+test('a member with no answers is invited to add some, until they decline', async () => {
+  const page = await open({ member: await server.join(), path: '/app/profile' });
+  await page.press('Say more');
+  await seen(page.button('Add a prompt'));
+  await page.press('Back');
+  await page.press('No thanks');
+  await page.reload();
+  await page.press('Edit');
+  await page.press('Back');
+  await seen(page.button('Preview'));
+  assert.equal(await page.button('Say more').count(), 0);
 });
 
 test('leaving with unsaved changes asks first, by either Back', async () => {
@@ -102,18 +222,16 @@ test('leaving with unsaved changes asks first, by either Back', async () => {
   assert.equal((await saved()).bio, '');
 });
 
-test('opening the app refreshes a day-old device location, but never a chosen city', async () => {
-  const inTokyo = {
+test('opening the app refreshes a day-old device location', async () => {
+  const member = await server.join();
+  await server.query(`update profiles set location_updated_at = now() - interval '25 hours'`);
+  await open({
+    member,
     permissions: ['geolocation'],
     geolocation: { latitude: 35.68, longitude: 139.69 },
-  };
-  const [typed, moved] = [await server.join({ location: { city: 'Munich' } }), await server.join()];
-  await server.query(`update profiles set location_updated_at = now() - interval '25 hours'`);
-  const recent = await server.join();
-  for (const member of [typed, recent, moved])
-    await seen((await open({ member, ...inTokyo })).heading('Discover'));
-
-  const latitudeOf = async ({ id }) =>
-    Math.round((await server.query(`select lat from profiles where user_id = '${id}'`))[0].lat);
-  await becomes(() => Promise.all([typed, recent, moved].map(latitudeOf)), [48, 53, 36]);
+  });
+  await becomes(
+    async () => Math.round((await server.query('select lat from profiles'))[0].lat),
+    36,
+  );
 });

@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { GROUPS } from '../../utils/rules/identities';
 import { INTENT_TERMS } from '../../utils/rules/terms';
 import { FieldGroup } from '../ui/FieldGroup';
+import { Pencil } from '../ui/icons';
 import { TextField } from '../ui/TextField';
 import { ChoiceList } from './ChoiceList';
+import { Disclosure } from './Disclosure';
 import { Revealed } from './Revealed';
 import { TermChoices } from './TermChoices';
 
@@ -24,17 +26,21 @@ export function IntentField({ form }) {
 }
 
 /**
- * Own words open from the term "other". A group without that term always offers them.
+ * Own words open from the term "other", or from a button where the group has no such term.
  * @param {{form: ProfileForm, group: import('../../utils/rules/identities').GroupName, isExplained?: boolean}} props
  */
 export function IdentityField({ form, group, isExplained }) {
   const { title, terms, ownWords, isRequired } = GROUPS[group];
   const chosen = form.values[group];
   const [wasOpened, setWasOpened] = useState(false);
+  const [wasFocused, setWasFocused] = useState(false);
+  const showsWords = terms.other
+    ? chosen.includes('other')
+    : wasOpened || wasFocused || Boolean(ownWords && form.values[ownWords]);
 
   /** @param {string[]} next */
   function change(next) {
-    setWasOpened(next.includes('other') && !chosen.includes('other'));
+    if (next.includes('other') !== chosen.includes('other')) setWasOpened(next.includes('other'));
     form.set(group, next);
   }
 
@@ -44,12 +50,24 @@ export function IdentityField({ form, group, isExplained }) {
       hint={isRequired ? 'Choose one or more.' : 'Optional. Choose any that fit.'}
       error={form.errorOf(group)}
     >
-      <TermChoices group={group} chosen={chosen} onChange={change} isExplained={isExplained} />
-      {ownWords && (!terms.other || chosen.includes('other')) && (
+      <TermChoices group={group} chosen={chosen} onChange={change} isExplained={isExplained}>
+        {ownWords && !terms.other && !showsWords && (
+          <Disclosure
+            title="Own words"
+            label={`Own words: ${title}`}
+            icon={Pencil}
+            isExpanded={false}
+            onPress={() => setWasOpened(true)}
+          />
+        )}
+      </TermChoices>
+      {ownWords && showsWords && (
         <Revealed cue={wasOpened}>
           <TextField
             label={isRequired ? 'In your own words' : `${title} in your own words`}
             hint={terms.other && 'Optional. Shown on your profile in place of “Other”.'}
+            autoFocus={wasOpened && !terms.other}
+            onFocus={() => setWasFocused(true)}
             {...form.field(ownWords, { isLive: true })}
           />
         </Revealed>

@@ -2,25 +2,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toggled } from '../../utils/forms/toggled';
 import { GROUPS } from '../../utils/rules/identities';
-import { TOUCH_TARGET, space } from '../../utils/theme/tokens';
-import { Icon } from '../ui/Icon';
+import { space } from '../../utils/theme/tokens';
 import { ChevronDown, ChevronUp, Info } from '../ui/icons';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 import { ChoiceChips } from './ChoiceChips';
 import { ChoiceList } from './ChoiceList';
-
-/** @param {{title: string, label: string, icon: import('../ui/icons').Glyph, isExpanded: boolean, onPress: () => void}} props */
-function Disclosure({ title, icon, ...control }) {
-  return (
-    <Touchable {...control} style={styles.disclosure}>
-      <Icon glyph={icon} color="primary" size={16} />
-      <Text variant="label" color="primary">
-        {title}
-      </Text>
-    </Touchable>
-  );
-}
+import { Disclosure } from './Disclosure';
 
 /**
  * One identity group's terms: the common ones, the rest behind "More", and their definitions on
@@ -30,8 +16,9 @@ function Disclosure({ title, icon, ...control }) {
  * @param {readonly string[]} props.chosen
  * @param {(chosen: string[]) => void} props.onChange
  * @param {boolean} [props.isExplained] The definitions always show.
+ * @param {import('react').ReactNode} [props.children] Further disclosures.
  */
-export function TermChoices({ group, chosen, onChange, isExplained }) {
+export function TermChoices({ group, chosen, onChange, isExplained, children }) {
   const { title, terms } = GROUPS[group];
   const [showsAll, setShowsAll] = useState(false);
   const [showsMeanings, setShowsMeanings] = useState(false);
@@ -77,6 +64,7 @@ export function TermChoices({ group, chosen, onChange, isExplained }) {
             onPress={() => setShowsMeanings(!showsMeanings)}
           />
         )}
+        {children}
       </View>
     </View>
   );
@@ -88,11 +76,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: space.xl,
     marginBottom: -space.md,
-  },
-  disclosure: {
-    minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
   },
 });

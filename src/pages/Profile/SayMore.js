@@ -28,7 +28,7 @@ export function SayMore({ userId, onAccept }) {
   if (!isShown) return null;
   return (
     <View style={styles.card}>
-      <Heading color="warm">Let people hear your voice</Heading>
+      <Heading color="warm">Add a few words of your own</Heading>
       <Text>
         Answer a prompt, so that people have something to say hello to. You can also add your
         gender, pronouns and what you are open to.

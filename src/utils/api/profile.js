@@ -86,7 +86,9 @@ export const refetchMe = () => async (dispatch) => {
  * @returns {import('@reduxjs/toolkit').UnknownAction}
  */
 export const cacheMe = (value) =>
-  profileApi.util.upsertQueryEntries([{ endpointName: 'me', arg: undefined, value }]);
+  profileApi.util.upsertQueryEntries([{ endpointName: 'me', arg: undefined, value }], {
+    ignoreEarlierFetches: true,
+  });
 
 /**
  * Lets a profile's page open at once on what a list already has.
@@ -94,5 +96,3 @@ export const cacheMe = (value) =>
  */
 export const cacheProfile = (value) =>
   profileApi.util.upsertQueryEntries([{ endpointName: 'profile', arg: value.id, value }]);
-
-export { refreshLocation } from './locationRefresh';

@@ -17,7 +17,7 @@ const KINDS = {
     title: 'Photos',
     noun: 'photo',
     most: LIMITS.photos.max,
-    hint: `Add 1 to ${LIMITS.photos.max}. A photo need not show your face: a pet, a place or something you made will do. Location tags are removed.`,
+    hint: `Add 1 to ${LIMITS.photos.max}. A photo need not show your face: a pet or a place will do. Location tags are removed.`,
   },
   galleryIds: {
     title: 'Gallery',
