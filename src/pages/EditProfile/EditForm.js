@@ -14,9 +14,9 @@ import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { useOnline } from '../../components/ui/contexts';
 import { Screen } from '../../components/ui/Screen';
 import { obstacleIn, refusalIn } from '../../utils/forms/obstacle';
+import { useLeaveGuard } from '../../utils/navigation/useLeaveGuard';
 import { GROUP_NAMES } from '../../utils/rules/identities';
 import { useEditForm } from './useEditForm';
-import { useLeaveGuard } from './useLeaveGuard';
 
 const DISCARD = {
   title: 'Discard your changes?',

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useWarningOnClose } from '../../utils/device/tabs';
+import { useWarningOnClose } from '../device/tabs';
 
 /**
  * Holds back any way of leaving the page while it has unsaved changes.
