@@ -6,9 +6,6 @@ let opened;
 const files = () =>
   (opened ??= { places: openLineFile(PLACES_FILE), names: openLineFile(NAMES_FILE) });
 
-/** Reads the files now, so that no member's first search waits for them. */
-export const loadCities = () => void files();
-
 /**
  * The largest places with a name that starts this way.
  * @param {string} start Folded. A tab at its end asks for that whole name.
