@@ -47,8 +47,7 @@ export const STATEMENTS = [
     credential_id text not null unique,
     public_key text not null,
     counter double precision not null,
-    created_at timestamptz(3) not null,
-    last_used_at timestamptz(3)
+    created_at timestamptz(3) not null
   )`,
   `create index on passkeys (user_id)`,
 ];

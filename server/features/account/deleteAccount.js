@@ -1,13 +1,24 @@
+import { sql } from 'kysely';
 import { endMatches } from '../../people/endMatches.js';
 import { forgetCode } from '../auth/spendCode.js';
 import { removeDiscardedFiles } from '../photos/storage.js';
 
+/** @import { Transaction } from '../../services/database/transaction.js' */
+
 /**
- * Erases a member. Every row that names them goes with their `users` row.
- * @param {import('../../services/database/transaction.js').Transaction} tx
+ * Deletions take turns, as two would lock the rows that they share in opposite orders.
+ * @param {Transaction} tx
+ */
+export const awaitTurnToDelete = ({ db }) =>
+  sql`select pg_advisory_xact_lock(hashtext('deletions'))`.execute(db);
+
+/**
+ * Erases a member. Every row of theirs goes with their `users` row.
+ * @param {Transaction} tx
  * @param {string} userId
  */
 export async function deleteAccount(tx, userId) {
+  await awaitTurnToDelete(tx);
   // Locked first, so that no match can be made after the list of those to tell is read.
   const user = await tx.db
     .selectFrom('users')

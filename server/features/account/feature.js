@@ -1,5 +1,16 @@
-import { accountRoutes } from './routes.js';
+import { accountRoutes, sessionRoutes } from './routes.js';
 import { eraseUnfinished } from './unfinished.js';
 
 /** @type {import('../features.js').Feature} */
-export const feature = { routes: { account: accountRoutes }, sweep: eraseUnfinished };
+export const feature = {
+  routes: { account: accountRoutes, member: sessionRoutes },
+  sweep: eraseUnfinished,
+  exported: {
+    users: ({ db }, userId) =>
+      db
+        .selectFrom('users')
+        .select(['id', 'email', 'createdAt'])
+        .where('id', '=', userId)
+        .executeTakeFirst(),
+  },
+};

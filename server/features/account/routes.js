@@ -1,15 +1,45 @@
 import { deleteConfirmation } from '../../../src/utils/rules/schemas/account.js';
 import { noContent } from '../../http/schemas.js';
 import { inTransaction } from '../../services/database/transaction.js';
+import { endOtherSessions } from '../auth/sessions.js';
 import { deleteAccount } from './deleteAccount.js';
+import { exportAccount } from './export.js';
 
-/** @type {import('../../http/types.js').Routes} */
+/** @import { Routes } from '../../http/types.js' */
+
+/** @type {Routes} */
 export function accountRoutes(app, services) {
   app.delete(
     '/me',
     { schema: { summary: 'Erase my account', body: deleteConfirmation, response: noContent } },
     async ({ member }, reply) => {
       await inTransaction(services, (tx) => deleteAccount(tx, member.userId));
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/me/export',
+    { schema: { summary: 'A ZIP of my data and photos' }, exposeHeadRoute: false },
+    async ({ member }, reply) => {
+      await services.limits.exports.spend(member.userId);
+      const zip = await exportAccount(services, member.userId);
+      return reply
+        .type('application/zip')
+        .header('content-disposition', 'attachment; filename="my-data.zip"')
+        .header('cache-control', 'no-store')
+        .send(zip);
+    },
+  );
+}
+
+/** @type {Routes} */
+export function sessionRoutes(app, services) {
+  app.delete(
+    '/me/sessions',
+    { schema: { summary: 'End every sign-in but this one', response: noContent } },
+    async ({ member }, reply) => {
+      await endOtherSessions(services, member);
       return reply.code(204).send();
     },
   );

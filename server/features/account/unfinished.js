@@ -1,7 +1,7 @@
 import { isModerator } from '../../people/standing.js';
 import { inTransaction } from '../../services/database/transaction.js';
 import { DAY_MS } from '../auth/allowances.js';
-import { deleteAccount } from './deleteAccount.js';
+import { awaitTurnToDelete, deleteAccount } from './deleteAccount.js';
 
 /** @import { Services } from '../../services/services.js' */
 
@@ -22,6 +22,7 @@ export async function eraseUnfinished(services) {
     if (isModerator(services.config, email)) continue;
     await inTransaction(services, async (tx) => {
       const { db } = tx;
+      await awaitTurnToDelete(tx);
       if (!(await selectIdle(tx).where('id', '=', id).forUpdate().executeTakeFirst())) return;
       const profile = db.selectFrom('profiles').select('userId').where('userId', '=', id);
       if (await profile.executeTakeFirst()) {

@@ -1,7 +1,64 @@
 import { Header } from '../../components/navigation/Header';
+import { Button } from '../../components/ui/Button';
+import { useOnline } from '../../components/ui/contexts';
+import { Plus } from '../../components/ui/icons';
+import { Problem } from '../../components/ui/Problem';
 import { Screen } from '../../components/ui/Screen';
+import { Pending } from '../../components/ui/StateView';
+import { Text } from '../../components/ui/Text';
+import { useAboutQuery } from '../../utils/api/about';
+import { addPasskey, usePasskeysQuery } from '../../utils/api/passkeys';
+import { useRecovery } from '../../utils/api/queryHooks';
+import { hasPasskeys } from '../../utils/device/passkeys';
+import { useAction } from '../../utils/forms/useAction';
+import { useAppDispatch } from '../../utils/state/hooks';
+import { noticeShown } from '../../utils/state/notices';
+import { PasskeyList } from './PasskeyList';
+import { ADDED, WHAT_IT_IS } from './words';
+
+function AddPasskey() {
+  const dispatch = useAppDispatch();
+  const isOnline = useOnline();
+  const isOff = useAboutQuery().data?.passkeys === false;
+  const { run, isBusy, failure } = useAction(async () => {
+    await dispatch(addPasskey());
+    dispatch(noticeShown(ADDED));
+  });
+
+  if (isOff) return <Text>Passkeys are off on this server.</Text>;
+  if (!hasPasskeys()) return <Text>This device cannot make passkeys.</Text>;
+  return (
+    <>
+      <Button
+        icon={Plus}
+        title="Add a passkey"
+        isBusy={isBusy}
+        disabled={!isOnline}
+        onPress={run}
+      />
+      <Problem message={failure?.message} />
+    </>
+  );
+}
 
 /** @param {import('../../utils/navigation/routes').PageProps<'Passkeys'>} props */
 export function Passkeys({ navigation }) {
-  return <Screen header={<Header title="Passkeys" onBack={navigation.goBack} />}>{null}</Screen>;
+  const query = usePasskeysQuery(undefined, { refetchOnMountOrArgChange: true });
+  const recovery = useRecovery(query);
+  const header = <Header title="Passkeys" onBack={() => navigation.goBack()} />;
+
+  if (!query.data) {
+    return (
+      <Screen header={header}>
+        <Pending {...recovery} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen scrolls header={header}>
+      <Text color="muted">{WHAT_IT_IS}</Text>
+      <PasskeyList passkeys={query.data} />
+      <AddPasskey />
+    </Screen>
+  );
 }

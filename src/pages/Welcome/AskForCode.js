@@ -7,6 +7,7 @@ import { useForm } from '../../utils/forms/useForm';
 import { askForCode } from '../../utils/session/signIn';
 import { useAppDispatch } from '../../utils/state/hooks';
 import { space } from '../../utils/theme/tokens';
+import { PasskeyButton } from './PasskeyButton';
 
 /** @param {{email: string, onSent: (request: import('../../utils/session/signIn').CodeRequest) => void}} props */
 export function AskForCode({ email, onSent }) {
@@ -37,6 +38,7 @@ export function AskForCode({ email, onSent }) {
         disabled={!isOnline}
         onPress={form.submit}
       />
+      <PasskeyButton />
     </View>
   );
 }

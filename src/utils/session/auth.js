@@ -1,4 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
+import { eraseSavedFiles } from '../device/savedFile';
 import { readStored, removeStored, storedKeys, writeStored } from '../device/storage';
 import { revokeDueChanged, selectAccount, selectIsRevokeDue, selectUserId } from '../state/account';
 import { noticeShown } from '../state/notices';
@@ -13,6 +14,7 @@ import { write } from './write';
 const clearDevice = () => async (dispatch) => {
   await dispatch(saveAccount(null));
   await eraseMemberData();
+  eraseSavedFiles();
 };
 
 /**

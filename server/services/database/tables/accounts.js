@@ -8,7 +8,7 @@
  * @property {{id: Generated<string>, key: string, requestId: string | null, expiresAt: Date}} allowanceUses
  * @property {{id: Generated<string>, userId: string, lastUsedHash: string | null, renewedAt: Date, refreshes: Generated<number>, countedSince: Date | null}} sessions
  * @property {{hash: string, sessionId: string, parentHash: string | null, createdAt: Date}} refreshTokens
- * @property {{id: Generated<string>, userId: string, credentialId: string, publicKey: string, counter: number, createdAt: Date, lastUsedAt: Date | null}} passkeys
+ * @property {{id: Generated<string>, userId: string, credentialId: string, publicKey: string, counter: number, createdAt: Date}} passkeys
  */
 
 export {};

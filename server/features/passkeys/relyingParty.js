@@ -1,0 +1,31 @@
+import { isIP } from 'node:net';
+import { invalid } from '../../errors.js';
+
+/** @import { Services } from '../../services/services.js' */
+
+/**
+ * The site that passkeys are tied to. Browsers take only a host name, over HTTPS or at localhost.
+ * @param {Services} services
+ */
+export function findSite({ publicUrl }) {
+  const address = publicUrl();
+  if (!address) return undefined;
+  const url = new URL(address);
+  const isNamed = !isIP(url.hostname.replace(/[[\]]/g, ''));
+  const isSecure = url.protocol === 'https:' || /(^|\.)localhost$/.test(url.hostname);
+  return isNamed && isSecure ? url : undefined;
+}
+
+/** @param {string} fingerprint In hexadecimal, with or without colons. */
+export const bytesOf = (fingerprint) => Buffer.from(fingerprint.replaceAll(':', ''), 'hex');
+
+/** @param {Services} services */
+export function relyingParty(services) {
+  const site = findSite(services);
+  if (!site) throw invalid({ passkey: 'Passkeys are off on this server. Use an email code.' });
+  // The iOS app gives the site's origin. The Android app gives its signing key.
+  const apps = services.config.androidFingerprints.map(
+    (fingerprint) => `android:apk-key-hash:${bytesOf(fingerprint).toString('base64url')}`,
+  );
+  return { id: site.hostname, origins: [site.origin, ...apps] };
+}

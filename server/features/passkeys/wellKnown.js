@@ -1,0 +1,42 @@
+import { notFound } from '../../errors.js';
+import { bytesOf } from './relyingParty.js';
+
+/** As in app.json, which is not installed with the server. */
+const ANDROID_PACKAGE = 'org.asexualdating.app';
+
+/** @param {string} fingerprint */
+const asAndroidWritesIt = (fingerprint) =>
+  bytesOf(fingerprint)
+    .toString('hex')
+    .toUpperCase()
+    .replace(/..(?!$)/g, '$&:');
+
+/**
+ * The files by which a phone learns that our app may use this site's passkeys.
+ * @type {import('../../http/types.js').Routes}
+ */
+export function wellKnownRoutes(app, { config: { appleAppId, androidFingerprints } }) {
+  const options = { schema: { hide: true } };
+
+  app.get('/.well-known/apple-app-site-association', options, async () => {
+    if (!appleAppId) throw notFound();
+    return { webcredentials: { apps: [appleAppId] } };
+  });
+
+  app.get('/.well-known/assetlinks.json', options, async () => {
+    if (androidFingerprints.length === 0) throw notFound();
+    return [
+      {
+        relation: [
+          'delegate_permission/common.handle_all_urls',
+          'delegate_permission/common.get_login_creds',
+        ],
+        target: {
+          namespace: 'android_app',
+          package_name: ANDROID_PACKAGE,
+          sha256_cert_fingerprints: androidFingerprints.map(asAndroidWritesIt),
+        },
+      },
+    ];
+  });
+}

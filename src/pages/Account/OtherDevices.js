@@ -1,0 +1,37 @@
+import { Button } from '../../components/ui/Button';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { useOnline } from '../../components/ui/contexts';
+import { FieldGroup } from '../../components/ui/FieldGroup';
+import { MonitorSmartphone } from '../../components/ui/icons';
+import { useSheet } from '../../components/ui/useSheet';
+import { signOutOtherDevices } from '../../utils/api/account';
+import { useAppDispatch } from '../../utils/state/hooks';
+import { noticeShown } from '../../utils/state/notices';
+
+export function OtherDevices() {
+  const dispatch = useAppDispatch();
+  const isOnline = useOnline();
+  const sheet = useSheet();
+
+  return (
+    <FieldGroup title="Other devices" hint="For a lost phone, or a computer that others use.">
+      <Button
+        kind="outlined"
+        icon={MonitorSmartphone}
+        title="Sign out other devices"
+        disabled={!isOnline}
+        onPress={() => sheet.open()}
+      />
+      <ConfirmSheet
+        {...sheet.props}
+        title="Sign out other devices?"
+        body="You stay signed in here. A device that holds one of your passkeys can sign in again, until you remove it in Passkeys."
+        action="Sign them out"
+        isDanger={false}
+        disabled={!isOnline}
+        perform={() => dispatch(signOutOtherDevices())}
+        onDone={() => dispatch(noticeShown('Your other devices have been signed out.'))}
+      />
+    </FieldGroup>
+  );
+}

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { useOnline } from '../../components/ui/contexts';
+import { Icon } from '../../components/ui/Icon';
+import { IconButton } from '../../components/ui/IconButton';
+import { KeyRound, Trash } from '../../components/ui/icons';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { Text } from '../../components/ui/Text';
+import { useSheet } from '../../components/ui/useSheet';
+import { removePasskey } from '../../utils/api/passkeys';
+import { clockTime, dayLabel } from '../../utils/format/time';
+import { useToday } from '../../utils/format/useToday';
+import { useAppDispatch } from '../../utils/state/hooks';
+import { space } from '../../utils/theme/tokens';
+
+/** @param {{passkeys: import('../../utils/rules/schemas/passkeys').Passkey[]}} props */
+export function PasskeyList({ passkeys }) {
+  const dispatch = useAppDispatch();
+  const isOnline = useOnline();
+  const today = useToday();
+  /** @type {ReturnType<typeof useSheet<string>>} */
+  const sheet = useSheet();
+
+  const rows = passkeys.map(({ id, createdAt }) => {
+    const added = `${dayLabel(createdAt, today)}, ${clockTime(createdAt)}`;
+    return (
+      <View key={id} style={styles.row}>
+        <Icon glyph={KeyRound} color="muted" />
+        <View style={styles.words}>
+          <Text>Passkey</Text>
+          <Text variant="caption" color="muted">
+            Added: {added}
+          </Text>
+        </View>
+        <IconButton
+          icon={Trash}
+          label={`Remove passkey, added ${added}`}
+          disabled={!isOnline}
+          onPress={() => sheet.open(id)}
+        />
+      </View>
+    );
+  });
+
+  return (
+    <View>
+      {rows.length > 0 ? <RowGroup>{rows}</RowGroup> : <Text>You have no passkeys yet.</Text>}
+      <ConfirmSheet
+        {...sheet.props}
+        title="Remove this passkey?"
+        body="It will no longer sign you in. Your device or password manager lists it until you delete it there too."
+        action="Remove"
+        disabled={!isOnline}
+        perform={() => dispatch(removePasskey(String(sheet.step)))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.sm,
+    paddingLeft: space.lg,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,32 @@
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { useOnline } from '../../components/ui/contexts';
+import { useAboutQuery } from '../../utils/api/about';
+import { addPasskey } from '../../utils/api/passkeys';
+import { hasPasskeys, isAddressFit } from '../../utils/device/passkeys';
+import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
+import { noticeShown } from '../../utils/state/notices';
+import { passkeyOfferClosed, selectIsPasskeyOfferDue } from '../../utils/state/passkeyOffer';
+import { ADDED, WHAT_IT_IS } from './words';
+
+/** Opens once, as onboarding ends. */
+export function PasskeyOffer() {
+  const dispatch = useAppDispatch();
+  const isOnline = useOnline();
+  const isDue = useAppSelector(selectIsPasskeyOfferDue) && hasPasskeys() && isAddressFit();
+  const isOn = useAboutQuery(undefined, { skip: !isDue }).data?.passkeys;
+
+  return (
+    <ConfirmSheet
+      isOpen={isDue && Boolean(isOn)}
+      onClose={() => dispatch(passkeyOfferClosed())}
+      title="Sign in faster next time?"
+      body={`${WHAT_IT_IS} You can add one later, in Settings.`}
+      action="Add a passkey"
+      cancel="Not now"
+      isDanger={false}
+      disabled={!isOnline}
+      perform={() => dispatch(addPasskey())}
+      onDone={() => dispatch(noticeShown(ADDED))}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { Button } from '../../components/ui/Button';
+import { useOnline } from '../../components/ui/contexts';
+import { KeyRound } from '../../components/ui/icons';
+import { Problem } from '../../components/ui/Problem';
+import { useAboutQuery } from '../../utils/api/about';
+import { hasPasskeys } from '../../utils/device/passkeys';
+import { useAction } from '../../utils/forms/useAction';
+import { signInByPasskey } from '../../utils/session/passkeyPrompts';
+import { useAppDispatch } from '../../utils/state/hooks';
+
+export function PasskeyButton() {
+  const dispatch = useAppDispatch();
+  const isOnline = useOnline();
+  // Most servers have them on, so the button does not wait to be told.
+  const isOff = useAboutQuery().data?.passkeys === false;
+  const { run, isBusy, failure } = useAction(() => dispatch(signInByPasskey()));
+
+  if (isOff || !hasPasskeys()) return null;
+  return (
+    <>
+      <Button
+        kind="outlined"
+        icon={KeyRound}
+        title="Sign in with a passkey"
+        isBusy={isBusy}
+        disabled={!isOnline}
+        onPress={run}
+      />
+      <Problem message={failure?.message} />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { saveFile } from '../device/savedFile';
+import { request } from '../session/request';
+import { write } from '../session/write';
+
+/** @import { Thunk } from '../store' */
+
+const DOWNLOAD_TIMEOUT_MS = 15 * 60_000;
+const NOT_SAVED = { status: 422, message: 'The file could not be saved on this device.' };
+
+/** @type {import('axios').AxiosResponseTransformer} A refusal is JSON, though we asked for bytes. */
+const readRefusal = (bytes, headers) =>
+  String(headers['content-type']).includes('json')
+    ? JSON.parse(new TextDecoder().decode(bytes))
+    : bytes;
+
+/** @returns {Thunk<Promise<void>>} */
+export const downloadMyData = () => async (dispatch) => {
+  const bytes = await dispatch(
+    request({
+      url: '/me/export',
+      responseType: 'arraybuffer',
+      transformResponse: readRefusal,
+      timeout: DOWNLOAD_TIMEOUT_MS,
+    }),
+  );
+  await saveFile({ name: 'my-data.zip', mimeType: 'application/zip', bytes }).catch(() =>
+    Promise.reject(NOT_SAVED),
+  );
+};
+
+/** @returns {Thunk<Promise<unknown>>} */
+export const signOutOtherDevices = () => (dispatch) => {
+  const config = { method: 'DELETE', url: '/me/sessions' };
+  // There is no list to read, and doing it twice is the same as doing it once.
+  return dispatch(write(config, { reread: () => dispatch(request(config)).then(() => true) }));
+};
