@@ -45,9 +45,3 @@ export const ANSWERS = {
   adventure: ['Every lighthouse on the coast, in order.', 'A dark field, for the meteors.'],
   'ask-me': ['I was locked in a museum.', 'I came second in a marmalade contest.'],
 };
-
-export const CHAT = [
-  'Hi!',
-  'You just have not met the right person yet.',
-  'Why will you not answer?',
-];

@@ -14,7 +14,7 @@ const NEIGHBOURS = 30;
 const ADMIRER_EVERY = 5;
 
 /** @param {Services} services */
-const selectSamples = ({ db }) =>
+export const selectSamples = ({ db }) =>
   db.selectFrom('users').select('users.id').where('email', 'like', '%@sample.invalid');
 
 /**

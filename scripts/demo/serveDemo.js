@@ -1,16 +1,24 @@
 import { readConfig } from '../../server/config.js';
 import { serve } from '../../server/serve.js';
+import { addSampleReports } from './sampleReports.js';
 import { addSamples, welcome } from './samples.js';
+
+const MODERATOR = 'moderator@example.com';
 
 // No other setting is read, so samples cannot reach a real database, mail server or network.
 function demoConfig() {
-  const config = readConfig({ PORT: process.env.PORT, DATA_DIR: process.env.DATA_DIR });
+  const config = readConfig({
+    PORT: process.env.PORT,
+    DATA_DIR: process.env.DATA_DIR,
+    MODERATORS: MODERATOR,
+  });
   return { ...config, dataDir: `${config.dataDir}-demo` };
 }
 
 await serve(demoConfig, {
   async extend(app, services) {
     await addSamples(services);
+    await addSampleReports(services);
     app.addHook('onSend', async ({ method, routeOptions, member }, reply) => {
       const hasJoined =
         method === 'POST' && routeOptions.url === '/profile' && reply.statusCode === 201;
@@ -19,3 +27,4 @@ await serve(demoConfig, {
   },
 });
 console.log('This is the demo. Sign in with any email address.');
+console.log(`To try the moderator console, add /moderate to that and sign in as ${MODERATOR}.`);
