@@ -22,13 +22,7 @@ const CHAT = [
  */
 async function matchAndChat(tx, pair) {
   await like(tx, { fromId: pair[0], toId: pair[1] });
-  await like(tx, { fromId: pair[1], toId: pair[0] });
-  const { id: matchId } = await tx.db
-    .selectFrom('matches')
-    .select('id')
-    .where('userA', 'in', pair)
-    .where('userB', 'in', pair)
-    .executeTakeFirstOrThrow();
+  const matchId = /** @type {string} */ (await like(tx, { fromId: pair[1], toId: pair[0] }));
   for (const [turn, text] of CHAT.entries())
     await storeMessage(tx.db, pair[turn % 2], {
       id: randomUUID(),
@@ -48,7 +42,6 @@ export async function addSampleReports(services) {
   const samples = await selectSamples(services)
     .innerJoin('profiles', 'profiles.userId', 'users.id')
     .where('incognito', '=', false)
-    .where('twoWay', '=', false)
     .limit(6)
     .execute();
   const [harasser, spammer, young, ...reporters] = samples.map(({ id }) => id);

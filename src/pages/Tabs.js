@@ -2,18 +2,28 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
 import { keepPlace } from '../components/navigation/navigationOptions';
 import { TabBar } from '../components/navigation/TabBar';
+import { briefCount } from '../components/ui/Badge';
 import { Compass, EyeOff, Heart, MessageCircle, UserRound } from '../components/ui/icons';
+import { useLikeCount, useLikesInfiniteQuery } from '../utils/api/likeLists';
 import { refreshLocation } from '../utils/api/locationRefresh';
 import { useMeQuery } from '../utils/api/profile';
 import { useChatsBadge } from '../utils/chat/useChatsBadge';
 import { usePushTaps } from '../utils/navigation/usePushTaps';
 import { useAppDispatch, useAppSelector } from '../utils/state/hooks';
 import { selectIsForeground } from '../utils/state/network';
+import { selectIsUnsure } from '../utils/state/writes';
 import { useIsWide } from '../utils/theme/useIsWide';
 import { Discover } from './Discover/Discover';
 import { LaterPage, useLaterPages } from './later';
 
 const Tab = createBottomTabNavigator();
+
+function useLikesBadge() {
+  // Held here, so that it stays current before its tab has been opened.
+  useLikesInfiniteQuery('received', { selectFromResult: () => ({}) });
+  const count = useLikeCount();
+  return { count, note: count > 0 ? `${briefCount(count)} waiting` : undefined };
+}
 
 /** @param {{onCount: (count: number) => void}} props It is told the sum of the badges. */
 export function Tabs({ onCount }) {
@@ -22,8 +32,9 @@ export function Tabs({ onCount }) {
   const isForeground = useAppSelector(selectIsForeground);
   const later = useLaterPages();
   const chats = useChatsBadge();
-  const likes = { count: 0 };
-  const isIncognito = useMeQuery().data?.profile?.incognito;
+  const likes = useLikesBadge();
+  const isUnsure = useAppSelector((state) => selectIsUnsure(state, 'incognito'));
+  const isIncognito = useMeQuery().data?.profile?.incognito && !isUnsure;
 
   usePushTaps();
   useEffect(() => {

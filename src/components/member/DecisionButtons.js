@@ -4,28 +4,25 @@ import { ButtonRow } from '../ui/ButtonRow';
 import { useOnline } from '../ui/contexts';
 import { Heart } from '../ui/icons';
 
-/** @param {{profile: import('../../utils/rules/schemas/replies').PublicProfile, place?: number, onLike: () => void, onPass: () => void}} props */
-export function DecisionButtons({ profile, place, onLike, onPass }) {
+/**
+ * @param {{profile: import('../../utils/rules/schemas/replies').PublicProfile, place?: number, isPassed?: boolean, onLike: () => void, onPass: () => void}} props
+ *   For someone already passed, the first button takes that back.
+ */
+export function DecisionButtons({ profile, place, isPassed, onLike, onPass }) {
   const isOnline = useOnline();
-  const name = nameOf(profile);
-  const like =
-    { liked: 'Liked', likesMe: 'Like back' }[/** @type {string} */ (profile.relation)] ?? 'Like';
+  /** @param {string} title */
+  const titled = (title) => ({
+    title,
+    label: `${title}: ${nameOf(profile)}`,
+    place,
+    disabled: !isOnline,
+  });
   return (
     <ButtonRow>
-      <Button
-        kind="outlined"
-        title="Not for me"
-        label={`Not for me: ${name}`}
-        disabled={!isOnline}
-        place={place}
-        onPress={onPass}
-      />
+      <Button kind="outlined" {...titled(isPassed ? 'Take back' : 'Not for me')} onPress={onPass} />
       <Button
         icon={Heart}
-        title={like}
-        label={`${like}: ${name}`}
-        disabled={!isOnline || profile.relation === 'liked'}
-        place={place}
+        {...titled(profile.relation === 'likesMe' ? 'Like back' : 'Like')}
         onPress={onLike}
       />
     </ButtonRow>

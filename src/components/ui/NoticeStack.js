@@ -17,8 +17,8 @@ const LIFT = 80;
 
 /** @typedef {{title: string, onPress: () => void} | undefined} Action */
 
-/** @param {{notice: Notice, action: Action, onDismiss: () => void}} props */
-function NoticeBar({ notice, action, onDismiss }) {
+/** @param {{notice: Notice, action: Action, place: number, onDismiss: () => void}} props */
+function NoticeBar({ notice, action, place, onDismiss }) {
   const styles = useStyles();
   const isOnline = useOnline();
   const expire = useEffectEvent(onDismiss);
@@ -39,6 +39,7 @@ function NoticeBar({ notice, action, onDismiss }) {
       {action && (
         <Touchable
           label={action.title}
+          place={place}
           disabled={!isOnline}
           onPress={() => {
             onDismiss();
@@ -68,10 +69,11 @@ export function NoticeStack({ notices, actionFor, onDismiss }) {
       aria-live="polite"
       style={[styles.stack, { bottom: useSafeAreaInsets().bottom + LIFT }]}
     >
-      {notices.map((notice) => (
+      {notices.map((notice, index) => (
         <NoticeBar
           key={notice.id}
           notice={notice}
+          place={notices.length - index}
           action={actionFor(notice)}
           onDismiss={() => onDismiss(notice.id)}
         />

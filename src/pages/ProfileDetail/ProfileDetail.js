@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { DecisionButtons } from '../../components/member/DecisionButtons';
 import { ProfileView } from '../../components/member/ProfileView';
 import { SafetyMenu } from '../../components/member/SafetyMenu';
 import { Header } from '../../components/navigation/Header';
@@ -7,13 +6,13 @@ import { UserRoundX } from '../../components/ui/icons';
 import { Screen } from '../../components/ui/Screen';
 import { Pending, StateView } from '../../components/ui/StateView';
 import { block, unmatch } from '../../utils/api/matches';
-import { useProfileQuery } from '../../utils/api/profile';
+import { useMeQuery, useProfileQuery } from '../../utils/api/profile';
 import { useRecovery } from '../../utils/api/queryHooks';
 import { nameOf } from '../../utils/format/profile';
-import { useMemberActions } from '../../utils/navigation/useMemberActions';
 import { asFailure } from '../../utils/session/http';
-import { memberGone } from '../../utils/state/decisions';
+import { memberHidden } from '../../utils/state/events';
 import { useAppDispatch } from '../../utils/state/hooks';
+import { Decision } from './Decision';
 
 /** @param {import('../../utils/navigation/routes').PageProps<'ProfileDetail'>} props */
 export function ProfileDetail({ route, navigation }) {
@@ -21,13 +20,13 @@ export function ProfileDetail({ route, navigation }) {
   const dispatch = useAppDispatch();
   const query = useProfileQuery(userId, { refetchOnMountOrArgChange: true });
   const recovery = useRecovery(query);
-  const { onLike, onPass } = useMemberActions();
+  const mine = useMeQuery().data?.profile;
   const profile = query.currentData;
   const isGone = asFailure(query.error)?.status === 404;
   const goBack = () => navigation.goBack();
 
   useEffect(() => {
-    if (isGone) dispatch(memberGone(userId));
+    if (isGone) dispatch(memberHidden({ userId }));
   }, [dispatch, isGone, userId]);
 
   const header = (
@@ -62,29 +61,16 @@ export function ProfileDetail({ route, navigation }) {
     );
   }
 
-  /** @param {typeof onLike} decide */
-  const decideAndLeave = (decide) => () => {
-    if (!navigation.isFocused()) return;
-    decide(profile);
-    goBack();
-  };
   const isUndecided = profile.relation !== 'matched' && profile.relation !== 'self';
+  const leave = () => navigation.isFocused() && goBack();
 
   return (
     <Screen
       scrolls
       header={header}
-      footer={
-        isUndecided && (
-          <DecisionButtons
-            profile={profile}
-            onLike={decideAndLeave(onLike)}
-            onPass={decideAndLeave(onPass)}
-          />
-        )
-      }
+      footer={isUndecided && <Decision profile={profile} onDecided={leave} />}
     >
-      <ProfileView profile={profile} />
+      <ProfileView profile={profile} mine={profile.relation === 'self' ? undefined : mine} />
     </Screen>
   );
 }

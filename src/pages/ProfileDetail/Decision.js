@@ -1,0 +1,53 @@
+import { DecisionButtons } from '../../components/member/DecisionButtons';
+import { LikeQuestion } from '../../components/member/LikeQuestion';
+import { Button } from '../../components/ui/Button';
+import { useOnline } from '../../components/ui/contexts';
+import { Undo } from '../../components/ui/icons';
+import { selectList } from '../../utils/api/likeLists';
+import { pass, takeBackPass, withdrawLike } from '../../utils/api/likes';
+import { nameOf } from '../../utils/format/profile';
+import { useLike } from '../../utils/navigation/useLike';
+import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
+
+/**
+ * What I can do about someone who is not yet a match.
+ * @param {{profile: import('../../utils/rules/schemas/replies').PublicProfile, onDecided: () => void}} props
+ */
+export function Decision({ profile, onDecided }) {
+  const dispatch = useAppDispatch();
+  const isOnline = useOnline();
+  const { onLike, question } = useLike(onDecided);
+  const isPassed = useAppSelector((state) =>
+    selectList(state, 'passed')?.some(({ id }) => id === profile.id),
+  );
+
+  /** @param {typeof pass} decision */
+  const decide = (decision) => () => {
+    dispatch(decision(profile));
+    onDecided();
+  };
+
+  if (profile.relation === 'liked') {
+    return (
+      <Button
+        kind="outlined"
+        icon={Undo}
+        title="Withdraw like"
+        label={`Withdraw like: ${nameOf(profile)}`}
+        disabled={!isOnline}
+        onPress={decide(withdrawLike)}
+      />
+    );
+  }
+  return (
+    <>
+      <DecisionButtons
+        profile={profile}
+        isPassed={isPassed}
+        onLike={() => onLike(profile)}
+        onPass={decide(isPassed ? takeBackPass : pass)}
+      />
+      <LikeQuestion {...question} />
+    </>
+  );
+}

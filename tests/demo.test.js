@@ -1,0 +1,26 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { addSampleReports } from '../scripts/demo/sampleReports.js';
+import { addSamples } from '../scripts/demo/samples.js';
+import { startTestServer } from '../server/testing/testServer.js';
+
+const MODERATOR = 'moderator@example.com';
+const server = await startTestServer({ env: { MODERATORS: MODERATOR } });
+after(server.close);
+
+test("the demo's samples differ, and its reports are filed once, one of them with a chat", async () => {
+  for (let start = 0; start < 2; start++) {
+    await addSamples(server.services);
+    await addSampleReports(server.services);
+  }
+  const reports = await (await server.signIn(MODERATOR)).all('/moderation/reports');
+  assert.deepEqual(
+    reports.map(({ reason, evidence }) => `${reason} ${evidence.messages.length}`).sort(),
+    ['harassment 5', 'spam 0', 'spam 0', 'spam 0', 'underage 0'],
+  );
+
+  const samples = await (await server.join()).all('/discover');
+  const answers = new Set(samples.flatMap(({ prompts }) => prompts.map(({ answer }) => answer)));
+  assert.ok(answers.size > 30);
+  assert.ok(samples.some(({ gallery, pronouns }) => gallery.length > 0 && pronouns));
+});
