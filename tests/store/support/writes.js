@@ -1,0 +1,106 @@
+// Every write that a member can make once they have joined. Each has:
+//   route       its request
+//   prepare     sets the scene on the server, and may add to the subject
+//   run         makes it in the app
+//   isMade      whether the server holds it
+//   rival       what a second device does first, if not the same
+//   afterRival  checks that neither device's change was lost
+import assert from 'node:assert/strict';
+
+/** The app's files that the table calls. */
+export const WRITERS = ['api/matches', 'api/notifications', 'api/profileWrites', 'chat/outbox'];
+
+const lists = async (path, { me, them }) => (await me.ids(path)).includes(them.id);
+const profileOf = async ({ me }) => (await me.get('/me')).profile;
+const isEnded = async ({ me, matchId }) => !(await me.ids('/matches')).includes(matchId);
+const matched = async ({ me, them }) => ({ matchId: await me.matchWith(them) });
+
+const like = (app, { card }) => app.dispatch(app.like(card));
+const pass = (app, { card }) => app.dispatch(app.pass(card));
+const save = (changesOf) => (app, subject) => app.dispatch(app.saveProfile(changesOf(subject)));
+const addPhoto = (name) => save((subject) => ({ galleryIds: [...subject.before, subject[name]], basedOn: { galleryIds: subject.before } }));
+
+const incognito = (isOn) => ({
+  route: /^PATCH \/profile/,
+  prepare: async ({ me }) => void (await me.edit({ incognito: !isOn })),
+  run: save(() => ({ incognito: isOn })),
+  isMade: async (subject) => (await profileOf(subject)).incognito === isOn,
+  rival: save(({ them }) => ({ bio: them.id })),
+});
+
+export const WRITES = {
+  Like: { route: /^POST \/likes/, run: like, isMade: (subject) => lists('/likes/sent', subject), rival: pass },
+  'Like back': {
+    route: /^POST \/likes/,
+    prepare: ({ me, them }) => them.like(me),
+    run: like,
+    isMade: async ({ me, them }) => (await me.get(`/profiles/${them.id}`)).relation === 'matched',
+  },
+  'Not for me': {
+    route: /^POST \/passes/,
+    prepare: ({ me, them }) => them.like(me),
+    run: pass,
+    isMade: (subject) => lists('/passes', subject),
+    rival: (app, { card }) => app.dispatch(app.block(card)),
+  },
+  Undo: {
+    route: /^DELETE \/passes/,
+    prepare: async ({ me, them }) => void (await me.like(them), await me.pass(them)),
+    run: (app, { them }) => app.dispatch(app.undoPass(them.id)),
+    isMade: async (subject) => !(await lists('/passes', subject)),
+  },
+  'Withdraw like': {
+    route: /^DELETE \/likes/,
+    prepare: ({ me, them }) => me.like(them),
+    run: (app, { card }) => app.dispatch(app.withdrawLike(card)),
+    isMade: async (subject) => !(await lists('/likes/sent', subject)),
+    rival: pass,
+  },
+  Apply: {
+    route: /^PUT \/filters/,
+    prepare: async ({ me }) => void (await me.ok('PUT', '/filters', { twoWay: false })),
+    run: (app) => app.apply({ aceIdentities: ['graysexual'] }),
+    isMade: async ({ me }) => (await me.get('/filters')).aceIdentities.includes('graysexual'),
+    rival: (app) => app.apply({ aceIdentities: ['asexual'], ageMax: 60 }),
+    async afterRival({ me }) {
+      const { aceIdentities, ageMax } = await me.get('/filters');
+      assert.deepEqual([aceIdentities.sort(), ageMax], [['asexual', 'graysexual'], 60]);
+    },
+  },
+  'Incognito on': incognito(true),
+  'Incognito off': incognito(false),
+  Save: {
+    route: /^PATCH \/profile/,
+    prepare: async (subject) => ({
+      before: (await profileOf(subject)).gallery.map(({ id }) => id),
+      mine: (await subject.me.upload()).body.id,
+      theirs: (await subject.me.upload()).body.id,
+    }),
+    run: addPhoto('mine'),
+    isMade: async (subject) => (await profileOf(subject)).gallery.some(({ id }) => id === subject.mine),
+    rival: addPhoto('theirs'),
+    async afterRival(subject) {
+      const ids = (await profileOf(subject)).gallery.map(({ id }) => id);
+      assert.deepEqual(ids, [...subject.before, subject.theirs, subject.mine]);
+    },
+  },
+  Unmatch: {
+    route: /^DELETE \/matches/,
+    prepare: matched,
+    run: (app, { matchId, card }) => app.dispatch(app.unmatch({ id: matchId, profile: card })),
+    isMade: isEnded,
+  },
+  Block: {
+    route: /^POST \/blocks/,
+    prepare: matched,
+    run: (app, { card }) => app.dispatch(app.block(card)),
+    isMade: isEnded,
+  },
+  'A notification switch': {
+    route: /^PATCH \/me\/notifications/,
+    prepare: async ({ me }) => void (await me.ok('PATCH', '/me/notifications', { likes: true, matches: true })),
+    run: (app) => app.dispatch(app.changeNotificationSetting('likes', false)),
+    isMade: async ({ me }) => !(await me.get('/me/notifications')).likes,
+    rival: (app) => app.dispatch(app.changeNotificationSetting('matches', false)),
+  },
+};

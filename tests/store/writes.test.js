@@ -1,0 +1,95 @@
+// Every write meets a lost request, a lost reply and a second device, while other members carry on.
+// Both devices must then show what the server holds. SEED picks another run.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { randomLcg } from 'd3-random';
+import { eventually } from '../../server/testing/eventually.js';
+import { assertAgrees } from './support/agreement.js';
+import { startStoreSuite } from './support/app.js';
+import { withLists } from './support/lists.js';
+import { WRITES, WRITERS } from './support/writes.js';
+
+const { server, launch } = await startStoreSuite();
+const SEED = Number(process.env.SEED ?? 7);
+
+const SAYS_NOT_MADE = /did not get through/;
+
+async function openDevice(member) {
+  const app = await withLists(await launch({ member }));
+  return Object.assign(app, await app.load(...WRITERS));
+}
+
+/** Runs a write, and resolves to whether the app said that it was not made. */
+async function attempt(app, run) {
+  const earlier = app.select(app.selectNotices);
+  const refusal = await run().then(() => '', ({ message }) => message);
+  await eventually(() => assert.doesNotMatch(app.notices().join(), /No reply yet/));
+  const said = app.select(app.selectNotices).filter((notice) => !earlier.includes(notice));
+  return SAYS_NOT_MADE.test([refusal, ...said.map(({ text }) => text)].join());
+}
+
+/** Loses the request or its reply. Half the time the link then stays down while the world moves. */
+const losing = (lose) => async ({ phone, write, subject, random, meanwhile }) => {
+  const thenCut = random() < 0.5;
+  const lost = phone.link[lose](write.route, { thenCut });
+  const outcome = attempt(phone, () => write.run(phone, subject));
+  await lost;
+  await meanwhile();
+  phone.goOnline();
+  const isDenied = await outcome;
+  const isMade = await write.isMade(subject);
+  assert.equal(isDenied, !isMade, 'What the app said is not what happened.');
+  if (lose === 'loseReply') assert.ok(isMade);
+};
+
+const FAULTS = {
+  'a lost request': losing('loseRequest'),
+  'a lost reply': losing('loseReply'),
+  /** The phone has not heard what the laptop did, and does the same or something at odds with it. */
+  async 'a second device'({ phone, laptop, write, subject, meanwhile }) {
+    phone.leave();
+    await (write.rival ?? write.run)(laptop, subject);
+    await meanwhile();
+    await attempt(phone, () => write.run(phone, subject));
+    await write.afterRival?.(subject);
+    phone.comeBack();
+  },
+};
+
+for (const [at, [name, write]] of Object.entries(WRITES).entries()) {
+  test(`${name}: both devices end up showing what the server holds`, async () => {
+    const random = randomLcg(SEED * 1000 + at);
+    const pick = (choices) => choices[Math.floor(random() * choices.length)];
+    const me = await server.join(write.profile);
+    const { id, ...second } = await server.signIn(me.email);
+    const [phone, laptop] = await Promise.all([openDevice(me), openDevice({ ...second, id, photo: me.photo })]);
+
+    const faults = Object.entries(FAULTS).map((fault) => [random(), fault]).sort(([a], [b]) => a - b);
+    for (const [, [fault, strike]] of faults) {
+      const [them, bystander] = await server.joinMany(2);
+      const subject = { me, them, ...(await write.prepare?.({ me, them })) };
+      subject.card = await me.get(`/profiles/${them.id}`);
+      const news = pick([
+        () => bystander.like(me),
+        () => bystander.block(me),
+        () => bystander.edit({ incognito: true }),
+        () => bystander.edit({ bio: 'Rewritten.' }),
+        async () => (await bystander.connect()).say(await bystander.matchWith(me), 'Hello'),
+      ]);
+      // An incognito member cannot be liked, which is as good an event as any.
+      const meanwhile = () => news().catch(() => {});
+
+      for (const app of [phone, laptop]) {
+        app.leave();
+        app.comeBack();
+        await assertAgrees(app, me, `before ${fault}`);
+      }
+      laptop.leave();
+      await strike({ phone, laptop, write, subject, random, meanwhile });
+      // The bystander's doings reach a device in use within a minute. The write must show at once.
+      await assertAgrees(phone, me, `the phone, after ${fault}`, { except: bystander.id });
+      laptop.comeBack();
+      await assertAgrees(laptop, me, `the laptop, after ${fault}`);
+    }
+  });
+}
