@@ -10,7 +10,9 @@ const DAY = 24 * 60 * 60_000;
 
 /** A member with somebody in every list, whose app has loaded them all. */
 async function used(native) {
-  const [stranger, fan, crush, friend] = await Promise.all(['Stranger', 'Fan', 'Crush', 'Friend'].map((displayName) => server.join({ displayName })));
+  const [stranger, fan, crush, friend] = await Promise.all(
+    ['Stranger', 'Fan', 'Crush', 'Friend'].map((displayName) => server.join({ displayName })),
+  );
   const me = await server.join({ displayName: 'Me' });
   await Promise.all([fan.like(me), me.like(crush)]);
   const matchId = await me.matchWith(friend);
@@ -27,7 +29,14 @@ async function used(native) {
       messages: app.select(selectConversation, matchId).messages.map(({ text }) => text),
     };
   };
-  const all = { me: 'Me', discover: ['Fan', 'Stranger'], received: ['Fan'], sent: ['Crush'], chats: ['Friend'], messages: ['Tea?'] };
+  const all = {
+    me: 'Me',
+    discover: ['Fan', 'Stranger'],
+    received: ['Fan'],
+    sent: ['Crush'],
+    chats: ['Friend'],
+    messages: ['Tea?'],
+  };
   const app = await withLists(await launch({ member: me, native }));
   await eventually(async () => assert.deepEqual(await read(app), all));
   return { app, me, stranger, read, all };
@@ -43,7 +52,9 @@ test('opened with no network, the app has every list, and catches up once it is 
   await stranger.block(me);
   await server.join({ displayName: 'Newcomer' });
   later.goOnline();
-  await eventually(async () => assert.deepEqual(await read(later), { ...all, discover: ['Fan', 'Newcomer'] }));
+  await eventually(async () =>
+    assert.deepEqual(await read(later), { ...all, discover: ['Fan', 'Newcomer'] }),
+  );
 });
 
 test('someone I passed or can no longer see is not in the stored Discover', async () => {
@@ -67,7 +78,10 @@ test('stored lists last seven days, however often the app is opened offline', as
 
   clock.mock.mockImplementation(() => now() + 7.1 * DAY);
   const { me, discover, received, chats, messages } = await read(await reopen());
-  assert.deepEqual([me, discover, received, chats, messages], [undefined, undefined, undefined, [], []]);
+  assert.deepEqual(
+    [me, discover, received, chats, messages],
+    [undefined, undefined, undefined, [], []],
+  );
   assert.doesNotMatch([...last.storage.values()].join(), /Fan|Tea/);
 });
 
@@ -100,7 +114,8 @@ test('a sign-in ended from another device takes its stored lists with it', async
 
 test('a suspension is shown with its reason, lasts through a restart, and lifts by itself', async () => {
   const { app, me, read, all } = await used();
-  const suspensionOf = async (device) => device.select((await device.load('state/account')).selectSuspension);
+  const suspensionOf = async (device) =>
+    device.select((await device.load('state/account')).selectSuspension);
   await suspend(server, me, 'Spam.');
   await eventually(() => assert.match(app.storage.get('account'), /Spam/));
 
@@ -108,5 +123,7 @@ test('a suspension is shown with its reason, lasts through a restart, and lifts 
   assert.deepEqual(await suspensionOf(later), { reason: 'Spam.' });
   await reinstate(server, me);
   later.goOnline();
-  await eventually(async () => assert.deepEqual([await suspensionOf(later), await read(later)], [null, all]));
+  await eventually(async () =>
+    assert.deepEqual([await suspensionOf(later), await read(later)], [null, all]),
+  );
 });

@@ -22,25 +22,30 @@ async function openDevice(member) {
 /** Runs a write, and resolves to whether the app said that it was not made. */
 async function attempt(app, run) {
   const earlier = app.select(app.selectNotices);
-  const refusal = await run().then(() => '', ({ message }) => message);
+  const refusal = await run().then(
+    () => '',
+    ({ message }) => message,
+  );
   await eventually(() => assert.doesNotMatch(app.notices().join(), /No reply yet/));
   const said = app.select(app.selectNotices).filter((notice) => !earlier.includes(notice));
   return SAYS_NOT_MADE.test([refusal, ...said.map(({ text }) => text)].join());
 }
 
 /** Loses the request or its reply. Half the time the link then stays down while the world moves. */
-const losing = (lose) => async ({ phone, write, subject, random, meanwhile }) => {
-  const thenCut = random() < 0.5;
-  const lost = phone.link[lose](write.route, { thenCut });
-  const outcome = attempt(phone, () => write.run(phone, subject));
-  await lost;
-  await meanwhile();
-  phone.goOnline();
-  const isDenied = await outcome;
-  const isMade = await write.isMade(subject);
-  assert.equal(isDenied, !isMade, 'What the app said is not what happened.');
-  if (lose === 'loseReply') assert.ok(isMade);
-};
+const losing =
+  (lose) =>
+  async ({ phone, write, subject, random, meanwhile }) => {
+    const thenCut = random() < 0.5;
+    const lost = phone.link[lose](write.route, { thenCut });
+    const outcome = attempt(phone, () => write.run(phone, subject));
+    await lost;
+    await meanwhile();
+    phone.goOnline();
+    const isDenied = await outcome;
+    const isMade = await write.isMade(subject);
+    assert.equal(isDenied, !isMade, 'What the app said is not what happened.');
+    if (lose === 'loseReply') assert.ok(isMade);
+  };
 
 const FAULTS = {
   'a lost request': losing('loseRequest'),
@@ -62,9 +67,14 @@ for (const [at, [name, write]] of Object.entries(WRITES).entries()) {
     const pick = (choices) => choices[Math.floor(random() * choices.length)];
     const me = await server.join(write.profile);
     const { id, ...second } = await server.signIn(me.email);
-    const [phone, laptop] = await Promise.all([openDevice(me), openDevice({ ...second, id, photo: me.photo })]);
+    const [phone, laptop] = await Promise.all([
+      openDevice(me),
+      openDevice({ ...second, id, photo: me.photo }),
+    ]);
 
-    const faults = Object.entries(FAULTS).map((fault) => [random(), fault]).sort(([a], [b]) => a - b);
+    const faults = Object.entries(FAULTS)
+      .map((fault) => [random(), fault])
+      .sort(([a], [b]) => a - b);
     for (const [, [fault, strike]] of faults) {
       const [them, bystander] = await server.joinMany(2);
       const subject = { me, them, ...(await write.prepare?.({ me, them })) };

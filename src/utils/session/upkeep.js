@@ -35,6 +35,11 @@ export function startUpkeep({ dispatch, getState, subscribe }) {
   let hasBeenOffline = false;
   let suspensionCheckAt = 0;
 
+  function catchUp() {
+    suspensionCheckAt = 0;
+    dispatch(reconnected());
+  }
+
   // It looks at the clock each time, because a long timer stalls while the device sleeps.
   async function tend() {
     if (isBusy) return;
@@ -43,7 +48,7 @@ export function startUpkeep({ dispatch, getState, subscribe }) {
       if (!selectIsOnline(getState())) await dispatch(checkServer());
       if (!selectIsOnline(getState())) return;
       // Not the moment we are online: one route that kept failing would then be asked without pause.
-      if (hasBeenOffline) dispatch(reconnected());
+      if (hasBeenOffline) catchUp();
       hasBeenOffline = false;
       await dispatch(revokeSignIns());
       const account = selectAccount(getState());
@@ -71,7 +76,7 @@ export function startUpkeep({ dispatch, getState, subscribe }) {
   const appState = AppState.addEventListener('change', (state) => {
     const isBack = state !== 'background' && !selectIsForeground(getState());
     dispatch(foregroundChanged(state !== 'background'));
-    if (isBack) dispatch(reconnected());
+    if (isBack) catchUp();
     tend();
   });
 

@@ -11,9 +11,15 @@ const VIEWS = {
   received: [(app) => app.members('received'), (me) => me.all('/likes/received')],
   sent: [(app) => app.members('sent'), (me) => me.all('/likes/sent')],
   passed: [(app) => app.members('passed'), (me) => me.all('/passes')],
-  likeCount: [(app) => app.select(app.selectLikeCount), async (me) => (await me.get('/likes/received')).total],
+  likeCount: [
+    (app) => app.select(app.selectLikeCount),
+    async (me) => (await me.get('/likes/received')).total,
+  ],
   chats: [(app) => app.select(app.selectChats).matches, (me) => me.all('/matches')],
-  unread: [(app) => app.select(app.selectChats).unreadTotal, async (me) => (await me.get('/matches')).unreadTotal],
+  unread: [
+    (app) => app.select(app.selectChats).unreadTotal,
+    async (me) => (await me.get('/matches')).unreadTotal,
+  ],
   outbox: [(app) => app.select(app.selectOutbox), () => []],
   // It keeps the order that it was loaded in, and finds new people at its end.
   discover: [

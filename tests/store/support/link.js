@@ -5,7 +5,8 @@ import { connect } from 'node:net';
 
 /**
  * The network between one device and the test server. Each fault strikes once, on the next request
- * whose "METHOD /path?query" matches, and gives a promise of that moment.
+ * whose "METHOD /path?query" matches, and gives a promise of that moment. /^SOCKET/ loses
+ * the socket's next frame or the answer to it, and the connection with that.
  */
 export async function openLink(server) {
   const { hostname: host, port } = new URL(server.url);
@@ -16,12 +17,16 @@ export async function openLink(server) {
   const log = [];
   let isCut = false;
 
+  function takeFault(line) {
+    const at = faults.findIndex(({ pattern }) => pattern.test(line));
+    return at === -1 ? undefined : faults.splice(at, 1)[0];
+  }
+
   const proxy = createServer(async (incoming, outgoing) => {
     const { method, url: path } = incoming;
     const line = `${method} ${path}`;
     log.push(line);
-    const at = faults.findIndex(({ pattern }) => pattern.test(line));
-    const [fault] = at === -1 ? [] : faults.splice(at, 1);
+    const fault = takeFault(line);
     const passes = async (stage) => fault?.stage !== stage || (await fault.strike());
 
     if (!(await passes('request'))) return void outgoing.destroy();
@@ -43,14 +48,20 @@ export async function openLink(server) {
     const onward = connect(port, host);
     const head = Object.entries(headers).map(([name, value]) => `${name}: ${value}\r\n`);
     onward.write(`GET ${url} HTTP/1.1\r\n${head.join('')}\r\n`);
-    for (const [from, to] of [
-      [socket, onward],
-      [onward, socket],
-    ])
-      from
-        .on('error', () => {})
-        .on('close', () => to.destroy())
-        .pipe(to);
+    const end = () => [socket, onward].forEach((side) => side.destroy());
+    let fault;
+    /** Passes frames on until a fault's stage is reached. */
+    const relay = (stage, to) => (chunk) => {
+      if (stage === 'request') fault ??= takeFault('SOCKET');
+      if (fault?.stage !== stage) return void to.write(chunk);
+      fault.strike();
+      end();
+    };
+    socket.on('data', relay('request', onward)).on('error', end).on('close', end).on('end', end);
+    onward
+      .on('data', relay('reply', socket))
+      .on('error', end)
+      .on('close', () => socket.end());
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
 

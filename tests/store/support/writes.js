@@ -18,7 +18,11 @@ const matched = async ({ me, them }) => ({ matchId: await me.matchWith(them) });
 const like = (app, { card }) => app.dispatch(app.like(card));
 const pass = (app, { card }) => app.dispatch(app.pass(card));
 const save = (changesOf) => (app, subject) => app.dispatch(app.saveProfile(changesOf(subject)));
-const addPhoto = (name) => save((subject) => ({ galleryIds: [...subject.before, subject[name]], basedOn: { galleryIds: subject.before } }));
+const addPhoto = (name) =>
+  save((subject) => ({
+    galleryIds: [...subject.before, subject[name]],
+    basedOn: { galleryIds: subject.before },
+  }));
 
 const incognito = (isOn) => ({
   route: /^PATCH \/profile/,
@@ -29,7 +33,12 @@ const incognito = (isOn) => ({
 });
 
 export const WRITES = {
-  Like: { route: /^POST \/likes/, run: like, isMade: (subject) => lists('/likes/sent', subject), rival: pass },
+  Like: {
+    route: /^POST \/likes/,
+    run: like,
+    isMade: (subject) => lists('/likes/sent', subject),
+    rival: pass,
+  },
   'Like back': {
     route: /^POST \/likes/,
     prepare: ({ me, them }) => them.like(me),
@@ -77,7 +86,8 @@ export const WRITES = {
       theirs: (await subject.me.upload()).body.id,
     }),
     run: addPhoto('mine'),
-    isMade: async (subject) => (await profileOf(subject)).gallery.some(({ id }) => id === subject.mine),
+    isMade: async (subject) =>
+      (await profileOf(subject)).gallery.some(({ id }) => id === subject.mine),
     rival: addPhoto('theirs'),
     async afterRival(subject) {
       const ids = (await profileOf(subject)).gallery.map(({ id }) => id);
@@ -98,7 +108,8 @@ export const WRITES = {
   },
   'A notification switch': {
     route: /^PATCH \/me\/notifications/,
-    prepare: async ({ me }) => void (await me.ok('PATCH', '/me/notifications', { likes: true, matches: true })),
+    prepare: async ({ me }) =>
+      void (await me.ok('PATCH', '/me/notifications', { likes: true, matches: true })),
     run: (app) => app.dispatch(app.changeNotificationSetting('likes', false)),
     isMade: async ({ me }) => !(await me.get('/me/notifications')).likes,
     rival: (app) => app.dispatch(app.changeNotificationSetting('matches', false)),
