@@ -167,7 +167,8 @@ test('offline, what is loaded stays under a banner and writes are disabled', asy
   await seen(page.words('You are offline.'));
   assert.ok(await page.button('Like: Member 1').isDisabled());
   await page.row('Member 1').click();
-  await seen(page.heading('Member 1'));
+  await seen(page.button('Back'));
+  await seen(page.words('Member 1, '));
   await page.press('Back');
   await page.tab('Likes').click();
   await seen(page.heading('No likes waiting'));

@@ -15,13 +15,19 @@ async function apply(page) {
 }
 
 test('filters show as chips, and removing one reloads Discover', async () => {
-  await joinInOrder(3, (number) => ({ genders: [number === 2 ? 'man' : 'woman'], openTo: number < 3 ? ['queerplatonic'] : [] }));
+  await joinInOrder(3, (number) => ({
+    genders: [number === 2 ? 'man' : 'woman'],
+    openTo: number < 3 ? ['queerplatonic'] : [],
+  }));
   const me = await server.join();
-  const page = await open({ member: me, viewport: { width: 360, height: 640 } });
+  const page = await open({ member: me, viewport: { width: 320, height: 568 } });
   await openFilters(page);
   await becomes(async () => {
-    const [last, button] = await Promise.all([page.choice('Sex-ambivalent').boundingBox(), page.button('Apply').boundingBox()]);
-    return last.y + last.height < button.y && button.y < 640;
+    const [last, button] = await Promise.all([
+      page.choice('Sex-ambivalent').boundingBox(),
+      page.button('Apply').boundingBox(),
+    ]);
+    return last.y + last.height < button.y && button.y < 568;
   }, true);
   for (const choice of ['Woman', 'Queerplatonic']) await page.choice(choice).click();
   await toggle(page, 'Two-way filters');
@@ -61,21 +67,35 @@ test('filters that match nobody offer to be widened, and a wrong age range is ex
 
 test('nearest first heads each ring, in miles where they are used, and spans a wide grid', async () => {
   const north = [8, 0, 0.3, 0];
-  await joinInOrder(4, (number) => ({ location: { ...BERLIN, lat: BERLIN.lat + north[number - 1] } }));
-  const page = await open({ member: await server.join(), locale: 'en-US', isMobile: false, viewport: { width: 1280, height: 2000 } });
+  await joinInOrder(4, (number) => ({
+    location: { ...BERLIN, lat: BERLIN.lat + north[number - 1] },
+  }));
+  const page = await open({
+    member: await server.join(),
+    locale: 'en-US',
+    isMobile: false,
+    viewport: { width: 1280, height: 2000 },
+  });
   await openFilters(page);
   await toggle(page, 'Nearest first');
   await apply(page);
 
   const topOf = async (locator) => (await locator.boundingBox()).y;
   const [near, second, fourth, middle, third, far, first] = [
-    page.heading('Within 3 miles'), page.card('Member 2'), page.card('Member 4'),
-    page.heading('Within 31 miles'), page.card('Member 3'),
-    page.heading('Beyond 311 miles'), page.card('Member 1'),
+    page.heading('Within 3 miles'),
+    page.card('Member 2'),
+    page.card('Member 4'),
+    page.heading('Within 31 miles'),
+    page.card('Member 3'),
+    page.heading('Beyond 311 miles'),
+    page.card('Member 1'),
   ];
   await becomes(async () => {
     const tops = await Promise.all([near, second, middle, third, far, first].map(topOf));
-    return [tops.every((top, at) => at === 0 || top > tops[at - 1]), tops[1] === (await topOf(fourth))];
+    return [
+      tops.every((top, at) => at === 0 || top > tops[at - 1]),
+      tops[1] === (await topOf(fourth)),
+    ];
   }, [true, true]);
 });
 
@@ -85,7 +105,9 @@ test('a code and a key from a newer server break nothing, and survive Apply', as
   const page = await open({
     member: me,
     prepare: (opened) =>
-      opened.route('**/filters', (route) => route.fulfill({ json: (held = route.request().postDataJSON() ?? held) })),
+      opened.route('**/filters', (route) =>
+        route.fulfill({ json: (held = route.request().postDataJSON() ?? held) }),
+      ),
   });
   await seen(page.button('Remove Touch I enjoy: nose-boops'));
   await openFilters(page);

@@ -3,6 +3,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { randomLcg } from 'd3-random';
+import { PROFILE } from '../../server/testing/client.js';
 import { eventually } from '../../server/testing/eventually.js';
 import { assertAgrees } from './support/agreement.js';
 import { startStoreSuite } from './support/app.js';
@@ -65,7 +66,7 @@ for (const [at, [name, write]] of Object.entries(WRITES).entries()) {
   test(`${name}: both devices end up showing what the server holds`, async () => {
     const random = randomLcg(SEED * 1000 + at);
     const pick = (choices) => choices[Math.floor(random() * choices.length)];
-    const me = await server.join(write.profile);
+    const me = await server.join();
     const { id, ...second } = await server.signIn(me.email);
     const [phone, laptop] = await Promise.all([
       openDevice(me),
@@ -101,5 +102,44 @@ for (const [at, [name, write]] of Object.entries(WRITES).entries()) {
       laptop.comeBack();
       await assertAgrees(laptop, me, `the laptop, after ${fault}`);
     }
+  });
+}
+
+// These two begin and end the account, so each fault needs one of its own.
+for (const fault of ['loseRequest', 'loseReply', 'a second device']) {
+  /** Makes a write under the fault. After a lost request, which the app must admit, it tries again. */
+  async function strike(app, route, run, elsewhere) {
+    if (fault === 'a second device') await elsewhere();
+    else app.link[fault](route);
+    assert.equal(await attempt(app, run), fault === 'loseRequest');
+    if (fault === 'loseRequest') await run();
+  }
+
+  test(`Finish, with ${fault}: the app shows the profile that the server holds`, async () => {
+    const me = await server.signIn();
+    const app = await openDevice(me);
+    const input = { ...PROFILE, photoIds: [(await me.upload()).body.id], incognito: false };
+    await strike(
+      app,
+      /^POST \/profile/,
+      () => app.dispatch(app.createProfile(input)),
+      () => me.ok('POST', '/profile', { ...input, incognito: true }),
+    );
+    await assertAgrees(app, me, fault);
+    assert.equal(app.cached('me').profile.incognito, fault === 'a second device');
+  });
+
+  test(`Delete account, with ${fault}: neither the device nor the server keeps it`, async () => {
+    const me = await server.join();
+    const app = await openDevice(me);
+    const { deleteAccount } = await app.load('session/auth');
+    await strike(
+      app,
+      /^DELETE \/me/,
+      () => app.dispatch(deleteAccount('DELETE')),
+      () => me.deleteAccount(),
+    );
+    assert.equal((await me.request('GET', '/me')).status, 401);
+    await eventually(() => assert.deepEqual([...app.storage.keys()], []));
   });
 }

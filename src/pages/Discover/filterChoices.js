@@ -23,14 +23,29 @@ const INTENT_FILTERS = Object.fromEntries(
 
 /** Those that decide whether two people could suit each other at all come first. */
 export const FIRST_LISTS = /** @type {ListName[]} */ ([
-  'intents',
   ...GROUP_NAMES.filter((name) => GROUPS[name].isTwoWay),
+  'intents',
 ]);
 export const OTHER_LISTS = GROUP_NAMES.filter((name) => !FIRST_LISTS.includes(name));
 
 /** @param {ListName} name */
 export const listOf = (name) =>
   name === 'intents' ? { title: 'Looking for', terms: INTENT_FILTERS } : GROUPS[name];
+
+/**
+ * It names its group where the term alone would not tell: one that two groups share, or one from
+ * a newer server.
+ * @param {ListName} name
+ * @param {string} code
+ */
+function chipLabel(name, code) {
+  const { title, terms } = listOf(name);
+  const label = terms[code]?.label;
+  const isShared = GROUP_NAMES.some(
+    (other) => other !== name && GROUPS[other].terms[code]?.label === label,
+  );
+  return label && !isShared ? label : `${title}: ${label ?? code}`;
+}
 
 /**
  * A chip for each thing that is filtered, with the change that removes it.
@@ -41,13 +56,11 @@ export function chipsOf(filters) {
   const { ageMin, ageMax, maxDistanceKm, twoWay } = filters;
   /** @param {ListName} name */
   function chipsFor(name) {
-    const { title, terms } = listOf(name);
     /** @type {string[]} */
     const codes = filters[name];
     return codes.map((code) => ({
       key: `${name} ${code}`,
-      // A code from a newer server still narrows the list, so it must be seen.
-      label: terms[code]?.label ?? `${title}: ${code}`,
+      label: chipLabel(name, code),
       without: { [name]: codes.filter((other) => other !== code) },
     }));
   }

@@ -31,7 +31,7 @@ const REREAD = /** @type {const} */ ([
 /** The cache of server data. Each feature's file adds its endpoints. */
 export const api = createApi({
   baseQuery,
-  tagTypes: [...REREAD, 'Discover'],
+  tagTypes: REREAD,
   endpoints: () => ({}),
 });
 
@@ -57,14 +57,3 @@ export const pageRequest = (url, cursor) => ({ url, params: { cursor: cursor || 
  * @param {{requestedAt: number} | undefined} meta
  */
 export const stampPage = (page, meta) => ({ ...page, requestedAt: meta?.requestedAt ?? 0 });
-
-/**
- * Tags to invalidate only if the request succeeded.
- * @template {string} Tag
- * @param {...Tag} tags
- * @returns {(result: unknown, error: unknown) => Tag[]}
- */
-export const onSuccess =
-  (...tags) =>
-  (_result, error) =>
-    error ? [] : tags;

@@ -10,8 +10,6 @@ import { lookAgain, setAside } from './discover';
 import { rereadLists } from './likeLists';
 import { recheck } from './recheck';
 
-export { useLikesInfiniteQuery } from './likeLists';
-
 /** @import { Match, MatchPage, PublicProfile } from '../rules/schemas/replies' */
 /** @import { Verdict } from '../state/decisions' */
 /** @import { Thunk } from '../store' */

@@ -6,9 +6,16 @@
 //   rival       what a second device does first, if not the same
 //   afterRival  checks that neither device's change was lost
 import assert from 'node:assert/strict';
+import { eventually } from '../../../server/testing/eventually.js';
 
 /** The app's files that the table calls. */
-export const WRITERS = ['api/matches', 'api/notifications', 'api/profileWrites', 'chat/outbox'];
+export const WRITERS = [
+  'api/matches',
+  'api/notifications',
+  'api/profileWrites',
+  'chat/outbox',
+  'chat/readMarks',
+];
 
 const lists = async (path, { me, them }) => (await me.ids(path)).includes(them.id);
 const profileOf = async ({ me }) => (await me.get('/me')).profile;
@@ -105,6 +112,29 @@ export const WRITES = {
     prepare: matched,
     run: (app, { card }) => app.dispatch(app.block(card)),
     isMade: isEnded,
+  },
+  // These two are sent again until they are acknowledged.
+  'A message': {
+    route: /^SOCKET/,
+    prepare: matched,
+    run: (app, { matchId }) => app.dispatch(app.queueMessage({ matchId, text: 'Hi' })),
+    isMade: ({ me, matchId }) =>
+      eventually(
+        async () => assert.equal((await me.get(`/matches/${matchId}`)).lastMessage?.seq, 1) ?? true,
+      ),
+  },
+  'Reading a chat': {
+    route: /^SOCKET/,
+    async prepare({ me, them }) {
+      const matchId = await me.matchWith(them);
+      await (await them.connect()).say(matchId, 'Hi');
+      return { matchId };
+    },
+    run: async (app, { matchId }) => app.dispatch(app.markedRead({ matchId, upTo: 1 })),
+    isMade: ({ me, matchId }) =>
+      eventually(
+        async () => assert.equal((await me.get(`/matches/${matchId}`)).unreadCount, 0) ?? true,
+      ),
   },
   'A notification switch': {
     route: /^PATCH \/me\/notifications/,
