@@ -1,7 +1,85 @@
+import moment from 'moment';
+import { StyleSheet, View } from 'react-native';
 import { Header } from '../../components/navigation/Header';
+import { ActionRow } from '../../components/ui/ActionRow';
+import { Button } from '../../components/ui/Button';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { useOnline } from '../../components/ui/contexts';
+import { Ban, Mail } from '../../components/ui/icons';
+import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { useSheet } from '../../components/ui/useSheet';
+import { usePaging } from '../../utils/api/queryHooks';
+import { unblock, useBlocksInfiniteQuery } from '../../utils/api/safety';
+import { inline } from '../../utils/format/typed';
+import { useAppDispatch } from '../../utils/state/hooks';
+import { space } from '../../utils/theme/tokens';
+import { AddressSheet } from './AddressSheet';
 
 /** @param {import('../../utils/navigation/routes').PageProps<'Blocked'>} props */
 export function Blocked({ navigation }) {
-  return <Screen header={<Header title="Blocked" onBack={navigation.goBack} />}>{null}</Screen>;
+  const dispatch = useAppDispatch();
+  const isOnline = useOnline();
+  const query = useBlocksInfiniteQuery(undefined, { refetchOnMountOrArgChange: true });
+  const adding = useSheet();
+  /** @type {ReturnType<typeof useSheet<{id: string, name: string}>>} */
+  const asking = useSheet();
+
+  return (
+    <Screen header={<Header title="Blocked" onBack={() => navigation.goBack()} />}>
+      <PagedList
+        items={query.data?.pages.flatMap(({ items }) => items)}
+        paging={usePaging(query)}
+        header={
+          <View style={styles.header}>
+            <Text color="muted">
+              You and they cannot see each other, even from a new account on the same address.
+            </Text>
+            <Button
+              kind="tonal"
+              icon={Mail}
+              title="Block an email address"
+              disabled={!isOnline}
+              onPress={() => adding.open()}
+            />
+          </View>
+        }
+        renderItem={({ item: { id, label, createdAt }, index }) => (
+          <ActionRow
+            detail={`Blocked ${moment(createdAt).format('ll')}`}
+            action={{
+              title: 'Unblock',
+              label: `Unblock ${inline(label)}`,
+              place: index,
+              disabled: !isOnline,
+              onPress: () => asking.open({ id, name: inline(label) }),
+            }}
+          >
+            <Text style={styles.name}>{inline(label)}</Text>
+          </ActionRow>
+        )}
+        empty={{
+          icon: Ban,
+          title: 'You have blocked nobody',
+          body: 'You can block someone from the menu on their profile or in your chat.',
+        }}
+      />
+      <AddressSheet {...adding.props} />
+      <ConfirmSheet
+        {...asking.props}
+        title={`Unblock ${asking.step?.name}?`}
+        body="You may see each other again. Unblocking restores no match: if you had matched, you stay hidden from each other."
+        action="Unblock"
+        isDanger={false}
+        disabled={!isOnline}
+        perform={() => dispatch(unblock(String(asking.step?.id)))}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: space.lg, padding: space.lg, paddingTop: 0 },
+  name: { overflow: 'hidden', fontWeight: '500' },
+});

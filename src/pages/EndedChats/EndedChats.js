@@ -1,7 +1,65 @@
+import moment from 'moment';
+import { StyleSheet } from 'react-native';
 import { Header } from '../../components/navigation/Header';
+import { ActionRow } from '../../components/ui/ActionRow';
+import { MessageCircleOff } from '../../components/ui/icons';
+import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { usePaging } from '../../utils/api/queryHooks';
+import { useEndedChatsInfiniteQuery } from '../../utils/api/safety';
+import { inline } from '../../utils/format/typed';
+import { SEALED_DAYS } from '../../utils/rules/reports';
+import { space } from '../../utils/theme/tokens';
 
 /** @param {import('../../utils/navigation/routes').PageProps<'EndedChats'>} props */
 export function EndedChats({ navigation }) {
-  return <Screen header={<Header title="Ended chats" onBack={navigation.goBack} />}>{null}</Screen>;
+  const query = useEndedChatsInfiniteQuery(undefined, { refetchOnMountOrArgChange: true });
+  const chats = query.data?.pages.flatMap(({ items }) =>
+    items.map((chat) => ({ ...chat, id: chat.matchId })),
+  );
+
+  return (
+    <Screen header={<Header title="Ended chats" onBack={() => navigation.goBack()} />}>
+      <PagedList
+        items={chats}
+        paging={usePaging(query)}
+        header={
+          chats?.length ? (
+            <Text color="muted" style={styles.about}>
+              {`The end of each chat is sealed for ${SEALED_DAYS} days. Only a report opens it, and only to moderators. Your own last message is shown, so that you can tell which is which.`}
+            </Text>
+          ) : null
+        }
+        renderItem={({ item: { matchId, matchedAt, endedAt, myLastMessage }, index }) => {
+          const ended = moment(endedAt).format('lll');
+          return (
+            <ActionRow
+              detail={`Matched ${moment(matchedAt).format('ll')}\nEnded ${ended}`}
+              action={{
+                title: 'Report',
+                label: `Report the chat that ended ${ended}`,
+                place: index,
+                onPress: () => navigation.navigate('Report', { matchId }),
+              }}
+            >
+              <Text numberOfLines={2} style={styles.words}>
+                {myLastMessage ? `You: ${inline(myLastMessage.text)}` : 'No recent message of yours'}
+              </Text>
+            </ActionRow>
+          );
+        }}
+        empty={{
+          icon: MessageCircleOff,
+          title: 'No chats have ended lately',
+          body: `When one does, you can report it from here for ${SEALED_DAYS} days, even if the other person has left.`,
+        }}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  about: { padding: space.lg, paddingTop: 0 },
+  words: { overflow: 'hidden', fontWeight: '500' },
+});

@@ -1,7 +1,34 @@
 import { Header } from '../../components/navigation/Header';
 import { Screen } from '../../components/ui/Screen';
+import { Pending } from '../../components/ui/StateView';
+import { Text } from '../../components/ui/Text';
+import { useAboutQuery } from '../../utils/api/about';
+import { useRecovery } from '../../utils/api/queryHooks';
+import { SAFETY_ADVICE } from './advice';
+import { Markdown } from './Markdown';
+
+const TITLES = { rules: 'Community rules', privacy: 'Privacy notice', safety: 'Safety advice' };
 
 /** @param {import('../../utils/navigation/routes').PageProps<'Reading'>} props */
-export function Reading({ navigation }) {
-  return <Screen header={<Header title="About" onBack={navigation.goBack} />}>{null}</Screen>;
+export function Reading({ navigation, route }) {
+  // The topic may come from a mistyped address.
+  const topic = Object.hasOwn(TITLES, route.params.topic) ? route.params.topic : 'rules';
+  const query = useAboutQuery();
+  const recovery = useRecovery(query);
+  const text = topic === 'safety' ? SAFETY_ADVICE : query.data?.[topic];
+  const contact = query.data?.contact;
+
+  return (
+    <Screen
+      scrolls={text !== undefined}
+      header={<Header title={TITLES[topic]} onBack={() => navigation.goBack()} />}
+    >
+      {text === undefined ? <Pending {...recovery} /> : <Markdown>{text}</Markdown>}
+      {contact ? (
+        <Text selectable color="muted">
+          {`Contact: ${contact}`}
+        </Text>
+      ) : null}
+    </Screen>
+  );
 }

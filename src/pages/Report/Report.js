@@ -1,7 +1,93 @@
+import { useEffect, useState } from 'react';
+import { ChoiceList } from '../../components/forms/ChoiceList';
 import { Header } from '../../components/navigation/Header';
+import { Button } from '../../components/ui/Button';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { useOnline } from '../../components/ui/contexts';
+import { FieldGroup } from '../../components/ui/FieldGroup';
+import { Problem } from '../../components/ui/Problem';
 import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { TextField } from '../../components/ui/TextField';
+import { report } from '../../utils/api/safety';
+import { useForm } from '../../utils/forms/useForm';
+import { useLeaveGuard } from '../../utils/navigation/useLeaveGuard';
+import { LIMITS } from '../../utils/rules/limits';
+import { REPORT_REASONS } from '../../utils/rules/reports';
+import { complaint } from '../../utils/rules/schemas/safety';
+import { textLength } from '../../utils/rules/text';
+import { useAppDispatch } from '../../utils/state/hooks';
+import { noticeShown } from '../../utils/state/notices';
+
+const BLANK = { reason: '', note: '' };
 
 /** @param {import('../../utils/navigation/routes').PageProps<'Report'>} props */
-export function Report({ navigation }) {
-  return <Screen header={<Header title="Report" onBack={navigation.goBack} />}>{null}</Screen>;
+export function Report({ navigation, route }) {
+  const dispatch = useAppDispatch();
+  const isOnline = useOnline();
+  const [isSent, setIsSent] = useState(false);
+  const form = useForm({
+    initial: BLANK,
+    schema: complaint,
+    async onSubmit(input) {
+      await dispatch(report({ ...route.params, ...input }));
+      dispatch(noticeShown('Thank you. Your report was sent, and they are blocked.'));
+      setIsSent(true);
+    },
+  });
+  const { reason, note } = form.values;
+  const leaving = useLeaveGuard(note.trim() !== '' && !isSent);
+
+  useEffect(() => {
+    if (!isSent) return;
+    // Their profile and our chat are gone, so there is no going back to those.
+    const isFromList = navigation.getState().routes.at(-2)?.name === 'EndedChats';
+    if (isFromList) navigation.goBack();
+    else navigation.popToTop();
+  }, [isSent, navigation]);
+
+  return (
+    <Screen
+      scrolls
+      header={<Header title="Report" onBack={() => navigation.goBack()} />}
+      footer={
+        <>
+          <Problem message={form.problem ?? form.errorOf('reason')} />
+          <Button
+            kind="danger"
+            title="Send"
+            isBusy={form.isBusy}
+            disabled={!isOnline || isSent}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <Text color="muted">
+        Sending also blocks them. Moderators will see their profile and your recent messages with
+        them. They are not told who reported them.
+      </Text>
+      <FieldGroup role="radiogroup" title="What is wrong?">
+        <ChoiceList
+          role="radio"
+          terms={REPORT_REASONS}
+          chosen={[reason]}
+          onPress={(code) => form.set('reason', code)}
+        />
+      </FieldGroup>
+      <TextField
+        label="Note"
+        hint={`Optional. ${textLength(note).toLocaleString('en')} of ${LIMITS.reportNote.max.toLocaleString('en')} characters.`}
+        multiline
+        {...form.field('note', { isLive: true })}
+      />
+      <ConfirmSheet
+        {...leaving}
+        title="Leave this report?"
+        body={form.isBusy ? 'It is still being sent.' : 'It has not been sent, and your note will be lost.'}
+        cancel="Stay"
+        action="Leave"
+      />
+    </Screen>
+  );
 }

@@ -1,7 +1,72 @@
-import { Header } from '../../components/navigation/Header';
+import { View } from 'react-native';
+import { Button } from '../../components/ui/Button';
+import { Heading } from '../../components/ui/Heading';
+import { Icon } from '../../components/ui/Icon';
+import { Lock, LogOut } from '../../components/ui/icons';
 import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { TypedText } from '../../components/ui/TypedText';
+import { useAboutQuery } from '../../utils/api/about';
+import { signOut } from '../../utils/session/auth';
+import { selectSuspension } from '../../utils/state/account';
+import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
+import { radius, space } from '../../utils/theme/tokens';
+import { themedStyles } from '../../utils/theme/useTheme';
 
-/** @param {import('../../utils/navigation/routes').PageProps<'Suspended'>} props */
-export function Suspended({ navigation }) {
-  return <Screen header={<Header title="Suspended" onBack={navigation.goBack} />}>{null}</Screen>;
+export function Suspended() {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const reason = useAppSelector(selectSuspension)?.reason;
+  const contact = useAboutQuery().data?.contact;
+
+  return (
+    <Screen
+      scrolls
+      footer={
+        <Button kind="outlined" icon={LogOut} title="Sign out" onPress={() => dispatch(signOut())} />
+      }
+    >
+      <View style={styles.page}>
+        <View style={styles.emblem}>
+          <Icon glyph={Lock} color="notice" size={30} />
+        </View>
+        <Heading level={1} variant="title">
+          Your account is suspended
+        </Heading>
+        <Text color="muted">
+          Nobody can see your profile or write to you. If a moderator lifts the suspension,
+          everything comes back, chats included.
+        </Text>
+        {reason ? (
+          <View style={styles.reason}>
+            <Text variant="label" color="muted">
+              The moderator’s reason
+            </Text>
+            <TypedText selectable>{reason}</TypedText>
+          </View>
+        ) : null}
+        <Text selectable>
+          {`If you think that this is a mistake, write to ${contact ?? 'whoever runs this community'}.`}
+        </Text>
+      </View>
+    </Screen>
+  );
 }
+
+const useStyles = themedStyles((colors) => ({
+  page: { flexGrow: 1, justifyContent: 'center', gap: space.lg, padding: space.sm },
+  emblem: {
+    alignSelf: 'flex-start',
+    padding: space.lg + space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.noticeFill,
+  },
+  reason: {
+    gap: space.xs,
+    padding: space.lg,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -2,11 +2,11 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits.js';
 import { REASON_CODES } from '../reports.js';
-import { oneOf, text } from './fields.js';
+import { text } from './fields.js';
 import { instant, message, nextCursor } from './replies.js';
 
 export const complaint = z.object({
-  reason: oneOf(REASON_CODES),
+  reason: z.enum(REASON_CODES, `Choose a reason: ${REASON_CODES.join(', ')}.`),
   note: text(LIMITS.reportNote).nullish(),
 });
 

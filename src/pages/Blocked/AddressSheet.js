@@ -1,0 +1,49 @@
+import { Button } from '../../components/ui/Button';
+import { useOnline } from '../../components/ui/contexts';
+import { Problem } from '../../components/ui/Problem';
+import { Sheet } from '../../components/ui/Sheet';
+import { Text } from '../../components/ui/Text';
+import { TextField } from '../../components/ui/TextField';
+import { blockAddress } from '../../utils/api/safety';
+import { useForm } from '../../utils/forms/useForm';
+import { useAppDispatch } from '../../utils/state/hooks';
+
+const BLANK = { email: '' };
+
+/** @param {Pick<import('../../components/ui/Sheet').SheetProps, 'isOpen' | 'onClose'>} sheet */
+export function AddressSheet(sheet) {
+  const dispatch = useAppDispatch();
+  const isOnline = useOnline();
+  const form = useForm({
+    initial: BLANK,
+    async onSubmit({ email }) {
+      await dispatch(blockAddress(email));
+      sheet.onClose();
+    },
+  });
+  const submit = async () => (await form.submit()) && form.reset();
+
+  return (
+    <Sheet
+      {...sheet}
+      title="Block an email address"
+      footer={<Button title="Block" isBusy={form.isBusy} disabled={!isOnline} onPress={submit} />}
+    >
+      <Text color="muted">
+        For a relative, a colleague or an ex. Nobody who signs in with this address will see you,
+        now or later. They are not told, and you are not told whether they have joined.
+      </Text>
+      <TextField
+        label="Their email"
+        inputMode="email"
+        autoComplete="off"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+        {...form.field('email')}
+      />
+      <Problem message={form.problem} />
+    </Sheet>
+  );
+}

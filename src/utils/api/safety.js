@@ -1,0 +1,84 @@
+import { request } from '../session/request';
+import { write } from '../session/write';
+import { matchEnded, matchMade, memberHidden, reconnected } from '../state/events';
+import { on } from '../state/listeners';
+import { BY_CURSOR, api, pageRequest } from './api';
+import { selectChats, selectMatch } from './matches';
+
+/** @import { AxiosRequestConfig } from 'axios' */
+/** @import { BlockPage, Complaint, EndedChatPage } from '../rules/schemas/safety' */
+/** @import { Thunk } from '../store' */
+
+const safetyApi = api.enhanceEndpoints({ addTagTypes: ['Blocks', 'EndedChats'] }).injectEndpoints({
+  endpoints: (build) => ({
+    blocks: build.infiniteQuery({
+      infiniteQueryOptions: BY_CURSOR,
+      /** @param {{queryArg: void, pageParam: string}} page */
+      query: ({ pageParam }) => pageRequest('/blocks', pageParam),
+      /** @param {BlockPage} page */
+      transformResponse: (page) => page,
+      providesTags: ['Blocks'],
+    }),
+    endedChats: build.infiniteQuery({
+      infiniteQueryOptions: BY_CURSOR,
+      /** @param {{queryArg: void, pageParam: string}} page */
+      query: ({ pageParam }) => pageRequest('/ended-chats', pageParam),
+      /** @param {EndedChatPage} page */
+      transformResponse: (page) => page,
+      providesTags: ['EndedChats'],
+    }),
+  }),
+});
+
+export const { useBlocksInfiniteQuery, useEndedChatsInfiniteQuery } = safetyApi;
+
+const rereadBlocks = () => safetyApi.util.invalidateTags(['Blocks']);
+const rereadEndedChats = () => safetyApi.util.invalidateTags(['EndedChats']);
+on(reconnected, rereadBlocks);
+on(memberHidden, rereadBlocks);
+on(reconnected, rereadEndedChats);
+on(matchEnded, rereadEndedChats);
+on(matchMade, rereadEndedChats);
+
+/**
+ * By design, no read shows all that these writes did. So with no reply they are sent again, which
+ * the server takes as the same write.
+ * @param {AxiosRequestConfig} config
+ * @returns {Thunk<Promise<unknown>>}
+ */
+const insist = (config) => (dispatch) =>
+  dispatch(write(config, { reread: () => dispatch(request(config)).then(() => true) }));
+
+/**
+ * @param {Complaint & {userId?: string, matchId?: string}} what
+ * @returns {Thunk<Promise<void>>}
+ */
+export const report =
+  ({ userId: given, matchId, ...complaint }) =>
+  async (dispatch, getState) => {
+    const userId = given ?? selectMatch(getState(), String(matchId))?.profile.id;
+    const about = given ? { userId } : { matchId };
+    await dispatch(insist({ method: 'POST', url: '/reports', data: { ...about, ...complaint } }));
+
+    const match = selectChats(getState()).matches.find(({ profile }) => profile.id === userId);
+    const endedId = matchId ?? match?.id;
+    if (endedId) dispatch(matchEnded({ matchId: endedId, userId }));
+    dispatch(userId ? memberHidden({ userId }) : rereadBlocks());
+  };
+
+/**
+ * The reply does not say whom this hides or shows, so everything is read again.
+ * @param {AxiosRequestConfig} config
+ * @returns {Thunk<Promise<void>>}
+ */
+const changeBlocks = (config) => async (dispatch) => {
+  await dispatch(insist(config));
+  dispatch(reconnected());
+};
+
+/** @param {string} email */
+export const blockAddress = (email) =>
+  changeBlocks({ method: 'POST', url: '/blocks', data: { email } });
+
+/** @param {string} blockId */
+export const unblock = (blockId) => changeBlocks({ method: 'DELETE', url: `/blocks/${blockId}` });
