@@ -28,7 +28,7 @@ export function decisionRoutes(app, services) {
       url: `/moderation${url}`,
       schema: { summary, params: z.object({ id }), body, response: noContent },
       async handler(request, reply) {
-        const decision = { ...request.body, moderator: request.member };
+        const decision = Object.assign({ moderator: request.member }, request.body);
         await inTransaction(services, (tx) => decide(tx, request.params.id, decision));
         return reply.code(204).send();
       },

@@ -1,10 +1,12 @@
 import { mailboxOfMember } from '../../people/mailboxes.js';
+import { consoleRoutes } from './console.js';
 import { decisionRoutes } from './decisionRoutes.js';
 import { readRoutes } from './readRoutes.js';
 
 /** @type {import('../features.js').Feature} */
 export const feature = {
   routes: {
+    public: consoleRoutes,
     moderator(app, services) {
       readRoutes(app, services);
       decisionRoutes(app, services);

@@ -44,7 +44,9 @@ export function EndedChats({ navigation }) {
               }}
             >
               <Text numberOfLines={2} style={styles.words}>
-                {myLastMessage ? `You: ${inline(myLastMessage.text)}` : 'No recent message of yours'}
+                {myLastMessage
+                  ? `You: ${inline(myLastMessage.text)}`
+                  : 'No recent message of yours'}
               </Text>
             </ActionRow>
           );

@@ -84,7 +84,11 @@ export function Report({ navigation, route }) {
       <ConfirmSheet
         {...leaving}
         title="Leave this report?"
-        body={form.isBusy ? 'It is still being sent.' : 'It has not been sent, and your note will be lost.'}
+        body={
+          form.isBusy
+            ? 'It is still being sent.'
+            : 'It has not been sent, and your note will be lost.'
+        }
         cancel="Stay"
         action="Leave"
       />

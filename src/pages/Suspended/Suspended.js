@@ -23,7 +23,12 @@ export function Suspended() {
     <Screen
       scrolls
       footer={
-        <Button kind="outlined" icon={LogOut} title="Sign out" onPress={() => dispatch(signOut())} />
+        <Button
+          kind="outlined"
+          icon={LogOut}
+          title="Sign out"
+          onPress={() => dispatch(signOut())}
+        />
       }
     >
       <View style={styles.page}>

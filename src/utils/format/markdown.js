@@ -49,7 +49,9 @@ export function blocksOf(markdown) {
       open.text += ` ${line}`;
     } else {
       const marker = item?.[1] ? `${item[1]}.` : '•';
-      blocks.push(item ? { kind: 'item', marker, text: item[2] } : { kind: 'paragraph', text: line });
+      blocks.push(
+        item ? { kind: 'item', marker, text: item[2] } : { kind: 'paragraph', text: line },
+      );
       open = blocks.at(-1);
     }
   }

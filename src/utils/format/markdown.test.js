@@ -9,7 +9,8 @@ const outline = (markdown) =>
   ]);
 
 test('headings, paragraphs and lists are found, however the file was saved', () => {
-  const markdown = '\ufeff# Rules #\r\nBe\r\nkind.\r\n\r\nMore\r\n----\r\n* One\r\n  more\r\n2) Two\r\n\r\n***';
+  const markdown =
+    '\ufeff# Rules #\r\nBe\r\nkind.\r\n\r\nMore\r\n----\r\n* One\r\n  more\r\n2) Two\r\n\r\n***';
   assert.deepEqual(outline(markdown), [
     ['heading', 'Rules'],
     ['paragraph', 'Be kind.'],

@@ -1,0 +1,49 @@
+import { isSignedIn, signOut } from './api.js';
+import { button, fill, find, h, title } from './dom.js';
+import { casePage } from './pages/case.js';
+import { invitationsPage } from './pages/invitations.js';
+import { logPage } from './pages/log.js';
+import { queuePage } from './pages/queue.js';
+import { signInPage } from './pages/signIn.js';
+import { suspendedPage } from './pages/suspended.js';
+
+/** @import { Child } from './dom.js' */
+
+/** @type {Map<string, (id: string) => Promise<Child>>} By the first part of the address after "#/". */
+const PAGES = new Map([
+  ['members', casePage],
+  ['suspended', suspendedPage],
+  ['invitations', invitationsPage],
+  ['log', logPage],
+]);
+
+/** @param {import('./api.js').Refusal} error */
+const failedPage = ({ status, message }) => [
+  title('This did not load'),
+  h('p', 'muted', status === 404 ? 'It is gone, or you are no longer a moderator.' : message),
+  h('div', 'actions', button('Try again', show, 'filled')),
+];
+
+let latest = 0;
+
+async function show() {
+  const turn = ++latest;
+  const [, section = '', id = ''] = location.hash.split('/');
+  const isIn = isSignedIn();
+  const main = find('main');
+  for (const part of ['nav', '#sign-out']) find(part).hidden = !isIn;
+  for (const link of document.querySelectorAll('nav a'))
+    link.ariaCurrent = link.getAttribute('href') === `#/${section}` ? 'page' : null;
+
+  main.ariaBusy = 'true';
+  const page = isIn ? (PAGES.get(section) ?? queuePage) : signInPage;
+  const content = await page(encodeURIComponent(id)).catch(failedPage);
+  if (turn !== latest) return;
+  fill(main, content).ariaBusy = null;
+  find('h1').focus({ preventScroll: true });
+}
+
+find('#sign-out').onclick = signOut;
+addEventListener('hashchange', () => show().then(() => scrollTo(0, 0)));
+addEventListener('refresh', show);
+show();

@@ -1,0 +1,99 @@
+// The question that comes before each decision.
+import { ask } from '../api.js';
+import { h } from '../dom.js';
+import { confirm } from '../forms.js';
+import { picture } from '../photos.js';
+
+/** @import { MemberCase } from '../../features/moderation/replies.js' */
+
+const FOR_THE_LOG = 'Reason, for the log';
+const FOR_THE_MEMBER = 'Reason, which the member will read';
+
+/**
+ * Names a report that was open on screen, so that nothing happens if a colleague has just closed it.
+ * @param {string} method
+ * @param {string} path
+ * @param {MemberCase} [seen]
+ */
+const decide = (method, path, seen) => (/** @type {string} */ reason) =>
+  ask(method, `/moderation${path}`, {
+    reason,
+    reportId: seen?.reports.find(({ state }) => state === 'open')?.id,
+  });
+
+/** @param {string} reportId */
+export const dismiss = (reportId) =>
+  confirm({
+    title: 'Dismiss this report?',
+    body: 'It leaves the queue, and no longer counts towards hiding the member. Nobody is told, and the reporter’s block stays.',
+    reason: `${FOR_THE_LOG} (optional)`,
+    action: 'Dismiss',
+    perform: decide('POST', `/reports/${reportId}/dismiss`),
+    done: 'Report dismissed.',
+  });
+
+/** @param {MemberCase} seen */
+export const suspend = (seen) =>
+  confirm({
+    ...(seen.suspension
+      ? {
+          title: 'Keep this member suspended?',
+          body: 'This closes their open reports.',
+          reason: FOR_THE_LOG,
+        }
+      : {
+          title: 'Suspend this member?',
+          body: 'They are hidden from everyone, their chats end and their open reports close. A new account on the same address is suspended too. You can undo this. Do not say who reported them.',
+          reason: FOR_THE_MEMBER,
+        }),
+    action: 'Suspend',
+    isDanger: true,
+    perform: decide('POST', `/members/${seen.memberId}/suspend`, seen),
+    done: 'Member suspended.',
+  });
+
+/** @param {string} memberId */
+export const reinstate = (memberId) =>
+  confirm({
+    title: 'Reinstate this member?',
+    body: 'Their profile and chats come back, except with anyone who has blocked or reported them.',
+    reason: `${FOR_THE_LOG} (optional)`,
+    action: 'Reinstate',
+    perform: decide('POST', `/members/${memberId}/reinstate`),
+    done: 'Member reinstated.',
+  });
+
+/** @param {MemberCase} seen */
+export const erase = (seen) =>
+  confirm({
+    title: 'Erase this account?',
+    body: `Their profile, photos and matches go for good. This cannot be undone. ${
+      seen.suspension ? 'They stay suspended.' : 'They can join again, unless you suspend them too.'
+    }`,
+    reason: FOR_THE_LOG,
+    action: 'Erase',
+    isDanger: true,
+    perform: decide('DELETE', `/members/${seen.memberId}`, seen),
+    done: 'Account erased.',
+  });
+
+/** @param {import('../../../src/utils/rules/schemas/replies.js').Photo} photo */
+export const removePhoto = ({ id, thumbUrl }) =>
+  confirm({
+    title: 'Remove this photo?',
+    body: h(
+      'div',
+      'beside',
+      h('span', 'face', picture(thumbUrl, 'The photo')),
+      h(
+        'p',
+        '',
+        'This cannot be undone. With no profile photo left, they leave Discover until they add one. Reports stay open.',
+      ),
+    ),
+    reason: FOR_THE_MEMBER,
+    action: 'Remove',
+    isDanger: true,
+    perform: decide('DELETE', `/photos/${id}`),
+    done: 'Photo removed.',
+  });

@@ -1,0 +1,69 @@
+import { GROUPS, GROUP_NAMES } from '../../../src/utils/rules/identities.js';
+import { PROMPTS } from '../../../src/utils/rules/prompts.js';
+import { INTENT_TERMS } from '../../../src/utils/rules/terms.js';
+import { h } from '../dom.js';
+import { thumbnail } from '../photos.js';
+import { inline, nameOf, typed, when } from '../words.js';
+
+/** @import { Photo } from '../../../src/utils/rules/schemas/replies.js' */
+/** @import { Report, ReportedProfile } from '../../features/moderation/replies.js' */
+/** @import { Child } from '../dom.js' */
+
+/** @param {ReportedProfile} profile */
+const labelsOf = (profile) =>
+  [
+    profile.pronouns,
+    profile.intent && INTENT_TERMS[profile.intent].label,
+    ...GROUP_NAMES.flatMap((group) => {
+      const { terms, ownWords } = GROUPS[group];
+      const chosen = (profile[group] ?? []).map((code) => terms[code]?.label);
+      return [...chosen, ownWords && profile[ownWords]];
+    }),
+  ].flatMap((label) => label || []);
+
+/**
+ * @param {ReportedProfile} profile
+ * @param {(photo: Photo, label: string) => Child} [actionFor] Goes under each photo.
+ */
+export function profileView(profile, actionFor) {
+  const { displayName, age, bio, prompts = [] } = profile;
+  const photos = [...profile.photos, ...profile.gallery].map((photo, index) => {
+    const label = `Photo ${index + 1}`;
+    return h('li', '', thumbnail(photo, label), actionFor?.(photo, label));
+  });
+  return h(
+    'div',
+    'stack',
+    photos.length > 0 ? h('ul', 'photos', photos) : h('p', 'muted', 'No photos.'),
+    h('p', 'name', inline(displayName), `, ${age}`),
+    h(
+      'p',
+      'tags',
+      labelsOf(profile).map((label) => h('span', 'tag quiet', inline(label))),
+    ),
+    bio && typed(bio),
+    prompts.map(({ code, answer }) =>
+      h('div', '', h('p', 'small muted', PROMPTS[code]), typed(answer)),
+    ),
+  );
+}
+
+/**
+ * Opens at its end, where the trouble usually is.
+ * @param {Report} report
+ * @param {string | null} name Of the reported member.
+ */
+export function conversation({ reportedId, evidence: { messages } }, name) {
+  const bubbles = messages.map(({ senderId, text, sentAt }) => {
+    const isReported = senderId === reportedId;
+    const sender = isReported ? [name && nameOf(name), ' (reported)'] : 'Reporter';
+    return h(
+      'li',
+      isReported ? 'reported' : '',
+      h('p', 'small muted', sender, ' · ', when(sentAt)),
+      typed(text),
+    );
+  });
+  const label = { role: 'group', ariaLabel: 'Their chat' };
+  return h('div', { className: 'chat', tabIndex: 0, ...label }, h('ol', '', bubbles));
+}

@@ -1,0 +1,53 @@
+import { h, title } from '../dom.js';
+import { pagedList } from '../list.js';
+import { nameOf, typed, when } from '../words.js';
+
+/** @import { Action } from '../../features/moderation/replies.js' */
+
+/** @type {Record<Action['action'], string>} */
+const DID = {
+  dismiss: 'Dismissed a report',
+  suspend: 'Suspended',
+  reinstate: 'Reinstated',
+  erase: 'Erased the account',
+  'remove-photo': 'Removed a photo',
+  invite: 'Made an invitation',
+  'withdraw-invite': 'Withdrew an invitation',
+};
+
+/**
+ * @param {string} memberId
+ * @param {string | null} name
+ */
+export const caseLink = (memberId, name) => h('a', { href: `#/members/${memberId}` }, nameOf(name));
+
+/**
+ * @param {Action} entry
+ * @param {string} [shownId] The member whose page this is on, who needs no naming.
+ */
+export const actionRow = ({ action, memberId, name, moderator, reason, createdAt }, shownId) =>
+  h(
+    'div',
+    'row',
+    h(
+      'div',
+      'grow',
+      h(
+        'strong',
+        '',
+        DID[action],
+        memberId && memberId !== shownId && [': ', caseLink(memberId, name)],
+      ),
+      reason && typed(reason),
+      h('span', 'small muted', moderator, ' · ', when(createdAt)),
+    ),
+  );
+
+export const logPage = async () => [
+  title('Log'),
+  h('p', 'muted', 'Every decision, with who made it and why.'),
+  await pagedList('/moderation/log', actionRow, {
+    title: 'No decisions yet',
+    body: 'Each one that a moderator makes is listed here.',
+  }),
+];

@@ -1,0 +1,64 @@
+import { REASON_CODES, REPORT_REASONS } from '../../../src/utils/rules/reports.js';
+import { ask } from '../api.js';
+import { button, h, refresh, tag, title } from '../dom.js';
+import { pagedList } from '../list.js';
+import { picture } from '../photos.js';
+import { nameOf, some, span } from '../words.js';
+
+/** @import { Counts, WaitingCase } from '../../features/moderation/replies.js' */
+
+/** @param {WaitingCase['reasons'][number]} reason */
+export const reasonTag = (reason) =>
+  tag(REPORT_REASONS[reason].label, reason === 'underage' ? 'danger' : '');
+
+export const hiddenTag = () => tag('Hidden from Discover', 'notice');
+
+/** @param {WaitingCase} waiting */
+const caseRow = ({ memberId, name, thumbUrl, openReports, reasons, isHidden, waitingSince }) =>
+  h(
+    'a',
+    { className: 'row', href: `#/members/${memberId}` },
+    h('span', 'face', thumbUrl && picture(thumbUrl, '')),
+    h(
+      'span',
+      'grow',
+      h('strong', '', nameOf(name)),
+      h(
+        'span',
+        'small muted',
+        `${some(openReports, 'open report')} · waiting ${span(waitingSince)}`,
+      ),
+    ),
+    h(
+      'span',
+      'tags',
+      REASON_CODES.filter((code) => reasons.includes(code)).map(reasonTag),
+      isHidden && hiddenTag(),
+    ),
+  );
+
+/** @param {Counts} counts */
+const countCards = ({ openReports, members, activeThisWeek }) =>
+  Object.entries({
+    'Open reports': openReports,
+    Members: members,
+    'Active this week': activeThisWeek,
+  }).map(([label, count]) =>
+    h('div', 'card', h('dt', 'small muted', label), h('dd', '', count.toLocaleString('en'))),
+  );
+
+export async function queuePage() {
+  const [counts, cases] = await Promise.all([
+    ask('GET', '/moderation/counts'),
+    pagedList('/moderation/cases', caseRow, {
+      title: 'Nothing is waiting',
+      body: 'You get an email when a report comes in.',
+    }),
+  ]);
+  return [
+    h('div', 'heading', title('Queue'), button('Refresh', refresh)),
+    h('dl', 'counts', countCards(counts)),
+    h('p', 'muted', 'Start at the top. Underage and hidden cases come first, then the oldest.'),
+    cases,
+  ];
+}
