@@ -12,7 +12,7 @@ function Gallery() {
   return <PhotosField form={{ ...form, uploads: { problems: {} } }} field="galleryIds" />;
 }
 
-const grid = () => screen.UNSAFE_getByType(Sortable.Grid).props;
+const grid = () => screen.UNSAFE_getByType(Sortable.Grid.type).props;
 const order = () =>
   grid()
     .data.map(({ key }) => key)

@@ -19,7 +19,10 @@ export function useEditForm(profile, onDone) {
   const [base, setBase] = useState(() => draftFrom(profile));
   const [saves, setSaves] = useState(0);
   const hasLeft = useRef(false);
-  useEffect(() => () => void (hasLeft.current = true), []);
+  useEffect(() => {
+    hasLeft.current = false;
+    return () => void (hasLeft.current = true);
+  }, []);
 
   const form = useProfileForm({
     initial: base,

@@ -84,6 +84,8 @@ export const STEPS = [
       <>
         <IncognitoSwitch
           isOn={form.values.incognito}
+          // Once Finish is on its way, a change would show a choice that was never sent.
+          disabled={form.isBusy}
           onChange={(isOn) => form.set('incognito', isOn)}
         />
         <PhotosField form={form} field="photoIds" />
