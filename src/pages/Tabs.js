@@ -65,8 +65,13 @@ export function Tabs({ onCount }) {
         <Tab.Screen name="Chats" component={LaterPage} />
         <Tab.Screen name="Profile" component={LaterPage} />
       </Tab.Navigator>
-      {later && <later.MatchSheet />}
-      {later && <later.PushQuestion />}
+      {later && (
+        <>
+          <later.MatchSheet />
+          <later.PushQuestion />
+          <later.PasskeyOffer />
+        </>
+      )}
     </>
   );
 }

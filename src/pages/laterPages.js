@@ -12,6 +12,7 @@ export { Notifications } from './Notifications/Notifications';
 export { PushQuestion } from './Notifications/PushQuestion';
 export { Onboarding } from './Onboarding/Onboarding';
 export { Passed } from './Passed/Passed';
+export { PasskeyOffer } from './Passkeys/PasskeyOffer';
 export { Passkeys } from './Passkeys/Passkeys';
 export { Preview } from './Preview/Preview';
 export { Profile } from './Profile/Profile';
