@@ -25,6 +25,7 @@ export function Conversation({ matchId, onBack, onLeave }) {
   const conversation = useConversation(matchId, match?.lastMessage);
   const { messages, unsent, hasEnded, failure, retry } = conversation;
   const input = useRef(/** @type {import('react-native').TextInput | null} */ (null));
+  const focusInput = () => input.current?.focus();
   const report = () => navigation.navigate('Report', { matchId });
 
   useFocusEffect(
@@ -50,7 +51,7 @@ export function Conversation({ matchId, onBack, onLeave }) {
       const name = match ? nameOf(match.profile) : 'Your match';
       return <MessageList matchId={matchId} conversation={conversation} name={name} />;
     }
-    if (match) return <Starter match={match} onQuoted={() => input.current?.focus()} />;
+    if (match) return <Starter match={match} onQuoted={focusInput} />;
     return failure ? <Pending failure={failure} retry={retry} /> : <Pending {...recovery} />;
   }
 
@@ -65,7 +66,7 @@ export function Conversation({ matchId, onBack, onLeave }) {
           onLeave={onLeave}
         />
       }
-      footer={!hasEnded && <Composer ref={input} matchId={matchId} />}
+      footer={!hasEnded && <Composer ref={input} matchId={matchId} onSent={focusInput} />}
     >
       <StalledBanner />
       {body()}

@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
 import { ExternalLink } from '../../components/ui/icons';
@@ -32,7 +32,8 @@ export function LinkSheet({ url, ...sheet }) {
         </ButtonRow>
       }
     >
-      <Text variant="quote">{url?.host}</Text>
+      {/* A phone's URL leaves look-alike letters as they are, so they are escaped. */}
+      <Text style={styles.host}>{encodeURI(url?.host ?? '')}</Text>
       <Text color="muted">
         This site will see your network address, which can show roughly where you are. Open it only
         if you trust it.
@@ -40,3 +41,5 @@ export function LinkSheet({ url, ...sheet }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ host: { fontWeight: '700' } });

@@ -1,5 +1,6 @@
 import { Platform, StyleSheet, Text } from 'react-native';
 import { TypedText } from '../../components/ui/TypedText';
+import { COLUMN_WIDTH } from '../../utils/theme/tokens';
 
 /** @param {{text: string, onPress: () => void}} props */
 function Link({ text, onPress }) {
@@ -18,7 +19,7 @@ function Link({ text, onPress }) {
 /** @param {{parts: import('../../utils/chat/links').Part[], color: 'text' | 'onPrimary', onLink: (url: URL) => void}} props */
 export function MessageText({ parts, color, onLink }) {
   return (
-    <TypedText selectable color={color}>
+    <TypedText selectable color={color} style={styles.text}>
       {parts.map(({ text, url }, index) =>
         url ? <Link key={index} text={text} onPress={() => onLink(url)} /> : text,
       )}
@@ -26,4 +27,7 @@ export function MessageText({ parts, color, onLink }) {
   );
 }
 
-const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });
+const styles = StyleSheet.create({
+  text: { maxWidth: COLUMN_WIDTH },
+  link: { textDecorationLine: 'underline' },
+});

@@ -61,5 +61,5 @@ function Row({ match, unsent, today, place, isCurrent, onOpen }) {
 export const ChatRow = memo(Row);
 
 const styles = StyleSheet.create({
-  end: { minHeight: 44, alignItems: 'flex-end', gap: space.xs + 2 },
+  end: { alignSelf: 'flex-start', paddingTop: space.sm, alignItems: 'flex-end', gap: space.xs + 2 },
 });

@@ -40,7 +40,7 @@ export function startCourier({ dispatch, getState, subscribe }, liveSocket, { us
       .emitWithAck(event, payload)
       .catch(() => null);
     // Silence means a dead link, long before the heartbeat would notice.
-    if (!ack && socket.id === connectionId) socket.io.engine.close();
+    if (!ack && socket.id === connectionId) socket.disconnect();
     if (ack?.error === 'rate_limited' || ack?.error === 'unavailable') {
       await new Promise((resume) => setTimeout(resume, PAUSE_MS));
       return null;
