@@ -30,7 +30,7 @@ function describeRoute(document) {
 /** @type {typeof jsonSchemaTransformObject} */
 function finishDocument(document) {
   const api = /** @type {any} */ (jsonSchemaTransformObject(document));
-  // The two routes that carry bytes, which no Zod schema describes.
+  // The routes that carry bytes, which no Zod schema describes.
   const upload = { type: 'object', required: ['photo'], properties: { photo: BINARY } };
   api.paths['/photos'].post.requestBody = {
     required: true,
@@ -39,6 +39,10 @@ function finishDocument(document) {
   api.paths['/photos/{id}/{rendition}'].get.responses[200] = {
     description: 'The photo.',
     content: { 'image/jpeg': { schema: BINARY } },
+  };
+  api.paths['/me/export'].get.responses[200] = {
+    description: '`data.json` and my photos.',
+    content: { 'application/zip': { schema: BINARY } },
   };
   api.paths['/auth/signout'].post.requestBody.required = false;
 

@@ -3,7 +3,7 @@
 import { sql } from 'kysely';
 import { GROUP_NAMES } from '../../../src/utils/rules/identities.js';
 import { IS_LISTED, THEM, visibleTo } from '../../people/visibility.js';
-import { criteria, hidden, isRoughlyWithin, isStillToCome, shown } from './criteria.js';
+import { hidden, isInArea, isRoughlyWithin, isStillToCome, isWanted, shown } from './criteria.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Place } from '../../services/cursors.js' */
@@ -11,7 +11,7 @@ import { criteria, hidden, isRoughlyWithin, isStillToCome, shown } from './crite
 /** @import { Area, Searcher } from './criteria.js' */
 
 /** How many members each cheap way may read. */
-export const BUDGETS = { nearby: 1500, recent: 2000, wider: 40_000, gathered: 100 };
+export const BUDGETS = { nearby: 400, recent: 1000, wider: 20_000, gathered: 100 };
 
 /** The activity and place indexes hold all of these, so reading either never touches the table. */
 const COLUMNS = sql.join(
@@ -19,6 +19,9 @@ const COLUMNS = sql.join(
     (column) => sql.ref(column),
   ),
 );
+
+/** Gathering by identity reads the table, which takes this many times as long as the place index. */
+const TABLE_READ_COST = 3;
 
 const ORDER = sql`last_active_at desc, join_number desc`;
 const PLACE = sql`user_id as id, last_active_at as at, join_number as tie`;
@@ -57,7 +60,7 @@ async function amongNearby(db, searcher, { area, after, limit, budgets }) {
   const most = sql.lit(budgets.nearby);
   const fits = sql`
     select ${PLACE} from (select ${COLUMNS} from profiles where is_few and ${isNear} offset 0) as near
-    where ${criteria(searcher, area, hidden)} and ${isStillToCome(searcher, after, hidden)} order by ${ORDER}`;
+    where ${isWanted(searcher, hidden)} and ${isInArea(searcher, area, hidden)} and ${isStillToCome(searcher, after, hidden)} order by ${ORDER}`;
   const rows = await rowsOf(
     db,
     sql`
@@ -83,12 +86,33 @@ async function amongRecent(db, searcher, { area, after, limit, budgets }) {
         select ${COLUMNS} from profiles where ${isStillToCome(searcher, after, hidden)}
         order by ${ORDER} limit ${hidden(count, 'int')}
       ) as recent
-      where ${criteria(searcher, area, hidden)} order by ${ORDER}`;
+      where ${isRoughlyWithin(searcher, area.withinKm, hidden)}
+        and ${isWanted(searcher, hidden)} and ${isInArea(searcher, area, hidden)}
+      order by ${ORDER}`;
     const rows = await rowsOf(db, firstVisible(searcher, fits, limit));
     if (rows.length === limit) return rows;
-    if ((rows.length / count) * budgets.wider < limit) break;
+    // With room to spare, as the share is only a sample.
+    if ((rows.length / count) * budgets.wider < 2.5 * limit) break;
   }
   return undefined;
+}
+
+/**
+ * Whether it is quicker to gather by place than by the other filters. The planner takes it that it
+ * always is, so this counts among the most recent members.
+ * @param {Database} db
+ * @param {Searcher} searcher
+ * @param {Page} page
+ */
+async function isPlaceQuicker(db, searcher, { area, budgets }) {
+  if (!area.withinKm) return false;
+  const { rows } = await sql`
+    select from (select ${COLUMNS} from profiles order by ${ORDER} limit ${hidden(budgets.recent, 'int')}) as recent
+    having count(*) filter (where ${isRoughlyWithin(searcher, area.withinKm, hidden)})
+      <= ${sql.lit(TABLE_READ_COST)} * count(*) filter (where ${isWanted(searcher, hidden)})`.execute(
+    db,
+  );
+  return rows.length > 0;
 }
 
 /**
@@ -98,13 +122,18 @@ async function amongRecent(db, searcher, { area, after, limit, budgets }) {
  * @param {Searcher} searcher
  * @param {Page} page
  */
-async function amongAll(db, searcher, { area, after, limit, budgets }) {
+async function amongAll(db, searcher, page) {
+  const { area, after, limit, budgets } = page;
+  const indexedKm = (await isPlaceQuicker(db, searcher, page)) ? area.withinKm : null;
   for (let count = budgets.gathered; ; count *= 10) {
     const fits = await rowsOf(
       db,
       sql`
       select ${PLACE} from (
-        select user_id, last_active_at, join_number from profiles where ${criteria(searcher, area, shown)} offset 0
+        select user_id, last_active_at, join_number from profiles
+        where ${isRoughlyWithin(searcher, indexedKm, shown)}
+          and ${isWanted(searcher, shown)} and ${isInArea(searcher, area, shown)}
+        offset 0
       ) as fits
       where ${isStillToCome(searcher, after, shown)} order by ${ORDER} limit ${sql.lit(count)}`,
     );

@@ -25,10 +25,11 @@ export const hidden = (value, type) => sql`(select ${value}::${sql.raw(type)})`;
 /**
  * A rough test of distance, which the place index can answer.
  * @param {Position} centre
- * @param {number} km
+ * @param {number | null} km
  * @param {Bind} bind
  */
 export function isRoughlyWithin(centre, km, bind) {
+  if (km === null) return sql`true`;
   const boxes = boundingBoxes(centre, km).map(
     ({ west, south, east, north }) =>
       sql`point(lng, lat) <@ ${bind(`(${west},${south}),(${east},${north})`, 'box')}`,
@@ -58,14 +59,20 @@ function isWithin({ lat, lng }, km, bind) {
  * @param {Area} area
  * @param {Bind} bind
  */
-export function criteria(searcher, { beyondKm, withinKm }, bind) {
-  const { filters, now } = searcher;
+export const isInArea = (searcher, { beyondKm, withinKm }, bind) => sql`(
+  ${withinKm ? isWithin(searcher, withinKm, bind) : sql`true`}
+  and not ${beyondKm ? isWithin(searcher, beyondKm, bind) : sql`false`}
+)`;
+
+/**
+ * Every filter but distance.
+ * @param {Searcher} searcher
+ * @param {Bind} bind
+ */
+export function isWanted({ intent, filters, now }, bind) {
   const { ageMin, ageMax } = filters;
   const tooOld = ageMax < LIMITS.ageFilter.max ? latestBirthDate(ageMax + 1, now) : '-infinity';
-
   const tests = [
-    // They are roughly near enough. It comes first as it rules out the most, for the least work.
-    withinKm && isRoughlyWithin(searcher, withinKm, bind),
     // They share an entry with each list that I filled in.
     ...GROUP_NAMES.map((name) => {
       const codes = admittedCodes(name, filters[name]);
@@ -74,12 +81,9 @@ export function criteria(searcher, { beyondKm, withinKm }, bind) {
     // Their age is in my range, whose top means "and over".
     sql`birth_date <= ${bind(latestBirthDate(ageMin, now), 'date')} and birth_date > ${bind(tooOld, 'date')}`,
     // Their intent fits mine, and my filter.
-    sql`intent = any(${bind(admittedIntents(searcher.intent, filters.intents), 'text[]')}::text[])`,
-    // They are in the area.
-    withinKm && isWithin(searcher, withinKm, bind),
-    beyondKm && sql`not ${isWithin(searcher, beyondKm, bind)}`,
+    sql`intent = any(${bind(admittedIntents(intent, filters.intents), 'text[]')}::text[])`,
   ];
-  return sql.join(tests.filter(Boolean), sql` and `);
+  return sql.join(tests, sql` and `);
 }
 
 /**
