@@ -4,15 +4,20 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { after, describe, test } from 'node:test';
 import { CLIENT_EVENTS } from '../features/chat/events.js';
+import { suspend } from '../testing/moderation.js';
 import { RELATIONSHIPS } from '../testing/relationships.js';
 import { SECRETS } from '../testing/scenes.js';
+import { addOthers, scenesOf } from '../testing/stage.js';
 import { startTestServer } from '../testing/testServer.js';
 
+const MODERATORS = 'moderator@example.com';
 const routes = [];
 const server = await startTestServer({
+  env: { MODERATORS },
   extend: (app) => app.addHook('onRoute', (route) => routes.push(route)),
 });
 after(server.close);
+const others = await addOthers(server, await server.signIn(MODERATORS));
 
 const FOLDER = new URL('../testing/surfaces/', import.meta.url);
 const files = await Promise.all(readdirSync(FOLDER).map((file) => import(new URL(file, FOLDER))));
@@ -49,29 +54,29 @@ test('an account without a profile sees nobody', async () => {
   assert.equal((await lurker.request('POST', '/likes', { userId: member.id })).status, 404);
 });
 
-const outsiders = await server.matchedPair();
+test('a suspended member gets 403 from all but signing in, deleting and exporting', async () => {
+  const member = await server.join();
+  await suspend(server, member, 'Spam');
+  const closed = routes.filter(
+    ({ method, url, config }) =>
+      method !== 'HEAD' &&
+      config.scope !== 'public' &&
+      !['DELETE /me', 'GET /me/export'].includes(`${method} ${url}`),
+  );
+  for (const { method, url } of closed) {
+    const { status, body } = await member.request(method, url.replace(/:\w+/g, randomUUID()));
+    assert.deepEqual([status, body.error, body.reason], [403, 'suspended', 'Spam'], url);
+  }
+  await assert.rejects(member.connect(), /suspended/);
+  await member.get('/me/export');
+  await member.deleteAccount();
+});
 
 for (const [name, relationship] of Object.entries(RELATIONSHIPS)) {
   describe(name, () => {
-    for (const [surface, check] of Object.entries(SURFACES)) {
-      test(surface, async () => {
-        const me = await server.join(relationship.isMe ? SECRETS : {});
-        const them = relationship.isMe ? me : await server.join(SECRETS);
-        const made = await relationship.make?.(me, them);
-        // With no match of our own, try somebody else's.
-        const matchId = typeof made === 'string' ? made : outsiders.matchId;
-        const socket = await me.connect();
-        await check({
-          ...relationship,
-          server,
-          me,
-          them,
-          socket,
-          target: { id: them.id, photoId: them.photo.id, matchId },
-        });
-        socket.close();
-      });
-    }
+    const nextScene = scenesOf(server, relationship, others);
+    for (const [surface, check] of Object.entries(SURFACES))
+      test(surface, async () => check(await nextScene()));
   });
 }
 

@@ -1,16 +1,22 @@
+import { rejoin, reinstate, removePhoto, report, suspend } from './moderation.js';
+
 const goIncognito = (member) => member.edit({ incognito: true });
 const askOnlyForWomen = (member) =>
   member.ok('PUT', '/filters', { genders: ['woman'], twoWay: true });
+const blockAddress = (member, { email }) =>
+  member.ok('POST', '/blocks', { email: email.replace('@', '+tag@') });
 const afterMatching = (then) => async (me, them) => {
   const matchId = await me.matchWith(them);
   await (await them.connect()).say(matchId, 'hello');
   await then(me, them, matchId);
   return matchId;
 };
+const ended = (how) => ({ hasEnded: true, make: afterMatching(how) });
 
 /**
  * `relation` is what I see of them, and is absent if they are hidden. `in` names my lists that hold
  * them. `hears` is what reaches my socket when they like me, write to me and unmatch.
+ * `hasEnded` if our chat is among my ended ones, and `isGone` if they can no longer connect.
  */
 export const RELATIONSHIPS = {
   myself: { relation: 'self', isMe: true },
@@ -62,9 +68,62 @@ export const RELATIONSHIPS = {
   'passed by me': { relation: 'none', in: ['/passes'], make: (me, them) => me.pass(them) },
   'blocked by me after liking me': { make: (me, them) => them.like(me).then(() => me.block(them)) },
   'blocked me after I liked them': { make: (me, them) => me.like(them).then(() => them.block(me)) },
-  'match blocked by me': { make: afterMatching((me, them) => me.block(them)) },
-  'match who blocked me': { make: afterMatching((me, them) => them.block(me)) },
-  'unmatched by me': { make: afterMatching((me, _them, id) => me.ok('DELETE', `/matches/${id}`)) },
-  'unmatched me': { make: afterMatching((_me, them, id) => them.ok('DELETE', `/matches/${id}`)) },
-  deleted: { isGone: true, make: afterMatching((_me, them) => them.deleteAccount()) },
+  'blocked and unblocked by me': {
+    relation: 'none',
+    in: ['/discover'],
+    hears: ['like:new'],
+    async make(me, them) {
+      await me.block(them);
+      await me.ok('DELETE', `/blocks/${(await me.ids('/blocks'))[0]}`);
+    },
+  },
+  'whose mailbox I blocked': {
+    make: (me, them) => them.like(me).then(() => blockAddress(me, them)),
+  },
+  'who blocked my mailbox': {
+    make: (me, them) => me.like(them).then(() => blockAddress(them, me)),
+  },
+  'whose deleted account I blocked': {
+    async make(me, them) {
+      const former = await rejoin(me.server, them);
+      await me.block(former);
+      await former.deleteAccount();
+    },
+  },
+  'auto-hidden': {
+    relation: 'likesMe',
+    in: ['/likes/received'],
+    async make(me, them) {
+      await them.like(me);
+      for (const reporter of await me.server.joinMany(3)) await report(reporter, them);
+    },
+  },
+  'left with only a gallery by a moderator': {
+    relation: 'none',
+    hears: ['like:new'],
+    async make(me, them) {
+      await removePhoto(me.server, them);
+      them.photo = (await them.upload()).body;
+      await them.edit({ galleryIds: [them.photo.id] });
+    },
+  },
+  'suspended after liking me': {
+    isGone: true,
+    make: (me, them) => them.like(me).then(() => suspend(me.server, them)),
+  },
+  'reinstated match': {
+    relation: 'matched',
+    in: ['/matches'],
+    hears: ['message:new', 'match:ended'],
+    make: afterMatching((me, them) =>
+      suspend(me.server, them).then(() => reinstate(me.server, them)),
+    ),
+  },
+  'match blocked by me': ended((me, them) => me.block(them)),
+  'match who blocked me': ended((me, them) => them.block(me)),
+  'match who reported me': ended((me, them) => report(them, me)),
+  'unmatched by me': ended((me, _them, id) => me.ok('DELETE', `/matches/${id}`)),
+  'unmatched me': ended((_me, them, id) => them.ok('DELETE', `/matches/${id}`)),
+  'suspended match': { isGone: true, ...ended((me, them) => suspend(me.server, them)) },
+  deleted: { isGone: true, ...ended((_me, them) => them.deleteAccount()) },
 };

@@ -1,5 +1,6 @@
 // Ways to check one route or event against one relationship. A check gets the scene, which holds
-// the relationship, `server`, `me`, `them`, my `socket`, and the `target` ids to aim at.
+// the relationship, `server`, `me`, `them`, my `socket`, the `target` ids to aim at, and
+// the ids of `others`' things.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
