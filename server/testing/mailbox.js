@@ -2,8 +2,11 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { freePort } from '../../scripts/lib/freePort.js';
 
-/** A real SMTP server on loopback that keeps what it receives, and can be stopped and started. */
-export async function startMailbox() {
+/**
+ * A real SMTP server on loopback that keeps what it receives, and can be stopped and started.
+ * `options` are smtp-server's. It answers each email once `beforeAnswer`, if set, has finished.
+ */
+export async function startMailbox(options) {
   const port = await freePort();
   let smtp;
   const mailbox = {
@@ -19,12 +22,17 @@ export async function startMailbox() {
             to: envelope.rcptTo.map(({ address }) => address),
             raw: await text(stream),
           });
+          await mailbox.beforeAnswer?.();
           done();
         },
+        ...options,
       });
+      // A client that refuses its certificate is an error to it.
+      smtp.on('error', () => {});
       return new Promise((resolve) => smtp.listen(port, '127.0.0.1', resolve));
     },
     stop: () => new Promise((resolve) => smtp.close(resolve)),
+    hangUp: () => smtp.connections.forEach((connection) => connection.close()),
     lastCode: () => mailbox.received.at(-1).raw.match(/Your code is (\d{6})/)[1],
   };
   await mailbox.start();

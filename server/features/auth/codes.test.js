@@ -117,26 +117,25 @@ test('text that is not one address is refused', async () => {
   }
 });
 
-test('with SMTP the code is emailed discreetly, and an outage costs no allowance', async (t) => {
-  const mailbox = await startMailbox();
-  const mailing = await startTestServer({ env: mailbox.env });
-  t.after(() => Promise.all([mailing.close(), mailbox.stop()]));
-  const [guest, email] = [mailing.guest(), newEmail()];
-
-  await mailbox.stop();
-  for (let attempt = 0; attempt < 6; attempt++) {
-    const { status, body } = await guest.request('POST', '/auth/email/start', { email });
-    assert.deepEqual([status, body.error], [503, 'unavailable']);
-    assert.match(body.message, /could not send the email/);
+test("a code may be typed in any script's digits, or pasted with invisible characters", async () => {
+  const inScript = (zero) => (code) => code.replace(/\d/g, (d) => String.fromCodePoint(zero + +d));
+  for (const retype of [inScript(0x966), inScript(0x660), (code) => `\u2066${code}\u200b`]) {
+    const email = newEmail();
+    assert.equal((await verify(email, retype(await server.askForCode(email)))).status, 200);
   }
-  await mailbox.start();
-  await guest.ok('POST', '/auth/email/start', { email });
+});
 
-  assert.deepEqual(
-    mailbox.received.map(({ to }) => to),
-    [[email]],
-  );
-  assert.doesNotMatch(mailbox.received[0].raw, /sexual|dating|\bmatch|friend/i);
-  await guest.ok('POST', '/auth/email/verify', { email, code: mailbox.lastCode() });
-  assert.doesNotMatch(mailing.output.join('\n'), new RegExp(`${email}|Sign-in code`));
+test('asking again repeats a code that still works, and replaces one that was used or has expired', async () => {
+  const email = newEmail();
+  const seed = async () => JSON.stringify(await server.query('select seed from sign_in_codes'));
+  await server.query('truncate sign_in_codes');
+  const code = await server.askForCode(email);
+  assert.equal(await server.askForCode(email), code);
+  const seeds = [await seed()];
+  await verify(email, code);
+  await server.askForCode(email);
+  seeds.push(await seed());
+  server.advanceClock(10 * MINUTE);
+  await server.askForCode(email);
+  assert.equal(new Set([...seeds, await seed()]).size, 3);
 });

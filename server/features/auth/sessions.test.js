@@ -86,3 +86,40 @@ test('a sign-in left unused for ninety days expires', async () => {
   server.advanceClock(2 * 24 * HOUR);
   assert.deepEqual([(await refresh(renewed)).status, (await refresh(idle)).status], [200, 401]);
 });
+
+test('a sign-in gets sixty refreshes an hour, which keep only a few rows', async () => {
+  const member = await server.signIn();
+  for (let made = 0; made < 60; made++) assert.equal((await refresh(member)).status, 200);
+  const { status, headers } = await refresh(member);
+  assert.deepEqual([status, headers.has('retry-after')], [429, true]);
+  const rows = await server.query(
+    `select from refresh_tokens join sessions on id = session_id where user_id = '${member.id}'`,
+  );
+  assert.equal(rows.length, 6);
+  server.advanceClock(HOUR);
+  assert.equal((await refresh(member)).status, 200);
+});
+
+test('a copy ends the sign-in even after its row has gone, and a made-up token does not', async () => {
+  const first = await server.signIn();
+  let latest = first;
+  for (let made = 0; made < 10; made++) latest = (await refresh(latest)).body;
+  const refreshToken = first.refreshToken.replace(/\.(?=[^.]*$)/, 'x.');
+  assert.deepEqual(
+    [(await refresh({ refreshToken })).status, await statusOfMe(latest)],
+    [401, 200],
+  );
+  assert.deepEqual([(await refresh(first)).status, await statusOfMe(latest)], [401, 401]);
+});
+
+test("signing out other devices ends their sign-ins and sockets, and not mine or anyone else's", async () => {
+  const [phone, other] = [await server.signIn(), await server.signIn()];
+  const laptop = await server.signIn(phone.email);
+  const [phoneSocket, laptopSocket] = [await phone.connect(), await laptop.connect()];
+  await phone.ok('DELETE', '/me/sessions');
+
+  await laptopSocket.closed();
+  assert.deepEqual([await statusOfMe(laptop), (await refresh(laptop)).status], [401, 401]);
+  assert.deepEqual([await statusOfMe(phone), await statusOfMe(other)], [200, 200]);
+  assert.deepEqual(await phoneSocket.settle(), { unreadTotal: 0 });
+});
