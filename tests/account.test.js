@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
+import { newEmail } from '../server/testing/client.js';
 import { MINUTE, startTestServer } from '../server/testing/testServer.js';
+import { unzip } from '../server/testing/zip.js';
 import { withLocators } from './support/browser.js';
 import { becomes, bubbles, picturesLoad, say, seen, signIn, tapSocket } from './support/steps.js';
 import { startSuite } from './support/suite.js';
@@ -117,7 +120,7 @@ test('an unexpected 401 is met with one renewal, shared by two tabs, which then 
   const second = withLocators(await first.context().newPage());
   await second.goto('/');
   const tabs = [first, second];
-  for (const page of tabs) await seen(page.heading('No one matches your filters yet'));
+  for (const page of tabs) await seen(page.heading('No one new here yet'));
 
   let renewals = 0;
   first.context().on('request', (request) => request.url().endsWith('/auth/refresh') && renewals++);
@@ -146,7 +149,7 @@ test('a refresh that fails for any reason but 401 signs nobody out', async () =>
   await seen(page.words('The server is having trouble.'));
   await page.unrouteAll();
   await page.press('Refresh');
-  await seen(page.heading('No one matches your filters yet'));
+  await seen(page.heading('No one new here yet'));
 });
 
 test('deleting the account needs DELETE, and clears the device and the server', async () => {
@@ -163,5 +166,51 @@ test('deleting the account needs DELETE, and clears the device and the server', 
   await seen(page.words('Your account has been deleted.'));
   await seen(bayPage.heading('This chat has ended'));
   assert.equal(await storage(page), '{}');
-  assert.equal((await server.dump()).includes(a.id), false);
+  assert.equal((await server.dump()).includes(a.email), false);
+});
+
+test('a reload keeps the code screen, which says where the code is, and Back forgets it', async () => {
+  const email = newEmail();
+  const page = await open();
+  async function askAndReload() {
+    await page.press('Send me a code');
+    await seen(page.field('Code'));
+    await page.reload();
+    await seen(page.words(`the code for ${email} is in the terminal`));
+  }
+  await page.field('Email').fill('nobody');
+  await page.press('Send me a code');
+  await seen(page.words('Enter an email address'));
+  await page.field('Email').fill(email);
+  await askAndReload();
+  await page.press('Back');
+  assert.equal(await page.field('Email').inputValue(), email);
+  await becomes(() => storage(page), '{}');
+
+  await askAndReload();
+  await page.field('Code').fill(`${server.codesFor(email).at(-1)}\u200b`);
+  await page.press('Continue');
+  await seen(page.heading('Step 1 of 5'));
+  assert.equal((await storage(page)).includes(email), false);
+});
+
+test('a member downloads their data, and signs out their other devices', async () => {
+  const member = await server.join();
+  const laptop = await open({
+    member: Object.assign(await server.signIn(member.email), { photo: member.photo }),
+  });
+  const page = await open({ member, path: '/app/settings/account' });
+  await seen(laptop.heading('Discover'));
+  await page.press('Sign out other devices');
+  await page.press('Sign them out');
+  await seen(laptop.field('Email'));
+
+  // The token has expired, so the first attempt is refused.
+  server.advanceClock(16 * MINUTE);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.press('Download my data'),
+  ]);
+  const files = await unzip(await readFile(await download.path()));
+  assert.deepEqual(Object.keys(files), ['data.json', `photos/${member.photo.id}.jpg`]);
 });

@@ -2,15 +2,16 @@ import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { filesUnder } from '../../../scripts/lib/run.js';
+import { eraseExpiredChats } from '../../people/endedChats.js';
 import { assertRefused } from '../../testing/client.js';
-import { startTestServer } from '../../testing/testServer.js';
+import { HOUR, startTestServer } from '../../testing/testServer.js';
 
 const server = await startTestServer();
 after(server.close);
 
 const photoFiles = () => filesUnder(join(server.dataDir, 'photos'));
 
-test('deletion leaves no row, file, token or socket of the member', async () => {
+test('deletion leaves no file, token or socket of the member, and no row but a sealed chat', async () => {
   const {
     a: leaver,
     b: friend,
@@ -47,7 +48,7 @@ test('deletion leaves no row, file, token or socket of the member', async () => 
   };
   assert.deepEqual(await remaining(), traces);
   await leaver.deleteAccount();
-  assert.deepEqual(await remaining(), []);
+  assert.deepEqual(await remaining(), [leaver.id, matchId, 'words-sent', 'words-received']);
 
   await socket.closed();
   await friendSocket.settle();
@@ -61,6 +62,10 @@ test('deletion leaves no row, file, token or socket of the member', async () => 
     await leaver.request('POST', '/auth/email/verify', { email: leaver.email, code: pendingCode }),
     'code',
   );
+
+  server.advanceClock(30 * 24 * HOUR + 1);
+  await eraseExpiredChats(server.services);
+  assert.deepEqual(await remaining(), []);
   assert.equal((await friend.request('GET', friend.photo.url)).status, 200);
 
   const afresh = await server.signIn(leaver.email);
@@ -90,4 +95,15 @@ test('uploads and likes that race a deletion leave nothing behind', async () => 
   );
   assert.deepEqual(photoFiles(), filesOfOthers);
   assert.equal((await server.dump()).includes(leaver.id), false);
+});
+
+test('a refused token says whether its account was deleted, even once it has expired', async () => {
+  const [leaver, signedOut] = [await server.signIn(), await server.signIn()];
+  await leaver.deleteAccount();
+  await signedOut.ok('POST', '/auth/signout');
+  for (const wait of [0, HOUR]) {
+    server.advanceClock(wait);
+    assert.equal((await leaver.request('GET', '/me')).body.reason, 'deleted');
+    assert.equal((await signedOut.request('GET', '/me')).body.reason, undefined);
+  }
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { suspend } from '../../testing/moderation.js';
 import { startTestServer } from '../../testing/testServer.js';
 import { exportOf, unzip } from '../../testing/zip.js';
 import { loadFeatures } from '../features.js';
@@ -66,10 +67,7 @@ test('a photo whose file has gone is left out, and a failing photo store breaks 
 
 test('a suspended member can still export and delete, and ten exports an hour is the limit', async () => {
   const member = await server.join();
-  await server.query(
-    `insert into suspensions (mailbox, reason, created_at)
-      select mailbox, 'Spam', now() from users where id = '${member.id}'`,
-  );
+  await suspend(server, member);
   for (let made = 0; made < 10; made++) assert.equal((await exportOf(member)).users.id, member.id);
   assert.equal((await member.request('GET', '/me/export')).status, 429);
   await member.deleteAccount();

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { after, test } from 'node:test';
 import { addPasskey, createAuthenticator } from '../../testing/authenticator.js';
 import { Client, assertRefused } from '../../testing/client.js';
+import { suspend } from '../../testing/moderation.js';
 import { MINUTE, startTestServer } from '../../testing/testServer.js';
 import { feature } from './feature.js';
 
@@ -107,10 +108,7 @@ test('a member may have twenty', async () => {
 test('a suspended member signs in as suspended, and a deleted one not at all', async () => {
   const member = await server.join();
   const key = await addPasskey(member);
-  await server.query(
-    `insert into suspensions (mailbox, reason, created_at)
-      select mailbox, 'Spam', now() from users where id = '${member.id}'`,
-  );
+  await suspend(server, member);
   const { body } = await signIn(key);
   assert.equal(body.user.status, 'suspended');
   assert.equal((await new Client(server, body).request('GET', '/passkeys')).status, 403);

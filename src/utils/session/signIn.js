@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { readStored, removeStored, writeStored } from '../device/storage';
-import { eraseMemberData } from '../state/storageKeys';
+import { CODE_REQUEST_KEY, eraseMemberData } from '../state/storageKeys';
 import { send } from './http';
 import { saveAccount, toAccount } from './tokens';
 
@@ -12,7 +12,6 @@ import { saveAccount, toAccount } from './tokens';
  * @property {string} secret Shows the server that we asked, so that nobody else can use up our tries.
  */
 
-const CODE_REQUEST_KEY = 'codeRequest';
 const CODE_LIFETIME_MS = 10 * 60_000;
 // The server waits for a slow mail server before it answers.
 const ASK_TIMEOUT_MS = 30_000;
