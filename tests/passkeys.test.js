@@ -82,7 +82,7 @@ test('a prompt that gives no passkey is no error, and one is offered once after 
   await signIn(page, server, email);
   await reachLastStep(page, 'Ash');
   await addPhoto(page);
-  await chooseCity(page, 'Berlin', 'Berlin, Germany');
+  await chooseCity(page, 'Reykjavik', 'Reykjavík, Capital Region, Iceland');
   await page.press('Finish');
   await page.press('Add a passkey');
   await seen(page.words('Passkey added.'));

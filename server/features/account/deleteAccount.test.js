@@ -11,6 +11,11 @@ after(server.close);
 
 const photoFiles = () => filesUnder(join(server.dataDir, 'photos'));
 
+function outlastSealedChats() {
+  server.advanceClock(30 * 24 * HOUR + 1);
+  return eraseExpiredChats(server.services);
+}
+
 test('deletion leaves no file, token or socket of the member, and no row but a sealed chat', async () => {
   const {
     a: leaver,
@@ -62,11 +67,10 @@ test('deletion leaves no file, token or socket of the member, and no row but a s
     await leaver.request('POST', '/auth/email/verify', { email: leaver.email, code: pendingCode }),
     'code',
   );
-
-  server.advanceClock(30 * 24 * HOUR + 1);
-  await eraseExpiredChats(server.services);
-  assert.deepEqual(await remaining(), []);
   assert.equal((await friend.request('GET', friend.photo.url)).status, 200);
+
+  await outlastSealedChats();
+  assert.deepEqual(await remaining(), []);
 
   const afresh = await server.signIn(leaver.email);
   assert.notEqual(afresh.id, leaver.id);
@@ -94,6 +98,7 @@ test('uploads and likes that race a deletion leave nothing behind', async () => 
     [],
   );
   assert.deepEqual(photoFiles(), filesOfOthers);
+  await outlastSealedChats();
   assert.equal((await server.dump()).includes(leaver.id), false);
 });
 

@@ -38,7 +38,7 @@ const change = (config, isMade) => async (dispatch) => {
 
 /** @returns {Thunk<Promise<void>>} */
 export const addPasskey = () => async (dispatch) => {
-  const options = await dispatch(request({ method: 'POST', url: '/passkeys/options' }));
+  const options = await dispatch(request({ method: 'POST', url: '/passkeys/options', data: {} }));
   const data = await runPrompt(createPasskey, options);
   const countBefore = options.excludeCredentials.length;
   await dispatch(

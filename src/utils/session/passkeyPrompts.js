@@ -25,6 +25,6 @@ export const runPrompt = (prompt, options) =>
 
 /** @returns {Thunk<Promise<void>>} */
 export const signInByPasskey = () => async (dispatch) => {
-  const options = await dispatch(send({ method: 'POST', url: '/auth/passkey/options' }));
+  const options = await dispatch(send({ method: 'POST', url: '/auth/passkey/options', data: {} }));
   await dispatch(signInWith('/auth/passkey/verify', await runPrompt(answerWithPasskey, options)));
 };
