@@ -1,11 +1,12 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView, Text } from 'react-native';
 import { Timeline } from '../../src/pages/Chat/Timeline';
 
 const rowsTo = (last) =>
   Array.from({ length: last }, (_, index) => ({ kind: 'message', key: `row ${index + 1}` }));
 
-test('the list starts from its newest row, and reports a new one that takes its place', async () => {
+test('the list starts from its newest row, and follows new ones unless it is scrolled away', async () => {
+  const { scrollTo } = ScrollView.prototype;
   let shown = [];
   const onNearOldest = jest.fn();
   const timeline = (rows) => (
@@ -24,9 +25,18 @@ test('the list starts from its newest row, and reports a new one that takes its 
 
   screen.rerender(timeline(rowsTo(101)));
   await waitFor(() => expect(shown[0]).toBe('row 101'));
+  expect(scrollTo).toHaveBeenLastCalledWith(expect.objectContaining({ y: 0 }));
 
-  const { onScroll, maintainVisibleContentPosition } = screen.UNSAFE_getByType(ScrollView).props;
-  expect(maintainVisibleContentPosition).toMatchObject({ autoscrollToTopThreshold: 48 });
-  await act(async () => onScroll({ nativeEvent: { contentOffset: { x: 0, y: 99_999 } } }));
-  await waitFor(() => expect(onNearOldest).toHaveBeenCalled());
+  // FlashList ignores scrolling for a moment after new rows, so it is repeated until it counts.
+  await waitFor(() => {
+    const { onScroll } = screen.UNSAFE_getByType(ScrollView).props;
+    onScroll({ nativeEvent: { contentOffset: { x: 0, y: 9_000 } } });
+    expect(onNearOldest).toHaveBeenCalled();
+  });
+  await waitFor(() => expect(shown).toContain('row 5'));
+
+  scrollTo.mockClear();
+  screen.rerender(timeline(rowsTo(102)));
+  await waitFor(() => expect(screen.getByText('row 5')).toBeTruthy());
+  expect(scrollTo).not.toHaveBeenCalled();
 });

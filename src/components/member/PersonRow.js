@@ -1,9 +1,12 @@
 import { View } from 'react-native';
 import { radius, space } from '../../utils/theme/tokens';
 import { themedStyles } from '../../utils/theme/useTheme';
+import { Badge } from '../ui/Badge';
 import { Line } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Photo, thumbOf } from './Photo';
+
+const PHOTO_SIZE = 60;
 
 /**
  * A member in a list.
@@ -12,7 +15,7 @@ import { Photo, thumbOf } from './Photo';
  * @param {string} props.title
  * @param {string} props.detail
  * @param {string} [props.label]
- * @param {string} [props.tag] A word or two beside the title.
+ * @param {number} [props.count] A badge on the photo.
  * @param {'muted' | 'text' | 'danger'} [props.tone] Of the detail.
  * @param {boolean} [props.isCurrent] It is the one shown beside the list.
  * @param {unknown} [props.place] As for Touchable.
@@ -24,7 +27,7 @@ export function PersonRow({
   title,
   detail,
   label = `${title}. ${detail}`,
-  tag,
+  count = 0,
   tone = 'muted',
   isCurrent,
   children,
@@ -35,18 +38,9 @@ export function PersonRow({
     <Touchable label={label} style={[styles.row, isCurrent && styles.current]} {...control}>
       <Photo {...thumbOf(profile)} style={styles.photo} />
       <View style={styles.words}>
-        <View style={styles.titleRow}>
-          <Line numberOfLines={1} style={styles.title}>
-            {title}
-          </Line>
-          {tag && (
-            <View style={styles.tag}>
-              <Line variant="caption" color="warm" maxScale={1.3} style={styles.title}>
-                {tag}
-              </Line>
-            </View>
-          )}
-        </View>
+        <Line numberOfLines={1} style={styles.title}>
+          {title}
+        </Line>
         <Line
           variant="label"
           color={tone}
@@ -57,6 +51,10 @@ export function PersonRow({
         </Line>
       </View>
       {children}
+      {/* Last, as it is in the label. */}
+      <View style={styles.corner}>
+        <Badge count={count} />
+      </View>
     </Touchable>
   );
 }
@@ -72,16 +70,14 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.card,
   },
   current: { backgroundColor: colors.aceFill },
-  photo: { width: 60, borderRadius: radius.pill },
+  photo: { width: PHOTO_SIZE, borderRadius: radius.pill },
   words: { flex: 1, gap: 2, overflow: 'hidden' },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  title: { flexShrink: 1, fontWeight: '600' },
-  tag: {
-    paddingLeft: space.sm,
-    paddingRight: space.xs + 1,
-    paddingVertical: 2,
-    borderRadius: radius.pill,
-    backgroundColor: colors.warmFill,
+  corner: {
+    position: 'absolute',
+    top: '50%',
+    left: PHOTO_SIZE - space.md,
+    marginTop: -PHOTO_SIZE / 2,
   },
+  title: { fontWeight: '600' },
   quiet: { fontWeight: '400' },
 }));

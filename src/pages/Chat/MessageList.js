@@ -12,6 +12,7 @@ import { useToday } from '../../utils/format/useToday';
 import { selectUserId } from '../../utils/state/account';
 import { useAppSelector } from '../../utils/state/hooks';
 import { space } from '../../utils/theme/tokens';
+import { useTheme } from '../../utils/theme/useTheme';
 import { Bubble } from './Bubble';
 import { LinkSheet } from './LinkSheet';
 import { Day, Gap } from './Markers';
@@ -42,6 +43,7 @@ export function MessageList({ matchId, conversation, name }) {
   const { messages, unsent, readableTo, hasOlder, onNearOldest } = conversation;
   const userId = useAppSelector(selectUserId);
   const today = useToday();
+  const { colors } = useTheme();
   const timeline = useRef(/** @type {{showNewest: () => void} | null} */ (null));
   const rows = useMemo(() => rowsOf(messages, unsent, userId), [messages, unsent, userId]);
   const { unseen, onShown } = useReading(matchId, messages, readableTo);
@@ -77,7 +79,9 @@ export function MessageList({ matchId, conversation, name }) {
       {unseen > 0 && (
         <View aria-live="polite" style={styles.cue}>
           <Button
+            kind="outlined"
             icon={ArrowDown}
+            style={{ backgroundColor: colors.surface }}
             title={unseen === 1 ? '1 new message' : `${unseen} new messages`}
             onPress={() => timeline.current?.showNewest()}
           />
@@ -91,5 +95,5 @@ export function MessageList({ matchId, conversation, name }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   earlier: { minHeight: 64, alignItems: 'center', justifyContent: 'center' },
-  cue: { position: 'absolute', bottom: space.md, alignSelf: 'center' },
+  cue: { position: 'absolute', bottom: space.md, maxWidth: '100%', alignSelf: 'center' },
 });

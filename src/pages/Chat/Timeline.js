@@ -13,8 +13,7 @@ import { useEffect, useImperativeHandle, useMemo, useRef } from 'react';
  * @property {import('react').Ref<{showNewest: () => void}>} ref
  */
 
-// The list is upside down, so its "top" is the newest row.
-const FOLLOW_NEWEST = { autoscrollToTopThreshold: 48 };
+const FOLLOW_WITHIN_PX = 48;
 // A share of the list's height, not of the row's, as a long message can be taller than the screen.
 const ON_SCREEN = { viewAreaCoveragePercentThreshold: 5 };
 
@@ -31,9 +30,16 @@ const kindOf = ({ kind }) => kind;
 export function Timeline({ rows, renderRow, header, onNearOldest, onShown, ref }) {
   const list = useRef(/** @type {import('@shopify/flash-list').FlashListRef<Row> | null} */ (null));
   const newestFirst = useMemo(() => [...rows].reverse(), [rows]);
-  useImperativeHandle(ref, () => ({
-    showNewest: () => list.current?.scrollToOffset({ offset: 0, animated: false }),
-  }));
+  const isFollowing = useRef(true);
+
+  // Unlike `scrollToOffset`, this tells FlashList where it is even if the list is too short to scroll.
+  const showNewest = () => list.current?.scrollToIndex({ index: 0, animated: false });
+  useImperativeHandle(ref, () => ({ showNewest }));
+
+  const newestKey = rows.at(-1)?.key;
+  useEffect(() => {
+    if (isFollowing.current) showNewest();
+  }, [newestKey]);
   // FlashList reports a change of indexes, and a new row can take the place of the last without one.
   useEffect(() => list.current?.recomputeViewableItems(), [rows]);
 
@@ -46,7 +52,9 @@ export function Timeline({ rows, renderRow, header, onNearOldest, onShown, ref }
       getItemType={kindOf}
       renderItem={({ item }) => renderRow(item)}
       ListFooterComponent={header}
-      maintainVisibleContentPosition={FOLLOW_NEWEST}
+      onScroll={({ nativeEvent }) =>
+        (isFollowing.current = nativeEvent.contentOffset.y < FOLLOW_WITHIN_PX)
+      }
       onEndReached={onNearOldest}
       onEndReachedThreshold={1}
       viewabilityConfig={ON_SCREEN}

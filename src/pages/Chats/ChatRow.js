@@ -1,12 +1,13 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { PersonRow } from '../../components/member/PersonRow';
-import { Badge, briefCount } from '../../components/ui/Badge';
 import { Line } from '../../components/ui/Text';
+import { briefCount } from '../../utils/format/count';
 import { nameOf } from '../../utils/format/profile';
 import { briefTime } from '../../utils/format/time';
 import { inline } from '../../utils/format/typed';
-import { space } from '../../utils/theme/tokens';
+import { radius, space } from '../../utils/theme/tokens';
+import { themedStyles } from '../../utils/theme/useTheme';
 
 /** @import { Unsent } from '../../utils/chat/outbox' */
 /** @import { Match } from '../../utils/rules/schemas/replies' */
@@ -29,6 +30,7 @@ function preview({ lastMessage, profile }, unsent) {
 
 /** @param {{match: Match, unsent?: Unsent, today: number, place: number, isCurrent: boolean, onOpen: (match: Match) => void}} props */
 function Row({ match, unsent, today, place, isCurrent, onOpen }) {
+  const styles = useStyles();
   const { profile, lastMessage, unreadCount, createdAt } = match;
   const hasFailed = unsent !== undefined && unsent.status !== 'sending';
   const turn = lastMessage?.senderId === profile.id && !unsent ? 'Your turn' : undefined;
@@ -40,7 +42,7 @@ function Row({ match, unsent, today, place, isCurrent, onOpen }) {
     <PersonRow
       profile={profile}
       title={nameOf(profile)}
-      tag={turn}
+      count={unreadCount}
       detail={detail}
       label={`${nameOf(profile)}. ${detail} ${notes.filter(Boolean).join(', ')}`}
       tone={hasFailed ? 'danger' : unreadCount > 0 ? 'text' : 'muted'}
@@ -52,7 +54,13 @@ function Row({ match, unsent, today, place, isCurrent, onOpen }) {
         <Line variant="caption" color="muted" maxScale={1.3}>
           {time}
         </Line>
-        <Badge count={unreadCount} />
+        {turn && (
+          <View style={styles.turn}>
+            <Line variant="caption" color="warm" maxScale={1.3} style={styles.strong}>
+              {turn}
+            </Line>
+          </View>
+        )}
       </View>
     </PersonRow>
   );
@@ -60,6 +68,13 @@ function Row({ match, unsent, today, place, isCurrent, onOpen }) {
 
 export const ChatRow = memo(Row);
 
-const styles = StyleSheet.create({
-  end: { alignSelf: 'flex-start', paddingTop: space.sm, alignItems: 'flex-end', gap: space.xs + 2 },
-});
+const useStyles = themedStyles((colors) => ({
+  end: { alignSelf: 'flex-start', alignItems: 'flex-end', gap: space.xs + 2, paddingTop: space.sm },
+  turn: {
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.warmFill,
+  },
+  strong: { fontWeight: '600' },
+}));

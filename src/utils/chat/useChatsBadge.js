@@ -1,14 +1,18 @@
 import { selectChats } from '../api/matches';
+import { briefCount } from '../format/count';
 import { useAppSelector } from '../state/hooks';
 import { selectUnopenedIds } from './newMatches';
 
-/** How much waits in Chats, and the same in words. */
+/** How many unread messages and new matches wait in Chats, and the same in words. */
 export function useChatsBadge() {
   const unread = useAppSelector((state) => selectChats(state).unreadTotal);
   const matches = useAppSelector((state) => selectUnopenedIds(state).length);
-  const words = [
-    unread > 0 && `${unread} unread`,
-    matches > 0 && `${matches} new ${matches === 1 ? 'match' : 'matches'}`,
-  ];
-  return { count: unread + matches, note: words.filter(Boolean).join(', ') || undefined };
+  const count = unread + matches;
+
+  function what() {
+    if (matches === 0) return 'unread';
+    if (unread > 0) return 'waiting';
+    return matches === 1 ? 'new match' : 'new matches';
+  }
+  return { count, note: count > 0 ? `${briefCount(count)} ${what()}` : undefined };
 }
