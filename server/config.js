@@ -135,7 +135,12 @@ const settings = z
     FCM_URL: urlOf('https://', 'http://').default('https://fcm.googleapis.com'),
     WEB_PUSH_HOSTS: commaSeparated.optional(),
     APPLE_APP_ID: z.string().optional(),
-    ANDROID_FINGERPRINTS: commaSeparated.default([]),
+    ANDROID_FINGERPRINTS: commaSeparated
+      .refine(
+        (list) => list.every((item) => /^([0-9a-f]{2}:?){32}$/i.test(item)),
+        'must list SHA-256 fingerprints',
+      )
+      .default([]),
   })
   .superRefine((given, context) => {
     for (const [name, other] of REQUIRED_WITH) {

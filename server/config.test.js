@@ -24,6 +24,20 @@ test('only a server that emails its codes may listen beyond loopback', () => {
   }
 });
 
+test('a bucket needs both of its keys', () => {
+  const S3_URL = 'https://s3.example.com/photos/';
+  assert.throws(() => readConfig({ S3_URL }), /S3_ACCESS_KEY is required[^]*S3_SECRET_KEY is req/);
+  assert.throws(() => readConfig({ S3_ACCESS_KEY: 'a' }), /S3_URL is required/);
+  const { bucket } = readConfig({ S3_URL, S3_ACCESS_KEY: 'a', S3_SECRET_KEY: 'b' });
+  assert.equal(bucket.url, 'https://s3.example.com/photos');
+});
+
+test('SECRET_KEY may be the key file, in hex or base64', () => {
+  const file = Buffer.alloc(32, 0xfb);
+  for (const encoding of ['hex', 'base64'])
+    assert.deepEqual(readConfig({ SECRET_KEY: file.toString(encoding) }).secretKey, file);
+});
+
 test('a bad setting is named, without its value', () => {
   const cases = [
     ['PORT', '70000'],
@@ -32,6 +46,10 @@ test('a bad setting is named, without its value', () => {
     ['SMTP_URL', 'mail.example.com:25'],
     ['MAIL_FROM', 'nobody'],
     ['MAIL_FROM', ''],
+    ['SECRET_KEY', 'secret'],
+    ['S3_URL', 'https://key:secret@s3.example.com/photos'],
+    ['S3_URL', 'bucket'],
+    ['ANDROID_FINGERPRINTS', 'AB:CD'],
     ['TRUST_PROXY', 'true'],
     ['TRUST_PROXY', '1'],
   ];

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
@@ -8,6 +8,16 @@ import { withMembers } from './client.js';
 const MAIN = fileURLToPath(new URL('../main.js', import.meta.url));
 const NO_SETTINGS = Object.fromEntries(Object.keys(SETTINGS).map((name) => [name, '']));
 
+const environment = (env) => ({ ...process.env, ...NO_SETTINGS, ...env });
+
+/** Runs one of the server's commands to its end. */
+export const runCommand = (env, ...args) =>
+  new Promise((resolve) =>
+    execFile(process.execPath, [MAIN, ...args], { env: environment(env) }, (error, out, errors) =>
+      resolve({ code: error ? error.code : 0, output: out + errors }),
+    ),
+  );
+
 /** The server as its own process, which can be killed and started again with the same settings. */
 export function serverProcess(env, command = [process.execPath, MAIN]) {
   const server = withMembers({ output: [] });
@@ -15,11 +25,9 @@ export function serverProcess(env, command = [process.execPath, MAIN]) {
   /** Resolves once it listens, or rejects with its exit code and output. */
   server.start = () =>
     new Promise((resolve, reject) => {
-      const child = spawn(command[0], command.slice(1), {
-        env: { ...process.env, ...NO_SETTINGS, ...env },
-      });
+      const child = spawn(command[0], command.slice(1), { env: environment(env) });
       const exited = once(child, 'close').then(([code]) => code);
-      server.pid = child.pid;
+      Object.assign(server, { pid: child.pid, exited });
       server.kill = (signal = 'SIGKILL') => {
         child.kill(signal);
         return exited;

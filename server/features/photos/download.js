@@ -36,20 +36,24 @@ export function downloadRoute(app, services) {
     summary: "Download a JPEG; use a Photo's `url` or `thumbUrl`",
     params: z.object({ id, rendition: z.enum(RENDITIONS) }),
   };
-  app.get('/photos/:id/:rendition', { config: { unmetered: true }, schema }, (request, reply) => {
-    const { member, params, raw } = request;
-    // A request closes once its reply has gone, or its connection has.
-    const closed = raw.closed || new Promise((resolve) => raw.once('close', resolve));
+  app.get(
+    '/photos/:id/:rendition',
+    { config: { unmetered: true }, schema },
+    async (request, reply) => {
+      const { member, params, raw } = request;
+      // A request closes once its reply has gone, or its connection has.
+      const closed = raw.closed || new Promise((resolve) => raw.once('close', resolve));
 
-    return inTurn(member.userId, async () => {
-      await services.limits.photoDownloads.spend(member.userId);
-      if (!(await findPhoto(services, member.userId, params.id))) throw notFound();
-      const { stream, size } = await services.photoFiles.open(params.id, params.rendition);
-      request.socket.setTimeout(STALLED_MS);
-      reply.type('image/jpeg').header('content-length', size).send(stream);
-      await closed;
-      stream.destroy();
+      await inTurn(member.userId, async () => {
+        await services.limits.photoDownloads.spend(member.userId);
+        if (!(await findPhoto(services, member.userId, params.id))) throw notFound();
+        const { stream, size } = await services.photoFiles.open(params.id, params.rendition);
+        request.socket.setTimeout(STALLED_MS);
+        reply.type('image/jpeg').header('content-length', size).send(stream);
+        await closed;
+        stream.destroy();
+      });
       return reply;
-    });
-  });
+    },
+  );
 }

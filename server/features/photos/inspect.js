@@ -5,7 +5,8 @@ import { LIMITS } from '../../../src/utils/rules/limits.js';
 import { invalid, tooLarge } from '../../errors.js';
 
 const ACCEPTED = ['jpg', 'png', 'apng'];
-// What decoding needs besides the picture itself.
+// Both as measured: the rows that libvips holds at once, and what it needs besides them.
+const STRIP_ROWS = 1100;
 const WORKING_BYTES = 64_000_000;
 
 /** @returns {never} */
@@ -34,14 +35,15 @@ async function checkFormat(bytes) {
 
 /**
  * Most pictures are decoded a strip at a time, but a progressive or interlaced one is held whole.
+ * On a small machine, a file within every other limit could so end the server.
  * @param {import('sharp').Metadata} picture
  */
 function fitsInMemory({ isProgressive, width, height, channels, format, depth }) {
-  if (!isProgressive) return true;
-  const sampleBytes = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
+  const rows = isProgressive ? height : Math.min(height, STRIP_ROWS);
+  const sampleBytes = depth === 'ushort' || (isProgressive && format === 'jpeg') ? 2 : 1;
+  const needed = width * rows * channels * sampleBytes;
   const allowed = Math.min(process.constrainedMemory() || Infinity, totalmem());
-  const needed = width * height * channels * sampleBytes;
-  return needed < WORKING_BYTES / 2 || process.memoryUsage.rss() + needed + WORKING_BYTES < allowed;
+  return needed < WORKING_BYTES || process.memoryUsage.rss() + needed + WORKING_BYTES < allowed;
 }
 
 /**

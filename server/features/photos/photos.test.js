@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
+import { thumbHashToAverageRGBA } from 'thumbhash';
 import { filesUnder } from '../../../scripts/lib/run.js';
 import { tidy } from '../../housekeeping.js';
 import { assertRefused } from '../../testing/client.js';
@@ -73,6 +74,44 @@ test('empty, damaged and misplaced files are refused, and nothing is kept', asyn
     'photo',
   );
   assert.deepEqual(await server.query('select id from photos order by id'), before);
+});
+
+test('a JPEG that lacks only its end marker is accepted, and one that lacks more is not', async () => {
+  const raw = { width: 120, height: 90, channels: 3 };
+  const pixels = Buffer.from(Array.from({ length: 120 * 90 * 3 }, (_, at) => (at * at) % 251));
+  for (const progressive of [false, true]) {
+    const jpeg = await sharp(pixels, { raw }).jpeg({ progressive }).toBuffer();
+    const whole = await roundTrip(jpeg);
+    for (const cut of [1, 2]) assert.deepEqual(await roundTrip(jpeg.subarray(0, -cut)), whole);
+    for (const cut of [4, 10, 300, jpeg.length >> 1])
+      assertRefused(await member.upload(jpeg.subarray(0, -cut)), 'photo', /damaged/);
+  }
+});
+
+test('a side may have 30,000 pixels, and no more', async () => {
+  const strip = (width, height) => plainPicture({ width, height }).png().toBuffer();
+  await roundTrip(await strip(30_000, 1));
+  for (const bytes of [await strip(30_001, 1), await strip(8, 30_001)])
+    assertRefused(await member.upload(bytes), 'photo', /30,000 pixels/, 413);
+});
+
+test('a picture that this machine has no memory to decode is refused', async (t) => {
+  const picture = plainPicture({ width: 4000, height: 3000 });
+  const [plain, progressive] = [
+    await picture.jpeg().toBuffer(),
+    await picture.jpeg({ progressive: true }).toBuffer(),
+  ];
+  await roundTrip(progressive);
+  t.mock.method(process, 'constrainedMemory', () => process.memoryUsage.rss());
+  assertRefused(await member.upload(progressive), 'photo', /this server/, 413);
+  await roundTrip(plain);
+});
+
+test('a photo has a placeholder in its own colours', async () => {
+  const { body } = await member.upload(await plainPicture({ background: 'red' }).png().toBuffer());
+  const { r, g, b } = thumbHashToAverageRGBA(Buffer.from(body.placeholder, 'base64'));
+  assert.deepEqual([r, g, b].map(Math.round), [1, 0, 0]);
+  assert.equal((await member.get('/me')).profile.photos[0].placeholder, member.photo.placeholder);
 });
 
 test('grey, 16-bit, CMYK and transparent pictures keep their look', async () => {
