@@ -104,7 +104,7 @@ button {
   cursor: pointer;
 }
 button:hover {
-  opacity: 0.85;
+  box-shadow: 0 0 0 3px var(--divider);
 }
 button:active,
 [aria-busy] button {

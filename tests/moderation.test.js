@@ -1,0 +1,235 @@
+import assert from 'node:assert/strict';
+import { afterEach, test } from 'node:test';
+import axe from 'axe-core';
+import { removePhoto, report, signInAgain, suspend } from '../server/testing/moderation.js';
+import { MINUTE } from '../server/testing/testServer.js';
+import { becomes, bubbles, cardNames, gone, picturesLoad, seen, signIn } from './support/steps.js';
+import { startSuite } from './support/suite.js';
+
+const MODERATORS = 'moderator@example.com';
+const { server, open } = await startSuite({ env: { MODERATORS, CONTACT: 'help@example.com' } });
+afterEach(() => server.query('truncate reports, suspensions, moderation_log, invites cascade'));
+
+const LAPTOP = { viewport: { width: 1280, height: 800 }, isMobile: false, hasTouch: false };
+const MARKUP = '<img src=x onerror="document.title=1"><b>bold</b>';
+
+async function enterConsole(page, email = MODERATORS) {
+  const earlier = server.codesFor(email).length;
+  await page.field('Email').fill(email);
+  await page.press('Send me a code');
+  await page.field('Code').waitFor();
+  await page.field('Code').fill(server.codesFor(email)[earlier]);
+  await page.press('Sign in');
+}
+
+async function openConsole(options = LAPTOP) {
+  const page = await open({ path: '/moderate', ...options });
+  await enterConsole(page);
+  await seen(page.heading('Queue'));
+  return page;
+}
+
+const follow = (page, name) => page.getByRole('link', { name }).first().click();
+
+/** Presses a button, and answers the question that it opens. */
+async function decide(page, button, reason, action = button) {
+  await page.button(button).first().click();
+  const dialog = page.getByRole('dialog');
+  if (reason) await dialog.getByRole('textbox').fill(reason);
+  await dialog.getByRole('button', { name: action, exact: true }).click();
+}
+
+async function sendReport(page, reason, note = '') {
+  await page.choice(reason).click();
+  await page.field('Note').fill(note);
+  await page.press('Send');
+  await seen(page.words('Your report was sent'));
+}
+
+test('three reports hide a member, a dismissal returns them, and a suspension can be undone', async () => {
+  const { a: rex, b: friend, matchId } = await server.matchedPair({ displayName: 'Rex' });
+  await (await rex.connect()).say(matchId, 'Hello friend');
+  const [viewer, ...reporters] = await server.joinMany(4);
+  const discover = await open({ member: viewer });
+  async function isInDiscover() {
+    await discover.press('Refresh');
+    return (await cardNames(discover)).includes('Rex');
+  }
+  await seen(discover.card('Rex'));
+
+  for (const member of reporters) {
+    const page = await open({ member, path: `/app/people/${rex.id}` });
+    await page.press('More options');
+    await page.press('Report');
+    await sendReport(page, 'Spam');
+    await seen(page.heading('Discover'));
+    await gone(page.card('Rex'));
+  }
+  await becomes(isInDiscover, false);
+
+  const desk = await openConsole();
+  await follow(desk, /Rex.*3 open reports.*Hidden from Discover/);
+  await decide(desk, 'Dismiss');
+  await seen(desk.words('2 open reports'));
+  await becomes(isInDiscover, true);
+
+  const theirs = await open({ member: rex, path: `/app/chats/${matchId}` });
+  const friends = await open({ member: friend, path: `/app/chats/${matchId}` });
+  for (const page of [theirs, friends]) await seen(page.words('Hello friend'));
+  await decide(desk, 'Suspend', 'Advertising');
+  await seen(theirs.heading('Your account is suspended'));
+  for (const words of ['Advertising', 'help@example.com']) await seen(theirs.words(words));
+  assert.deepEqual(await theirs.getByRole('button').allInnerTexts(), ['Sign out']);
+  await seen(friends.heading('This chat has ended'));
+
+  await decide(desk, 'Reinstate');
+  await becomes(async () => (await bubbles(friends)).join().includes('Hello friend'), true);
+  await theirs.reload();
+  await theirs.tab('Chats').click();
+  await seen(theirs.words('Hello friend'));
+});
+
+test('a harasser who unmatches and leaves is reported from Ended chats, and stays suspended', async () => {
+  const { a: me, b: harasser, matchId } = await server.matchedPair();
+  await (await me.connect()).say(matchId, 'Please stop');
+  await (await harasser.connect()).say(matchId, MARKUP);
+  await harasser.ok('DELETE', `/matches/${matchId}`);
+  await harasser.deleteAccount();
+
+  const page = await open({ member: me, path: '/app/settings/ended-chats' });
+  await seen(page.words('You: Please stop'));
+  await page.getByRole('button', { name: /^Report the chat/ }).click();
+  await page.field('Note').fill('My note');
+  await page.press('Back');
+  await page.press('Stay');
+  await page.press('Send');
+  await seen(page.words('Choose a reason'));
+  await page.route(
+    '**/reports',
+    (route) => route.fulfill({ status: 429, json: { error: 'rate_limited', message: 'Later.' } }),
+    { times: 1 },
+  );
+  await page.choice('Harassment').click();
+  await page.press('Send');
+  await seen(page.words('Later.'));
+  await page.press('Send');
+  await seen(page.words('Your report was sent'));
+  await seen(page.heading('Ended chats'));
+
+  const desk = await openConsole();
+  await follow(desk, /Harassment/);
+  for (const words of ['My note', 'Please stop', MARKUP]) await seen(desk.words(words));
+  await decide(desk, 'Suspend', 'Threats');
+  await seen(desk.words('Suspended since'));
+
+  const next = await open();
+  await signIn(next, server, (await signInAgain(server, harasser)).email);
+  await seen(next.words('Threats'));
+  await next.press('Sign out');
+  await seen(next.field('Email'));
+});
+
+test('a member blocks an address in advance, and unblocks it', async () => {
+  const [me, boss] = [await server.join(), await server.join({ displayName: 'Boss' })];
+  const page = await open({ member: me, path: '/app/settings/blocked' });
+  await page.press('Block an email address');
+  await page.field('Their email').fill('boss');
+  await page.press('Block');
+  await seen(page.words('Enter an email address'));
+  await page.field('Their email').fill(boss.email);
+  await page.press('Block');
+  await page.getByRole('button', { name: /^Unblock .*@example.com/ }).click();
+  assert.deepEqual(await boss.ids('/discover'), []);
+  await seen(page.words('restores no match'));
+  await page.press('Unblock');
+  await seen(page.heading('You have blocked nobody'));
+  assert.deepEqual(await boss.ids('/discover'), [me.id]);
+});
+
+test('a member whose last photo was removed is told why, and breaks no screen', async () => {
+  const { a: them, b: friend, matchId } = await server.matchedPair({ displayName: 'Rex' });
+  await removePhoto(server, them, 'Not your photo');
+  const theirs = await open({ member: them, path: '/app/profile' });
+  await seen(theirs.words('Not your photo'));
+  const friends = await open({ member: friend, path: `/app/chats/${matchId}` });
+  await friends.press('Rex: view profile');
+  await seen(friends.words(/Rex, \d+/));
+});
+
+test('the console turns away a member, outlasts its token, and says when a case was just closed', async () => {
+  const [them, reporter] = await server.joinMany(2);
+  await report(reporter, them);
+  const desk = await open({ path: '/moderate', ...LAPTOP });
+  await enterConsole(desk, reporter.email);
+  await seen(desk.words('not a moderator'));
+  await desk.press('Back');
+  await enterConsole(desk);
+  await follow(desk, /1 open report/);
+
+  await desk.button('Suspend').dblclick();
+  await suspend(server, them);
+  server.advanceClock(16 * MINUTE);
+  await desk.getByRole('textbox').fill('Spam');
+  await desk.getByRole('dialog').getByRole('button', { name: 'Suspend' }).click();
+  await seen(desk.words('already closed'));
+  await desk.press('Cancel');
+  await seen(desk.words('Suspended since'));
+  await desk.press('Sign out');
+  await seen(desk.heading('Sign in to moderate'));
+  assert.equal(await desk.evaluate(() => localStorage.length), 0);
+});
+
+const SETUPS = {
+  laptop: LAPTOP,
+  'small dark phone': { viewport: { width: 320, height: 640 }, colorScheme: 'dark' },
+};
+
+for (const [setup, options] of Object.entries(SETUPS)) {
+  test(`every page of the console passes axe and fits a ${setup}`, async () => {
+    const awkward = { displayName: 'W'.repeat(30), bio: MARKUP, pronouns: 'W'.repeat(30) };
+    const { a: them, b: reporter, matchId } = await server.matchedPair(awkward);
+    await (await them.connect()).say(matchId, 'W'.repeat(2000));
+    await report(reporter, them, { reason: 'underage', note: MARKUP });
+
+    const page = await open({ path: '/moderate', ...options });
+    async function inspect(landmark) {
+      await seen(landmark);
+      await page.evaluate(`window.axe || (() => { ${axe.source} })()`);
+      const { violations } = await page.evaluate(() => window.axe.run({ preload: false }));
+      assert.deepEqual(
+        violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+        [],
+      );
+      const width = await page.evaluate(() => document.documentElement.scrollWidth);
+      assert.equal(width, options.viewport.width);
+    }
+
+    await inspect(page.field('Email'));
+    await enterConsole(page);
+    await inspect(page.heading('Queue'));
+    await follow(page, /Underage/);
+    await inspect(page.heading('The profile today'));
+    await page.getByRole('button', { name: 'Photo 1', exact: true }).click();
+    await picturesLoad(page.getByRole('dialog'));
+    await inspect(page.button('Close'));
+    await page.press('Close');
+    await decide(page, 'Remove photo 1', '', 'Remove');
+    await inspect(page.words('Enter some text'));
+    await page.press('Cancel');
+    await decide(page, 'Remove photo 1', MARKUP, 'Remove');
+    await seen(page.words('No photos.'));
+    await decide(page, 'Suspend', 'Under 18');
+    await seen(page.words('Suspended since'));
+    await decide(page, 'Erase account', 'Under 18', 'Erase');
+    await inspect(page.words('The account is deleted'));
+    await follow(page, 'Suspended');
+    await inspect(page.words('A suspension lasts'));
+    await follow(page, 'Invitations');
+    await page.press('Make an invitation');
+    await inspect(page.words('/?invite='));
+    await decide(page, 'Withdraw');
+    await inspect(page.heading('No invitations are open'));
+    await follow(page, 'Log');
+    await inspect(page.words('Erased the account'));
+  });
+}
