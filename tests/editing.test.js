@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { removePhoto } from '../server/testing/moderation.js';
 import { smallJpeg } from '../server/testing/pictures.js';
 import {
   addPhoto,
@@ -204,6 +205,24 @@ test('a member with no answers is invited to add some, until they decline', asyn
   await page.press('Back');
   await seen(page.button('Preview'));
   assert.equal(await page.button('Say more').count(), 0);
+});
+
+test('a member whose last photo was removed is told why, and can add another', async () => {
+  const member = await server.join();
+  await removePhoto(server, member, 'It shows someone else.');
+  const page = await open({ member, path: '/app/profile' });
+  await seen(page.words('It shows someone else.'));
+  await page.press('Add a photo');
+  await page.field('Bio').fill('Saved with no photo');
+  await page.press('Save');
+  await seen(page.heading('Profile'));
+  await seen(page.words('You will not appear in Discover until you add another.'));
+
+  await page.press('Add a photo');
+  await addPhoto(page);
+  await page.press('Save');
+  await seen(page.getByRole('img', { name: 'Your photo 1' }));
+  await gone(page.words('It shows someone else.'));
 });
 
 test('leaving with unsaved changes asks first, by either Back', async () => {

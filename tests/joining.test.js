@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import sharp from 'sharp';
 import { BERLIN, newEmail } from '../server/testing/client.js';
 import { heicBytes, sidewaysJpegWithGps, smallJpeg } from '../server/testing/pictures.js';
+import { startTestServer } from '../server/testing/testServer.js';
 import { latestBirthDate } from '../src/utils/rules/age.js';
 import { PROMPTS } from '../src/utils/rules/prompts.js';
 import {
@@ -297,6 +298,32 @@ test('someone whose 18th birthday has begun before UTC’s is told when to retur
   await seen(page.words(/Happy birthday!.* come back at 11:00\sAM today/i));
   await enterBirthDate(page, '2012-03-11');
   await seen(page.words('You must be 18 or older.'));
+});
+
+test('an invitation comes from its link through sign-in, and a bad one is asked for again', async (t) => {
+  const MODERATORS = 'moderator@example.com';
+  const closed = await startTestServer({ env: { MODERATORS, JOIN: 'invite' } });
+  t.after(closed.close);
+  const moderator = await closed.signIn(MODERATORS);
+  const { code } = await moderator.ok('POST', '/moderation/invites', { uses: 1 });
+
+  const page = await open({ on: closed, path: '/?invite=used-up' });
+  await seen(page.field('Email'));
+  await page.reload();
+  await signIn(page, closed, newEmail());
+  await becomes(() => page.field('Invitation').inputValue(), 'used-up');
+  await reachLastStep(page, 'Robin');
+  await addPhoto(page);
+  await page.field('Or search for your city').fill('Munich');
+  await page.press('Finish');
+
+  await seen(page.words(/unknown or used up/));
+  await page.field('Invitation').fill('');
+  await seen(page.words('Enter your invitation to go on.'));
+  await page.field('Invitation').fill(code);
+  for (let step = 1; step < 5; step++) await page.press('Next');
+  await page.press('Finish');
+  await seen(page.heading('Discover'));
 });
 
 test('joining works by keyboard alone', async () => {

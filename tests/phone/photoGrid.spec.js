@@ -24,7 +24,11 @@ test('the drag code loads, and a drop or a move button reorders the photos', asy
   await waitFor(() => expect(order()).toBe('abc'));
 
   act(() => grid().onDragStart({ key: 'c' }));
-  act(() => grid().onDragEnd({ key: 'c', fromIndex: 2, toIndex: 0 }));
+  fireEvent.press(screen.getByRole('button', { name: 'Move gallery photo 1 later' }));
+  await act(async () => {
+    grid().onDragEnd({ key: 'c', fromIndex: 2, toIndex: 0 });
+    await new Promise((resolve) => setTimeout(resolve));
+  });
   expect(order()).toBe('cab');
 
   fireEvent.press(screen.getByRole('button', { name: 'Move gallery photo 2 later' }));

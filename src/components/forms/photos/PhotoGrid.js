@@ -10,7 +10,7 @@ import { Plus } from '../../ui/icons';
 /**
  * @typedef {object} GridProps
  * @property {DraftPhoto[]} items
- * @property {(item: DraftPhoto, index: number) => import('react').ReactNode} renderItem
+ * @property {(item: DraftPhoto, index: number, isDragging?: boolean) => import('react').ReactNode} renderItem
  * @property {(key: string, to: number) => void} onMove
  */
 

@@ -42,16 +42,19 @@ function Warning({ icon, text }) {
  * @param {object} props
  * @param {import('../../../utils/forms/profileDraft').DraftPhoto} props.photo
  * @param {string} props.name As in "gallery photo 2".
+ * @param {boolean} [props.isDragging]
  * @param {() => void} props.onRetry
  * @param {() => void} [props.onRemove]
  * @param {() => void} [props.onEarlier]
  * @param {() => void} [props.onLater]
  */
-export function PhotoTile({ photo, name, onRetry, onRemove, onEarlier, onLater }) {
+export function PhotoTile({ photo, name, isDragging, onRetry, onRemove, onEarlier, onLater }) {
   const styles = useStyles();
   const isOnline = useOnline();
   const { uploaded, previewUri, progress = 0, hasFailed, isGone } = photo;
   const percent = Math.round(progress * 100);
+  /** @param {() => void} [action] A drag that began on a button must not end by pressing it. */
+  const unlessDragging = (action) => action && (() => isDragging || action());
 
   return (
     <View style={styles.tile}>
@@ -101,17 +104,22 @@ export function PhotoTile({ photo, name, onRetry, onRemove, onEarlier, onLater }
             label={`Move ${name} earlier`}
             icon={ChevronLeft}
             corner="earlier"
-            onPress={onEarlier}
+            onPress={unlessDragging(onEarlier)}
           />
           <CornerButton
             label={`Move ${name} later`}
             icon={ChevronRight}
             corner="later"
-            onPress={onLater}
+            onPress={unlessDragging(onLater)}
           />
         </>
       )}
-      <CornerButton label={`Remove ${name}`} icon={X} corner="remove" onPress={onRemove} />
+      <CornerButton
+        label={`Remove ${name}`}
+        icon={X}
+        corner="remove"
+        onPress={unlessDragging(onRemove)}
+      />
     </View>
   );
 }

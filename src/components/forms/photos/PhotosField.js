@@ -66,10 +66,12 @@ export function PhotosField({ form, field, keepsOne }) {
   /**
    * @param {DraftPhoto} photo
    * @param {number} index
+   * @param {boolean} [isDragging]
    */
-  const renderTile = (photo, index) => (
+  const renderTile = (photo, index, isDragging) => (
     <PhotoTile
       photo={photo}
+      isDragging={isDragging}
       name={`${noun} ${index + 1}`}
       onRetry={() => uploads.retry(field, photo)}
       onRemove={
