@@ -5,10 +5,21 @@ import { pathToFileURL } from 'node:url';
 import { Socket } from 'socket.io-client';
 import { Client } from '../../../server/testing/client.js';
 import { smallJpeg } from '../../../server/testing/pictures.js';
+import { startPushService } from '../../../server/testing/pushService.js';
 import { tempFolder } from '../../../server/testing/storage.js';
 import { startTestServer } from '../../../server/testing/testServer.js';
 
-const server = await startTestServer({ env: JSON.parse(process.argv[2]) });
+const push = await startPushService();
+const server = await startTestServer({ env: { ...push.env, ...JSON.parse(process.argv[2]) } });
+
+const phones = new Map();
+server.newPushToken = () => {
+  const phone = push.newPhone();
+  phones.set(phone.token, phone);
+  return phone.token;
+};
+server.waitForPush = (token, text) => phones.get(token).waitFor(text);
+
 const photo = join(tempFolder(), 'photo.jpg');
 writeFileSync(photo, smallJpeg);
 
