@@ -57,11 +57,10 @@ test('the browser finds it installable, as "Cake"', async () => {
   );
 });
 
-test('the worker waits for the first photo, stores only the build, and opens any screen offline', async () => {
-  const [me, bay] = [await server.join(), await server.join({ displayName: 'Bay' })];
-  const page = await openInstalled(me);
-  const place = (path) => host.asked.findIndex((url) => url.startsWith(path));
-  assert.ok(place(bay.photo.url) >= 0 && place(bay.photo.url) < place('/service-worker.js'));
+test('the worker comes after the app's own scripts, stores only the build, and opens any screen offline', async () => {
+  await server.join({ displayName: 'Bay' });
+  const page = await openInstalled(await server.join());
+  assert.match(host.asked.join().split('service-worker')[0], /\/discover.*laterPages/);
 
   await page.reload();
   await page.card('Bay').waitFor();
@@ -102,10 +101,11 @@ test('a new version is picked up, but never while something is being typed', asy
   await page.reload();
   await page.locator('html#second').waitFor();
 
+  // A page that nobody has touched reloads by itself. Even reading it would count as a touch.
   host.release = 'third';
-  await eventually(async () => {
-    await page.reload();
-    assert.equal(await page.locator('html#third').count(), 1);
-  });
+  const untouched = await page.context().newPage();
+  await untouched.goto('/');
+  await untouched.waitForEvent('load');
+  assert.equal(await untouched.locator('html#third').count(), 1);
   await eventually(async () => assert.equal(await countVersions(), 2));
 });

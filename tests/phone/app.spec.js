@@ -1,7 +1,9 @@
+import { readFileSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Geolocation from '@react-native-community/geolocation';
 import NetInfo from '@react-native-community/netinfo';
 import { screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { Modal } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
@@ -32,8 +34,10 @@ async function join() {
   await see('Step 4 of 5');
   await press('Next');
 
+  const file = new File(Paths.cache, 'picked.jpg');
+  file.write(new Uint8Array(readFileSync(new URL(server.photoUri).pathname)));
   launchImageLibrary.mockResolvedValue({
-    assets: [{ uri: server.photoUri, type: 'image/jpeg', fileSize: 500 }],
+    assets: [{ uri: file.uri, type: 'image/jpeg', fileSize: 500 }],
   });
   await press('Add photo from library');
   Geolocation.getCurrentPosition.mockImplementationOnce((_found, failed) => failed({ code: 3 }));
@@ -48,14 +52,14 @@ async function join() {
 
 async function matchAndChat(bay) {
   await press('Filters');
-  await press('Graysexual', 'checkbox');
+  await press(/^Graysexual/, 'checkbox');
   await press('Apply');
   await waitFor(() =>
     expect(screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible)).toHaveLength(
       0,
     ),
   );
-  await press(/^Bay, \d+\. Under 5 km/);
+  await press(/^Bay, \d+\..* miles/);
   await see(/Feels sexual attraction rarely/);
   await press('Like: Bay');
 

@@ -1,3 +1,6 @@
+import assert from 'node:assert/strict';
+import { eventually } from '../../server/testing/eventually.js';
+
 /**
  * Gives a page a subscription at the stand-in push service, so that Chromium calls no real one.
  * Open the page with `serviceWorkers: 'allow'`, and call this before it loads.
@@ -27,7 +30,7 @@ export async function standInForPush(page, push) {
   return device;
 }
 
-/** Hands a push to the page's service worker, as the browser does once it has decrypted it. */
+/** Hands a push to the page's service worker, as the browser would, and waits until it is shown. */
 export async function deliverPush(page, payload) {
   const devtools = await page.context().newCDPSession(page);
   const { origin } = new URL(page.url());
@@ -39,7 +42,12 @@ export async function deliverPush(page, payload) {
   );
   await devtools.send('ServiceWorker.enable');
   const message = { origin, registrationId: await found, data: JSON.stringify(payload) };
-  await devtools.send('ServiceWorker.deliverPushMessage', message);
+  // Chromium forgets a notification that is listed just as it is being shown. A repeat replaces it.
+  await eventually(async () => {
+    await devtools.send('ServiceWorker.deliverPushMessage', message);
+    await page.waitForTimeout(200);
+    assert.ok((await shownNotifications(page)).includes(`${payload.title}: ${payload.body}`));
+  });
 }
 
 /** The notifications on screen, as "title: body". */

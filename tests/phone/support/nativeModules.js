@@ -1,5 +1,4 @@
 // Stand-ins for native code, from each library where it ships one. The presets bring Expo's.
-import { readFileSync } from 'node:fs';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -63,6 +62,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // A phone's FormData takes a file as {uri, type, name}.
 global.FormData = class extends require('form-data') {
   append(field, { uri, type, name }) {
-    super.append(field, readFileSync(new URL(uri).pathname), { filename: name, contentType: type });
+    const { File } = require('expo-file-system');
+    super.append(field, Buffer.from(new File(uri).bytesSync()), { filename: name, contentType: type });
   }
 };
