@@ -1,4 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { ChoiceChips } from '../../components/forms/ChoiceChips';
+import { TermChoices } from '../../components/forms/TermChoices';
 import { FieldGroup } from '../../components/ui/FieldGroup';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { SwitchRow } from '../../components/ui/SwitchRow';
@@ -8,7 +10,6 @@ import { toggled } from '../../utils/forms/toggled';
 import { RINGS_KM } from '../../utils/rules/distance';
 import { LIMITS } from '../../utils/rules/limits';
 import { space } from '../../utils/theme/tokens';
-import { FilterChips } from './FilterChips';
 import { FIRST_LISTS, OTHER_LISTS, listOf } from './filterChoices';
 
 /** @typedef {Omit<import('../../utils/rules/schemas/filters').Filters, 'ageMin' | 'ageMax'> & {ageMin: string, ageMax: string}} FilterDraft */
@@ -21,23 +22,30 @@ const AGE_FIELDS = /** @type {const} */ ([
 /** @param {{form: ReturnType<typeof import('../../utils/forms/useForm').useForm<FilterDraft, any>>}} props */
 export function FilterFields({ form }) {
   const { values, set } = form;
-  // Another client may have saved a distance that is not one of the usual ones.
-  const distances = [...new Set([...RINGS_KM, values.maxDistanceKm ?? RINGS_KM[0]])].sort(
-    (a, b) => a - b,
-  );
+  // Another client may have saved a distance that is not one of the usual ones. As keys, they sort themselves.
+  const distances = [...RINGS_KM, values.maxDistanceKm, null];
 
   /** @param {import('./filterChoices').ListName} name */
   function chipsFor(name) {
     const { title, terms } = listOf(name);
     return (
-      <FilterChips
+      <FieldGroup
         key={name}
         title={title}
-        options={Object.entries(terms).map(([value, term]) => ({ value, ...term }))}
-        chosen={values[name]}
+        hint={name === 'intents' ? 'Either also finds people who are open to both.' : undefined}
         error={form.errorOf(name)}
-        onPress={(code) => set(name, /** @type {any} */ (toggled(values[name], code)))}
-      />
+      >
+        {name === 'intents' ? (
+          <ChoiceChips
+            role="checkbox"
+            terms={terms}
+            chosen={values.intents}
+            onPress={(code) => set(name, toggled(values.intents, /** @type {any} */ (code)))}
+          />
+        ) : (
+          <TermChoices group={name} chosen={values[name]} onChange={(codes) => set(name, codes)} />
+        )}
+      </FieldGroup>
     );
   }
 
@@ -66,16 +74,19 @@ export function FilterFields({ form }) {
           onChange={(isOn) => set('twoWay', isOn)}
         />
       </RowGroup>
-      <FilterChips
-        isSingle
-        title="Distance"
-        options={[
-          ...distances.map((value) => ({ value, label: distanceLabel(value) })),
-          { value: null, label: 'Anywhere' },
-        ]}
-        chosen={[values.maxDistanceKm]}
-        onPress={(km) => set('maxDistanceKm', km)}
-      />
+      <FieldGroup title="Distance" role="radiogroup">
+        <ChoiceChips
+          role="radio"
+          terms={Object.fromEntries(
+            distances.map((km) => [
+              km,
+              { label: km ? distanceLabel(km) : 'Anywhere', meaning: '' },
+            ]),
+          )}
+          chosen={[String(values.maxDistanceKm)]}
+          onPress={(km) => set('maxDistanceKm', JSON.parse(km))}
+        />
+      </FieldGroup>
       <RowGroup>
         <SwitchRow
           title="Nearest first"

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { like, pass } from '../api/likes';
+import { pass } from '../api/likes';
 import { cacheProfile } from '../api/profile';
 import { useAppDispatch } from '../state/hooks';
 
@@ -22,8 +22,6 @@ export function useMemberActions() {
         dispatch(cacheProfile(profile));
         navigation.navigate('ProfileDetail', { userId: profile.id, ...(matchId && { matchId }) });
       },
-      /** @param {PublicProfile} profile */
-      onLike: (profile) => void dispatch(like(profile)),
       /** @param {PublicProfile} profile */
       onPass: (profile) => void dispatch(pass(profile)),
     }),

@@ -74,6 +74,3 @@ export function membersOf(pages, decisions, listed) {
   );
   return [...new Map(members.map((member) => [member.id, member])).values()];
 }
-
-/** @param {string} userId */
-export const memberGone = (userId) => verdictLearned(userId, 'gone');
