@@ -3,6 +3,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { randomLcg } from 'd3-random';
+import { createAuthenticator } from '../../server/testing/authenticator.js';
 import { PROFILE } from '../../server/testing/client.js';
 import { eventually } from '../../server/testing/eventually.js';
 import { assertAgrees } from './support/agreement.js';
@@ -15,8 +16,11 @@ const SEED = Number(process.env.SEED ?? 7);
 
 const SAYS_NOT_MADE = /did not get through/;
 
+const createPasskey = async (options) =>
+  createAuthenticator(server.services.publicUrl()).create(options);
+
 async function openDevice(member) {
-  const app = await withLists(await launch({ member }));
+  const app = await withLists(await launch({ member, native: { createPasskey } }));
   return Object.assign(app, await app.load(...WRITERS));
 }
 
@@ -78,8 +82,8 @@ for (const [at, [name, write]] of Object.entries(WRITES).entries()) {
       .sort(([a], [b]) => a - b);
     for (const [, [fault, strike]] of faults) {
       const [them, bystander] = await server.joinMany(2);
-      const subject = { me, them, ...(await write.prepare?.({ me, them })) };
-      subject.card = await me.get(`/profiles/${them.id}`);
+      const card = await me.get(`/profiles/${them.id}`);
+      const subject = { me, them, card, ...(await write.prepare?.({ me, them })) };
       const news = pick([
         () => bystander.like(me),
         () => bystander.block(me),

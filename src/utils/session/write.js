@@ -65,3 +65,12 @@ export const write =
       if (!scope.signal.aborted) dispatch(doubtSettled(subject));
     }
   };
+
+/**
+ * For a write that no read can show, and that the server takes as one however often it comes.
+ * With no reply, it is sent again.
+ * @param {import('axios').AxiosRequestConfig} config
+ * @returns {Thunk<Promise<unknown>>}
+ */
+export const insist = (config) => (dispatch) =>
+  dispatch(write(config, { reread: () => dispatch(request(config)).then(() => true) }));

@@ -20,6 +20,9 @@ const VIEWS = {
     (app) => app.select(app.selectChats).unreadTotal,
     async (me) => (await me.get('/matches')).unreadTotal,
   ],
+  blocks: [(app) => app.cached('blocks')?.pages[0].items, (me) => me.all('/blocks')],
+  endedChats: [(app) => app.cached('endedChats')?.pages[0].items, (me) => me.all('/ended-chats')],
+  passkeys: [(app) => app.cached('passkeys'), async (me) => (await me.get('/passkeys')).items],
   outbox: [(app) => app.select(app.selectOutbox), () => []],
   // It keeps the order that it was loaded in, and finds new people at its end.
   discover: [
@@ -35,7 +38,10 @@ const VIEWS = {
 /** Waits until the app shows all that the server holds. `except` is a member to leave out of Discover. */
 export async function assertAgrees(app, me, when, { except } = {}) {
   // As with their pages open.
-  app.watching ??= [app.watch('likes', 'passed'), app.watch('notificationSettings')];
+  app.watching ??= [
+    app.watch('likes', 'passed'),
+    ...['notificationSettings', 'blocks', 'endedChats', 'passkeys'].map((name) => app.watch(name)),
+  ];
   for (const [name, [shown, held]] of Object.entries(VIEWS)) {
     const kept = (value) => (name === 'discover' ? value.filter(({ id }) => id !== except) : value);
     await eventually(async () => {

@@ -6,11 +6,14 @@
 //   rival       what a second device does first, if not the same
 //   afterRival  checks that neither device's change was lost
 import assert from 'node:assert/strict';
+import { addPasskey } from '../../../server/testing/authenticator.js';
 import { eventually } from '../../../server/testing/eventually.js';
 
 /** The app's files that the table calls. */
 export const WRITERS = [
   'api/matches',
+  'api/passkeys',
+  'api/safety',
   'api/notifications',
   'api/profileWrites',
   'chat/outbox',
@@ -20,6 +23,7 @@ export const WRITERS = [
 const lists = async (path, { me, them }) => (await me.ids(path)).includes(them.id);
 const profileOf = async ({ me }) => (await me.get('/me')).profile;
 const isEnded = async ({ me, matchId }) => !(await me.ids('/matches')).includes(matchId);
+const passkeyIds = async ({ me }) => (await me.get('/passkeys')).items.map(({ id }) => id);
 const matched = async ({ me, them }) => ({ matchId: await me.matchWith(them) });
 
 const like = (app, { card }) => app.dispatch(app.like(card));
@@ -112,6 +116,39 @@ export const WRITES = {
     prepare: matched,
     run: (app, { card }) => app.dispatch(app.block(card)),
     isMade: isEnded,
+  },
+  Report: {
+    route: /^POST \/reports/,
+    prepare: matched,
+    run: (app, { them }) => app.dispatch(app.report({ userId: them.id, reason: 'spam' })),
+    isMade: isEnded,
+  },
+  'Block an address': {
+    route: /^POST \/blocks/,
+    run: (app, { them }) => app.dispatch(app.blockAddress(them.email)),
+    isMade: async ({ me, them }) =>
+      (await me.request('GET', `/profiles/${them.id}`)).status === 404,
+  },
+  Unblock: {
+    route: /^DELETE \/blocks/,
+    async prepare({ me, them }) {
+      await me.block(them);
+      return { blockId: (await me.ids('/blocks'))[0] };
+    },
+    run: (app, { blockId }) => app.dispatch(app.unblock(blockId)),
+    isMade: async ({ me, blockId }) => !(await me.ids('/blocks')).includes(blockId),
+  },
+  'Add a passkey': {
+    route: /^POST \/passkeys$/,
+    prepare: async (subject) => ({ before: (await passkeyIds(subject)).length }),
+    run: (app) => app.dispatch(app.addPasskey()),
+    isMade: async (subject) => (await passkeyIds(subject)).length > subject.before,
+  },
+  'Remove a passkey': {
+    route: /^DELETE \/passkeys/,
+    prepare: async ({ me }) => ({ passkeyId: (await addPasskey(me)).id }),
+    run: (app, { passkeyId }) => app.dispatch(app.removePasskey(passkeyId)),
+    isMade: async (subject) => !(await passkeyIds(subject)).includes(subject.passkeyId),
   },
   // These two are sent again until they are acknowledged.
   'A message': {
