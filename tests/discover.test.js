@@ -163,6 +163,10 @@ test('offline, what is loaded stays under a banner and writes are disabled', asy
   await joinInOrder(1);
   const page = await open({ member: await server.join() });
   await picturesLoad(page.card('Member 1'));
+  // The other pages come in a later script.
+  await page.tab('Chats').click();
+  await seen(page.heading('No matches yet'));
+  await page.tab('Discover').click();
   await page.context().setOffline(true);
   await seen(page.words('You are offline.'));
   assert.ok(await page.button('Like: Member 1').isDisabled());

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
 import { register } from 'node:module';
 import { after, afterEach } from 'node:test';
 import pLimit from 'p-limit';
@@ -7,6 +8,8 @@ import { openLink } from './link.js';
 
 register('./hooks.js', import.meta.url);
 globalThis.devices = [];
+// Every request in flight listens to its account's one signal.
+setMaxListeners(50);
 
 const accountOf = ({ id, photo, accessToken, refreshToken }) => ({
   userId: id,

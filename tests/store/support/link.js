@@ -31,6 +31,8 @@ export async function openLink(server) {
 
     if (!(await passes('request'))) return void outgoing.destroy();
     const headers = { ...incoming.headers, 'x-forwarded-for': address };
+    // Node's axios gives an empty body a type. A phone's and a browser's do not.
+    if (headers['content-length'] === '0') delete headers['content-type'];
     const onward = request({ host, port, method, path, headers }, async (reply) => {
       const body = Buffer.concat(await reply.toArray().catch(() => []));
       if (await passes('reply')) outgoing.writeHead(reply.statusCode, reply.headers).end(body);
