@@ -16,6 +16,7 @@ import './api/profile';
 import './chat/chatsList';
 import './chat/latestPages';
 import './chat/newMatches';
+import './session/push';
 
 slices.inject(api);
 
