@@ -57,7 +57,7 @@ test('the browser finds it installable, as "Cake"', async () => {
   );
 });
 
-test('the worker comes after the app's own scripts, stores only the build, and opens any screen offline', async () => {
+test('the worker comes after the later pages, stores only the build, and opens any screen offline', async () => {
   await server.join({ displayName: 'Bay' });
   const page = await openInstalled(await server.join());
   assert.match(host.asked.join().split('service-worker')[0], /\/discover.*laterPages/);
