@@ -2,9 +2,9 @@ import { nanoid } from '@reduxjs/toolkit';
 import { eraseSavedFiles } from '../device/savedFile';
 import { readStored, removeStored, storedKeys, writeStored } from '../device/storage';
 import { revokeDueChanged, selectAccount, selectIsRevokeDue, selectUserId } from '../state/account';
-import { noticeShown } from '../state/notices';
 import { REVOKE_PREFIX, eraseMemberData } from '../state/storageKeys';
-import { asFailure, isUnanswered, send } from './http';
+import { deletionShown, isDeleted } from './deleted';
+import { send } from './http';
 import { saveAccount } from './tokens';
 import { write } from './write';
 
@@ -54,21 +54,6 @@ export const signOut = () => async (dispatch, getState) => {
 };
 
 /**
- * Being signed out proves nothing, as another device may have done that. The server says which it was.
- * @param {string | undefined} accessToken
- * @returns {Thunk<Promise<boolean>>}
- */
-const isDeleted = (accessToken) => (dispatch) =>
-  dispatch(send({ url: '/me', headers: { Authorization: `Bearer ${accessToken}` } })).then(
-    () => false,
-    (error) => {
-      if (isUnanswered(error)) throw error;
-      const { status, reason } = asFailure(error);
-      return status === 401 && reason === 'deleted';
-    },
-  );
-
-/**
  * @param {string} confirm
  * @returns {Thunk<Promise<void>>}
  */
@@ -84,5 +69,5 @@ export const deleteAccount = (confirm) => async (dispatch, getState) => {
   // Somebody else may have signed in while we waited.
   if ((selectUserId(getState()) ?? userId) !== userId) return;
   await dispatch(clearDevice());
-  dispatch(noticeShown('Your account has been deleted.'));
+  dispatch(deletionShown());
 };
