@@ -1,62 +1,69 @@
+// Set SCREENSHOTS to a folder to keep a picture of every screen in every setting.
 import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import axe from 'axe-core';
+import { axeProblems, keyboardProblems, layoutProblems } from './support/inspect.js';
 import { startSuite } from './support/suite.js';
 import { tourEveryScreen } from './support/tour.js';
 
 const { server, open } = await startSuite();
+const atLocalhost = { url: server.url.replace('127.0.0.1', 'localhost') };
 
-async function axeProblems(page) {
-  await page.evaluate(`window.axe || (() => { ${axe.source} })()`);
-  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)} ${nodes[0].failureSummary}`);
-}
+const contrastProblems = (page) => axeProblems(page, ['color-contrast']);
 
-/** Text or controls that stick out sideways, text cut off without an ellipsis, and small targets. */
-const layoutProblems = (page) =>
-  page.evaluate(() => {
-    const problems = [];
-    for (const node of document.querySelectorAll(
-      '[dir=auto], input, textarea, button, [role=checkbox], [role=radio], [role=tab], [role=switch]',
-    )) {
-      if (!node.checkVisibility({ visibilityProperty: true })) continue;
-      const { left, right, width, height } = node.getBoundingClientRect();
-      const { textOverflow } = getComputedStyle(node);
-      const isText = node.matches('div[dir=auto]:not([role=tab]), h1, h2');
-      const name = (node.getAttribute('aria-label') ?? node.textContent).slice(0, 40);
-      if (left < -1 || right > innerWidth + 1) problems.push(`off screen: ${name}`);
-      if (isText && textOverflow !== 'ellipsis' && node.scrollWidth > node.clientWidth + 1)
-        problems.push(`cut off: ${name}`);
-      if (!isText && Math.min(width, height) < 44) problems.push(`small target: ${name}`);
-    }
-    return problems;
-  });
+const SMALL = { width: 320, height: 568 };
+const WIDE = { width: 1280, height: 800 };
 
-const SETUPS = {
-  light: {},
-  dark: { colorScheme: 'dark' },
-  '320 px wide': { viewport: { width: 320, height: 568 } },
-  '320 px wide at 200% text': { viewport: { width: 320, height: 568 }, textSize: '200%' },
+/** A tour stops on each screen and tries each setting there. It moves on in the last. */
+const TOURS = {
+  'a phone': {
+    settings: {
+      '320 px at 200% text': { viewport: SMALL, textSize: '200%', checks: [layoutProblems] },
+      '320 px': { viewport: SMALL, checks: [layoutProblems] },
+      dark: { colorScheme: 'dark', checks: [contrastProblems] },
+      light: { checks: [axeProblems, layoutProblems] },
+    },
+  },
+  'a wide window, by keyboard': {
+    device: { viewport: WIDE, isMobile: false, hasTouch: false },
+    usesKeys: true,
+    settings: {
+      '1280 px at 200% text': { textSize: '200%', checks: [layoutProblems] },
+      '1280 px': { checks: [axeProblems, layoutProblems, keyboardProblems] },
+    },
+  },
 };
 
-for (const [name, { textSize, ...phone }] of Object.entries(SETUPS)) {
-  test(`every screen passes axe and holds its layout: ${name}`, async () => {
-    const page = await open({ ...phone, reducedMotion: 'reduce' });
-    if (textSize)
-      await page.evaluate((size) => (document.documentElement.style.fontSize = size), textSize);
+async function apply(page, { viewport, colorScheme = 'light', textSize = '' }) {
+  await Promise.all([page.setViewportSize(viewport), page.emulateMedia({ colorScheme })]);
+  await page.evaluate(async (size) => {
+    document.documentElement.style.fontSize = size;
+    for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+  }, textSize);
+}
+
+for (const [name, { device, usesKeys, settings }] of Object.entries(TOURS)) {
+  test(`every screen passes axe and holds its layout on ${name}`, async () => {
+    const page = await open({ ...device, on: atLocalhost, reducedMotion: 'reduce' });
+    const viewport = page.viewportSize();
+    if (usesKeys)
+      page.press = (label) => page.button(label).and(page.locator(':enabled')).press('Enter');
 
     const problems = [];
     await tourEveryScreen(server, page, async (screen) => {
-      // Lets sheets settle and pressed controls return to full contrast.
-      await page.waitForTimeout(250);
-      const found = [...(await axeProblems(page)), ...(await layoutProblems(page))];
-      problems.push(...found.map((problem) => `${screen}: ${problem}`));
-      if (process.env.SCREENSHOTS)
-        await page.screenshot({ path: join(process.env.SCREENSHOTS, name, `${screen}.png`) });
-    });
+      for (const [setting, { checks, ...how }] of Object.entries(settings)) {
+        await apply(page, { viewport, ...how });
+        if (process.env.SCREENSHOTS)
+          await page.screenshot({ path: join(process.env.SCREENSHOTS, setting, `${screen}.png`) });
+        for (const check of checks) {
+          let found = await check(page);
+          // A list may still be measuring itself, or a pressed control returning to full contrast.
+          for (let again = 0; again < 3 && found.length > 0; again++)
+            found = await page.waitForTimeout(300).then(() => check(page));
+          problems.push(...found.map((problem) => `${screen}, ${setting}: ${problem}`));
+        }
+      }
+    }).catch((error) => problems.push(error.stack));
     assert.deepEqual(problems, []);
   });
 }

@@ -148,14 +148,14 @@ describe('a tap', () => {
   beforeEach(() => {
     pressed = [];
     jest.spyOn(performance, 'now').mockImplementation(() => now);
-    show(button('Block', 0));
+    show(button('Block'));
     tap(1000, 500);
   });
   afterEach(() => performance.now.mockRestore());
 
   test('on what has just appeared under the finger waits half a second from its appearing', () => {
     now += 200;
-    screen.rerender(button('Confirm', 0));
+    screen.rerender(button('Confirm'));
     tap(100, 510);
     tap(399, 500);
     expect(pressed).toEqual(['Block']);
@@ -163,7 +163,7 @@ describe('a tap', () => {
     expect(pressed).toEqual(['Block', 'Confirm']);
   });
 
-  test('on what has just moved is ignored, wherever the last one was', () => {
+  test('on what has just arrived in a list is ignored, wherever the last one was', () => {
     now += 5000;
     screen.rerender(button('Block', 1));
     tap(300, 200);
@@ -172,9 +172,9 @@ describe('a tap', () => {
 
   test('works at once on the same control, elsewhere, or from a screen reader', () => {
     tap(50, 500);
-    screen.rerender(button('Elsewhere', 0));
+    screen.rerender(button('Elsewhere'));
     tap(50, 300);
-    screen.rerender(button('Spoken', 0));
+    screen.rerender(button('Spoken'));
     tap(50);
     expect(pressed).toEqual(['Block', 'Block', 'Elsewhere', 'Spoken']);
   });

@@ -1,96 +1,214 @@
-import { newEmail } from '../../server/testing/client.js';
+import { BERLIN, newEmail } from '../../server/testing/client.js';
+import { removePhoto, suspend } from '../../server/testing/moderation.js';
+import { GROUP_NAMES, GROUPS } from '../../src/utils/rules/identities.js';
 import { addPhoto, chooseCity, gone, reachLastStep, say, seen } from './steps.js';
 
-const LONGEST_NAME = 'W'.repeat(30);
-const LONGEST_MESSAGE = `${'W'.repeat(200)} ${'many words '.repeat(200)}`.slice(0, 2000);
+const NAME = 'W'.repeat(30);
+const LONGEST_MESSAGE = `${'W'.repeat(200)} ${'many words '.repeat(160)} https://example.com/a`;
+const AWKWARD = {
+  displayName: NAME,
+  bio: 'W'.repeat(500),
+  pronouns: 'W'.repeat(30),
+  ...Object.fromEntries(
+    GROUP_NAMES.map((name) => [name, Object.keys(GROUPS[name].terms).slice(-2)]),
+  ),
+  aceIdentities: ['demisexual', 'requissexual', 'other'],
+  aceOther: 'W'.repeat(60),
+  prompts: [{ code: 'wish-people-knew', answer: 'W'.repeat(200) }],
+  location: BERLIN,
+};
 
-/** Visits every screen and sheet, with the longest text that each can hold. */
-export async function tourEveryScreen(server, page, inspect) {
-  const awkward = {
-    displayName: LONGEST_NAME,
-    bio: 'W'.repeat(500),
-    aceIdentities: ['requissexual', 'other'],
-    aceOther: 'W'.repeat(60),
-    romanticIdentities: ['recipromantic', 'other'],
-    sexAttitudes: ['ambivalent'],
-  };
-  const [friend, admirer, liked] = await server.joinMany(3, awkward);
-  await admirer.edit({ photoIds: [admirer.photo.id, (await admirer.upload()).body.id] });
-
-  async function visit(name, go, landmark) {
-    await go();
-    await seen(landmark);
-    await inspect(name);
-  }
-  const dismiss = () => page.press('Close').then(() => gone(page.getByRole('dialog')));
-
+async function join({ server, page, visit, inspect }) {
   const email = newEmail();
   await visit('Welcome', () => page.press('Send me a code'), page.words('Enter an email address'));
   await visit(
-    'Code',
-    () =>
-      page
-        .field('Email')
-        .fill(email)
-        .then(() => page.press('Send me a code')),
-    page.field('Code'),
+    'Rules',
+    () => page.press('Community rules'),
+    page.getByRole('heading', { level: 2 }).first(),
   );
+  await page.press('Back');
+  await page.field('Email').fill(email);
+  await visit('Code', () => page.press('Send me a code'), page.field('Code'));
   await page.field('Code').fill(server.codesFor(email)[0]);
   await page.press('Continue');
-  await reachLastStep(page, LONGEST_NAME, (step) => inspect(`Step ${step}`));
+  await reachLastStep(page, NAME, (step) => inspect(`Step ${step}`));
   await addPhoto(page);
-  await visit(
-    'Step 5',
-    () => page.field('Or search for your city').fill('Berlin'),
-    page.row('Berlin').first(),
-  );
+  const search = () => page.field('Or search for your city').fill('Berlin');
+  await visit('Step 5', search, page.row('Berlin').first());
   await chooseCity(page, 'Munich', 'Munich, Bavaria, Germany');
-  await visit('Discover', () => page.press('Finish'), page.getByRole('article').first());
+  await visit('Passkey offer', () => page.press('Finish'), page.button('Add a passkey'));
+  await page.press('Add a passkey');
+  await gone(page.getByRole('dialog'));
+  return server.signIn(email);
+}
+
+async function discover({ server, page, visit, dismiss }) {
+  await visit('Discover, empty', () => {}, page.heading('No one new here yet'));
+  await visit('Chats, empty', () => page.tab('Chats').click(), page.heading('No matches yet'));
+  await page.tab('Discover').click();
+
+  const other = await server.join(AWKWARD);
+  const galleryIds = [(await other.upload()).body.id];
+  await other.edit({ galleryIds });
+  await visit('Discover', () => page.press('Refresh'), page.card(NAME));
+  await page.press('Filters');
+  await page.choice('Demisexual').click();
   await visit(
     'Filters',
-    () => page.press('Filters').then(() => page.choice('Requissexual').click()),
+    () => page.getByRole('switch', { name: /^Nearest/ }).click(),
     page.button('Apply'),
   );
-  await dismiss();
-  await visit('Chats, empty', () => page.tab('Chats').click(), page.heading('No matches yet'));
+  await page.press('Apply');
+  await visit(
+    'Discover, filtered',
+    () => gone(page.getByRole('dialog')),
+    page.button('Remove Demisexual'),
+  );
 
-  const me = await server.signIn(email);
+  await page.row(NAME).click();
+  const define = () => page.press('Ace identity: Requissexual');
+  await visit('Profile Detail', define, page.words('emotional exhaustion'));
+  await visit('Photo', () => page.press('Open photo 2 of 2'), page.words('2 of 2'));
+  await dismiss();
+  await visit(
+    'Undo',
+    () => page.press(`Not for me: ${NAME}`),
+    page.button('Review people you passed'),
+  );
+  await visit(
+    'Passed',
+    () => page.press('Review people you passed'),
+    page.button(`Take back: ${NAME}`),
+  );
+  await page.press('Back');
+}
+
+async function chat({ server, page, visit, dismiss, leaveChat }, me) {
+  const [friend, admirer, liked, former] = await server.joinMany(4, AWKWARD);
   await admirer.like(me);
   await me.like(liked);
+  await visit('Likes', () => page.tab('Likes').click(), page.button(`Like back: ${NAME}`));
+  await visit('Likes sent', () => page.tab('Sent').click(), page.button(`Withdraw like: ${NAME}`));
+
   const matchId = await me.matchWith(friend);
+  await visit('Match', () => {}, page.button('Later'));
+  await dismiss();
   await (await friend.connect()).say(matchId, LONGEST_MESSAGE);
-  await visit('Chats', () => seen(page.tab('Chats, 1 unread')), page.button('Say hi'));
-  await visit(
-    'Chat',
-    () => page.press('Say hi').then(() => say(page, 'Hello')),
-    page.words('· Sent'),
-  );
+  const formerId = await me.matchWith(former);
+  await dismiss();
+  const rows = page.getByRole('button', { name: /unread$/ });
+  await visit('Chats', () => page.tab('Chats').click(), rows);
+
+  const newMatch = page.getByRole('button', { name: /(New match|Say hello)$/ });
+  await visit('Chat, empty', () => newMatch.click(), page.button('Start from this'));
+  const unmatch = () => former.ok('DELETE', `/matches/${formerId}`);
+  await visit('Chat, ended', unmatch, page.button('Report this chat'));
+  await visit('Report', () => page.press('Report this chat'), page.field('Note'));
+  await page.press('Back');
+  await page.press('Back to Chats');
+
+  await rows.click();
+  await visit('Chat', () => say(page, 'Hello'), page.words('· Sent'));
+  await visit('Link', () => page.getByRole('link').click(), page.button('Open'));
+  await dismiss();
   await visit('Chat menu', () => page.press('More options'), page.button('Unmatch'));
   await visit('Confirmation', () => page.press('Block'), page.button('Cancel'));
   await dismiss();
   await page.context().setOffline(true);
   await visit('Chat, offline', () => say(page, 'Later'), page.words('Sending…'));
   await page.context().setOffline(false);
-  await page.press('Back');
+  await leaveChat();
+  await me.block(liked);
+}
 
-  await visit('Likes', () => page.tab('Likes').click(), page.button(`Like back: ${LONGEST_NAME}`));
-  await visit('Profile Detail', () => page.row(LONGEST_NAME).click(), page.button('Next photo'));
-  await page.press('Back');
-  await visit('Likes sent', () => page.tab('Sent').click(), page.row(LONGEST_NAME));
+async function profile({ page, visit, dismiss }) {
   await visit('Profile', () => page.tab('Profile').click(), page.button('Edit'));
   await visit('Incognito warning', () => page.getByRole('switch').click(), page.button('Turn on'));
   await page.press('Turn on');
-  for (const [button, title] of [
-    ['Preview', 'Ace identity'],
-    ['Edit', 'Photos'],
-    ['Settings', 'Delete account'],
+  await visit('Preview', () => page.press('Preview'), page.button('Open photo 1 of 1'));
+  await page.press('Back');
+  await visit('Edit', () => page.press('Edit'), page.button('Save'));
+  await page.press('Back');
+  await page.tab('Likes').click();
+  await page.tab('Received').click();
+  await visit(
+    'Like, incognito',
+    () => page.press(`Like back: ${NAME}`),
+    page.button('Stay hidden'),
+  );
+  await dismiss();
+  await page.tab('Profile').click();
+}
+
+async function settings({ page, visit, dismiss }) {
+  const named = (pattern) => page.getByRole('button', { name: pattern });
+  await visit('Settings', () => page.press('Settings'), page.heading('Safety'));
+  for (const [title, landmark] of [
+    ['Notifications', page.heading('What about')],
+    ['Passkeys', named(/^Remove passkey/)],
+    ['Account', page.heading('Delete account')],
+    ['Ended chats', named(/^Report/)],
+    ['Safety advice', page.getByRole('heading', { level: 2 }).first()],
+    ['Privacy notice', page.getByRole('heading', { level: 2 }).first()],
   ]) {
-    await visit(button, () => page.press(button), page.heading(title));
+    await named(new RegExp(`^${title}`)).click();
+    await visit(title, () => seen(page.heading(title).first()), landmark);
     await page.press('Back');
   }
+  await visit('Blocked', () => page.press('Blocked'), named(/^Unblock/));
   await visit(
-    'Discover, incognito',
-    () => page.tab('Discover').click(),
-    page.words('Incognito: only'),
+    'Block an address',
+    () => page.press('Block an email address'),
+    page.field('Their email'),
   );
+  await dismiss();
+  await page.press('Back');
+  await page.press('Back');
+}
+
+async function moderated({ server, page, visit }, me) {
+  const {
+    profile: { photos },
+  } = await me.get('/me');
+  await removePhoto(server, { photo: photos[0] }, 'W'.repeat(100));
+  await visit('Profile, no photo', () => page.reload(), page.button('Add a photo'));
+  await visit(
+    'Suspended',
+    () => suspend(server, me, 'W'.repeat(100)),
+    page.heading('Your account is suspended'),
+  );
+}
+
+/**
+ * Visits every screen and sheet, with the longest text that each can hold, and calls `inspect` on
+ * each. The page must be at localhost, where passkeys work.
+ */
+export async function tourEveryScreen(server, page, inspect) {
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('WebAuthn.enable');
+  await devtools.send('WebAuthn.addVirtualAuthenticator', {
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
+  });
+
+  const tour = {
+    server,
+    page,
+    inspect,
+    async visit(name, go, landmark) {
+      await go();
+      await seen(landmark);
+      await inspect(name);
+    },
+    dismiss: () => page.press('Close').then(() => gone(page.getByRole('dialog'))),
+    // On a wide window the tabs stay beside it.
+    leaveChat: async () => (await page.tab('Chats').isVisible()) || page.press('Back'),
+  };
+  const me = await join(tour);
+  for (const part of [discover, chat, profile, settings, moderated]) await part(tour, me);
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardStickyView } from '../../utils/device/keyboard';
@@ -8,6 +8,7 @@ import { useOnline } from './contexts';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
+import { SETTLE_MS } from './useTapGuard';
 
 /** @import { Notice } from '../../utils/state/notices' */
 
@@ -17,26 +18,30 @@ const LIFT = 80;
 
 /** @typedef {{title: string, onPress: () => void} | undefined} Action */
 
-/** @param {{notice: Notice, action: Action, place: number, onDismiss: () => void}} props */
+/** @param {{notice: Notice, action: Action, place?: number, onDismiss: () => void}} props */
 function NoticeBar({ notice, action, place, onDismiss }) {
   const styles = useStyles();
   const isOnline = useOnline();
+  const [isOver, setIsOver] = useState(false);
   const expire = useEffectEvent(onDismiss);
   useAnnouncement(notice.text);
 
   useEffect(() => {
-    const timer = setTimeout(() => expire(), SHOWN_MS[notice.kind]);
-    return () => clearTimeout(timer);
+    const timers = [
+      setTimeout(() => setIsOver(true), SHOWN_MS[notice.kind]),
+      setTimeout(() => expire(), SHOWN_MS[notice.kind] + SETTLE_MS),
+    ];
+    return () => timers.forEach(clearTimeout);
   }, [notice]);
 
   return (
-    <View style={styles.notice}>
+    <View aria-hidden={isOver} style={[styles.notice, isOver && styles.over]}>
       <View style={styles.words}>
         <Text variant="label" color="bg" maxScale={1.5} numberOfLines={4}>
           {notice.text}
         </Text>
       </View>
-      {action && (
+      {action && !isOver && (
         <Touchable
           label={action.title}
           place={place}
@@ -73,7 +78,8 @@ export function NoticeStack({ notices, actionFor, onDismiss }) {
         <NoticeBar
           key={notice.id}
           notice={notice}
-          place={notices.length - index}
+          // The newest appears clear of the finger, but pushes the others up.
+          place={notices.length - 1 - index || undefined}
           action={actionFor(notice)}
           onDismiss={() => onDismiss(notice.id)}
         />
@@ -101,6 +107,8 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.input,
     backgroundColor: colors.text,
   },
+  // Unseen, it takes them a moment longer, for an Undo that came just too late.
+  over: { opacity: 0 },
   words: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
   action: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: space.lg },
   actionTitle: { fontWeight: '700' },

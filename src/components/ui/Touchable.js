@@ -8,7 +8,7 @@ import { useTapGuard } from './useTapGuard';
  * @property {'button' | 'checkbox' | 'radio' | 'switch' | 'tab'} [role]
  * @property {boolean} [isOn] Checked or selected, for the roles that can be.
  * @property {boolean} [isExpanded] For a button that shows and hides something.
- * @property {unknown} [place] Its place in a list that can shift. Just after that changes, it ignores taps.
+ * @property {unknown} [place] Its place in a list that can shift. It ignores taps just after arriving there.
  * @property {boolean} [disabled]
  * @property {import('react-native').StyleProp<import('react-native').ViewStyle>} [style]
  * @property {import('react').ReactNode} children

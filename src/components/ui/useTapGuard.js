@@ -3,7 +3,7 @@
 import { useLayoutEffect, useRef } from 'react';
 import { tapOf } from '../../utils/device/tapOf';
 
-const SETTLE_MS = 500;
+export const SETTLE_MS = 500;
 const FINGER_RADIUS = 32;
 
 /** The last tap that was acted on, and what it acted on. */
@@ -17,28 +17,26 @@ export function noteUncovered() {
 /**
  * Returns a function that says whether a press should be acted on.
  * @param {unknown} meaning When this changes, the control is a new one.
- * @param {unknown} [place] When this changes, the control has moved, wherever the last tap was.
+ * @param {unknown} [place] For a control that can come or move by itself, as in a list. It then
+ *   waits after appearing, and after this changes, wherever the last tap was.
  */
 export function useTapGuard(meaning, place) {
-  const target = useRef({ appearedAt: 0, movedAt: -Infinity, place });
-
+  const target = useRef({ since: 0 });
   useLayoutEffect(() => {
-    target.current = { ...target.current, appearedAt: performance.now() };
-  }, [meaning]);
-  useLayoutEffect(() => {
-    if (place !== target.current.place)
-      target.current = { ...target.current, movedAt: performance.now(), place };
-  }, [place]);
+    target.current = { since: performance.now() };
+  }, [meaning, place]);
 
   /** @param {import('react-native').GestureResponderEvent} [event] */
   return function isMeant(event) {
     const tap = tapOf(event);
     if (!tap) return true;
-    const { appearedAt, movedAt } = target.current;
+    /** @param {number} time */
+    const isJustAfter = (time) => tap.at - time < SETTLE_MS;
+    const isFresh = isJustAfter(target.current.since);
     const isUnderFinger = Math.hypot(tap.x - last.x, tap.y - last.y) < FINGER_RADIUS;
-    const isNewThere = isUnderFinger && last.target !== target.current;
-    const changedAt = isNewThere ? Math.max(last.at, appearedAt, movedAt) : movedAt;
-    if (tap.at - changedAt < SETTLE_MS) return false;
+    const hasReplacedAnother = isUnderFinger && last.target !== target.current;
+    if (hasReplacedAnother && (isFresh || isJustAfter(last.at))) return false;
+    if (place !== undefined && isFresh) return false;
     last = { ...tap, target: target.current };
     return true;
   };
