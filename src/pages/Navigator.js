@@ -8,6 +8,7 @@ import { useAppSelector } from '../utils/state/hooks';
 import { useTheme } from '../utils/theme/useTheme';
 import { LaterPage, LaterPages } from './later';
 import { Notices } from './Notices';
+import { PageBesideRail } from './PageBesideRail';
 import { Tabs } from './Tabs';
 import { Welcome } from './Welcome/Welcome';
 
@@ -34,6 +35,7 @@ export function Navigator() {
     return { ...base, colors: { ...base.colors, background: colors.bg } };
   }, [colors, isDark]);
   const linking = useMemo(() => linkingFrom(home), [home]);
+  const Page = home === 'Tabs' ? PageBesideRail : LaterPage;
 
   return (
     <LaterPages>
@@ -47,27 +49,23 @@ export function Navigator() {
             {home === 'Tabs' && (
               <>
                 <Stack.Screen name="Tabs">{() => <Tabs onCount={setCount} />}</Stack.Screen>
-                <Stack.Screen name="ProfileDetail" component={LaterPage} />
-                <Stack.Screen
-                  name="Chat"
-                  component={LaterPage}
-                  getId={({ params }) => params.matchId}
-                />
-                <Stack.Screen name="Report" component={LaterPage} />
-                <Stack.Screen name="Passed" component={LaterPage} />
-                <Stack.Screen name="Preview" component={LaterPage} />
-                <Stack.Screen name="EditProfile" component={LaterPage} />
-                <Stack.Screen name="Settings" component={LaterPage} />
-                <Stack.Screen name="Notifications" component={LaterPage} />
-                <Stack.Screen name="Passkeys" component={LaterPage} />
-                <Stack.Screen name="Blocked" component={LaterPage} />
-                <Stack.Screen name="EndedChats" component={LaterPage} />
+                <Stack.Screen name="ProfileDetail" component={Page} />
+                <Stack.Screen name="Chat" component={Page} getId={({ params }) => params.matchId} />
+                <Stack.Screen name="Report" component={Page} />
+                <Stack.Screen name="Passed" component={Page} />
+                <Stack.Screen name="Preview" component={Page} />
+                <Stack.Screen name="EditProfile" component={Page} />
+                <Stack.Screen name="Settings" component={Page} />
+                <Stack.Screen name="Notifications" component={Page} />
+                <Stack.Screen name="Passkeys" component={Page} />
+                <Stack.Screen name="Blocked" component={Page} />
+                <Stack.Screen name="EndedChats" component={Page} />
               </>
             )}
             {(home === 'Tabs' || home === 'Onboarding') && (
-              <Stack.Screen name="Account" component={LaterPage} />
+              <Stack.Screen name="Account" component={Page} />
             )}
-            {home !== 'Suspended' && <Stack.Screen name="Reading" component={LaterPage} />}
+            {home !== 'Suspended' && <Stack.Screen name="Reading" component={Page} />}
           </Stack.Group>
         </Stack.Navigator>
         <Notices />

@@ -104,7 +104,7 @@ const useStyles = themedStyles((colors) => ({
   card: {
     flexGrow: 1,
     overflow: 'hidden',
-    marginHorizontal: space.md,
+    marginHorizontal: space.lg,
     marginTop: space.xs,
     marginBottom: space.lg,
     borderRadius: radius.card,

@@ -1,57 +1,62 @@
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TOUCH_TARGET, radius, space } from '../../utils/theme/tokens';
+import { useIsWide } from '../../utils/theme/useIsWide';
 import { themedStyles } from '../../utils/theme/useTheme';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Mark } from '../ui/Mark';
-import { Line } from '../ui/Text';
+import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+const PILL_WIDTH = 60;
 
 /**
  * A bar along the bottom, or a rail down the side of a wide window.
- * @param {import('@react-navigation/bottom-tabs').BottomTabBarProps & {tabs: Record<string, {icon: import('../ui/icons').Glyph, count?: number, note?: string}>, isRail: boolean}} props
+ * @template {string} Name
+ * @param {{tabs: {name: Name, icon: import('../ui/icons').Glyph, count?: number, note?: string}[], current?: string, onSelect: (name: Name) => void}} props
  *   A tab's `note` is added to its accessible name.
  */
-export function TabBar({ state, navigation, insets, tabs, isRail }) {
+export function TabBar({ tabs, current, onSelect }) {
   const styles = useStyles();
+  const isRail = useIsWide();
+  const { top, left, bottom } = useSafeAreaInsets();
   const clearance = isRail
-    ? { paddingTop: insets.top + space.md, paddingLeft: insets.left }
-    : { paddingBottom: insets.bottom };
+    ? { paddingTop: top + space.md, paddingLeft: left }
+    : { paddingBottom: bottom };
 
   return (
     <View role="navigation" style={[isRail ? styles.rail : styles.bar, clearance]}>
       {isRail && <Mark size={40} />}
       <View role="tablist" style={isRail ? styles.column : styles.row}>
-        {state.routes.map(({ key, name }, index) => {
-          const { icon, count = 0, note } = tabs[name];
-          const isOn = index === state.index;
-          const select = () => {
-            // Pressing the current tab again scrolls its list to the top.
-            navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-            navigation.navigate(name);
-          };
+        {tabs.map(({ name, icon, count = 0, note }) => {
+          const isOn = name === current;
           return (
-            <Touchable
-              key={key}
-              role="tab"
-              label={note ? `${name}, ${note}` : name}
-              isOn={isOn}
-              onPress={select}
-              style={[styles.tab, !isRail && styles.even]}
-            >
-              <Line
-                variant="caption"
-                color={isOn ? 'text' : 'muted'}
-                maxScale={1.4}
-                style={isOn && styles.currentLabel}
+            <View key={name} style={!isRail && styles.even}>
+              <Touchable
+                role="tab"
+                label={note ? `${name}, ${note}` : name}
+                isOn={isOn}
+                onPress={() => onSelect(name)}
+                style={styles.tab}
               >
-                {name}
-              </Line>
-              <View style={[styles.pill, isOn && styles.current]}>
-                <Icon glyph={icon} color={isOn ? 'ace' : 'muted'} />
+                <View style={[styles.pill, isOn && styles.current]}>
+                  <Icon glyph={icon} color={isOn ? 'ace' : 'muted'} />
+                </View>
+                <Text
+                  variant="caption"
+                  color={isOn ? 'text' : 'muted'}
+                  maxScale={1.4}
+                  style={isOn && styles.currentLabel}
+                >
+                  {name}
+                </Text>
+              </Touchable>
+              {/* Outside the control, whose name says it in other words. */}
+              <View style={styles.corner}>
                 <Badge count={count} isOnCorner />
               </View>
-            </Touchable>
+            </View>
           );
         })}
       </View>
@@ -70,16 +75,21 @@ const useStyles = themedStyles((colors) => ({
   },
   row: { flexDirection: 'row' },
   column: { width: 2 * TOUCH_TARGET, gap: space.md },
-  // The name is read before the count, and drawn below it.
-  tab: {
-    flexDirection: 'column-reverse',
-    alignItems: 'center',
-    gap: 2,
-    paddingTop: space.sm,
-    paddingBottom: space.xs + 2,
-  },
   even: { flex: 1 },
-  pill: { width: 60, alignItems: 'center', paddingVertical: space.xs, borderRadius: radius.pill },
+  tab: { alignItems: 'center', gap: 2, paddingTop: space.sm, paddingBottom: space.xs + 2 },
+  pill: {
+    width: PILL_WIDTH,
+    alignItems: 'center',
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+  },
   current: { backgroundColor: colors.aceFill },
   currentLabel: { fontWeight: '600' },
+  corner: {
+    position: 'absolute',
+    top: space.xs,
+    width: PILL_WIDTH,
+    alignSelf: 'center',
+    pointerEvents: 'none',
+  },
 }));

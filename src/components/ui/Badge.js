@@ -1,10 +1,8 @@
 import { View } from 'react-native';
+import { briefCount } from '../../utils/format/count';
 import { radius, space } from '../../utils/theme/tokens';
 import { themedStyles } from '../../utils/theme/useTheme';
 import { Text } from './Text';
-
-/** @param {number} count */
-export const briefCount = (count) => (count > 99 ? '99+' : String(count));
 
 /**
  * A count. The control that holds it says the count in its own label.

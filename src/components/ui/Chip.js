@@ -100,5 +100,6 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: '100%',
     justifyContent: 'center',
     paddingVertical: space.xs,
+    borderRadius: radius.card,
   },
 }));

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useTheme } from '../../utils/theme/useTheme';
 import { noteUncovered, useTapGuard } from './useTapGuard';
@@ -25,6 +25,13 @@ export function Overlay({ label, fades, isOpen, onClose, onClosed, children }) {
   // The library takes 0 to mean its default.
   const duration = useTheme().motionMs || 1;
 
+  const onTap = (/** @type {any} */ event = undefined) => isMeant(event) && onClose();
+  // In a browser the library's own backdrop would take the keyboard's focus.
+  const backdrop =
+    Platform.OS === 'web'
+      ? { customBackdrop: <View {...{ onClick: onTap }} style={styles.backdrop} /> }
+      : { onBackdropPress: onTap };
+
   function handleGone() {
     noteUncovered();
     endTurn();
@@ -35,7 +42,7 @@ export function Overlay({ label, fades, isOpen, onClose, onClosed, children }) {
     <Modal
       aria-label={label}
       isVisible={isShown}
-      onBackdropPress={(/** @type {any} */ event = undefined) => isMeant(event) && onClose()}
+      {...backdrop}
       onBackButtonPress={onClose}
       {...{ [GONE]: handleGone }}
       animationIn={fades ? 'fadeIn' : 'slideInUp'}
@@ -52,4 +59,7 @@ export function Overlay({ label, fades, isOpen, onClose, onClosed, children }) {
   );
 }
 
-const styles = StyleSheet.create({ modal: { margin: 0 } });
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: 'black' },
+});

@@ -27,7 +27,7 @@ export function Sheet({ title, footer, children, ...overlay }) {
       <KeyboardAvoidingView behavior="padding" style={[styles.room, isWide && styles.centred]}>
         <View style={[styles.sheet, isWide && styles.dialog, clearance]}>
           <View style={styles.header}>
-            <Heading maxScale={1.5} style={styles.title}>
+            <Heading maxScale={1.5} numberOfLines={3} style={styles.title}>
               {title}
             </Heading>
             <IconButton icon={X} label="Close" onPress={overlay.onClose} />
@@ -56,7 +56,7 @@ const useStyles = themedStyles((colors) => ({
   centred: { justifyContent: 'center' },
   dialog: { marginBottom: space.xl, borderRadius: radius.card },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: space.sm },
   content: { gap: space.xl, padding: space.lg, paddingTop: space.xs },
   footer: { gap: space.md, padding: space.lg, paddingTop: space.md },
 }));

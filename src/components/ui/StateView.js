@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { noteFirstScreen } from '../../utils/device/firstScreen';
-import { radius, space } from '../../utils/theme/tokens';
-import { themedStyles } from '../../utils/theme/useTheme';
+import { space } from '../../utils/theme/tokens';
 import { Button } from './Button';
+import { Emblem } from './Emblem';
 import { Heading } from './Heading';
-import { Icon } from './Icon';
 import { CircleAlert, WifiOff } from './icons';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -18,13 +17,10 @@ import { Text } from './Text';
  * @param {StateProps} props
  */
 export function StateView({ icon, title, body, action, otherAction }) {
-  const styles = useStyles();
   useEffect(noteFirstScreen, []);
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.centre}>
-      <View style={styles.emblem}>
-        <Icon glyph={icon} color="ace" size={30} />
-      </View>
+      <Emblem icon={icon} />
       <Heading style={styles.words}>{title}</Heading>
       <Text color="muted" style={styles.words}>
         {body}
@@ -40,7 +36,6 @@ export function StateView({ icon, title, body, action, otherAction }) {
  * @param {{failure?: import('../../utils/session/http').Failure, retry: () => void}} props
  */
 export function Pending({ failure, retry }) {
-  const styles = useStyles();
   if (!failure) {
     return (
       <View style={styles.centre}>
@@ -59,7 +54,7 @@ export function Pending({ failure, retry }) {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   centre: {
     flexGrow: 1,
     alignItems: 'center',
@@ -67,12 +62,6 @@ const useStyles = themedStyles((colors) => ({
     gap: space.sm,
     padding: space.xl,
   },
-  emblem: {
-    marginBottom: space.sm,
-    padding: space.lg + space.xs,
-    borderRadius: radius.pill,
-    backgroundColor: colors.aceFill,
-  },
   words: { textAlign: 'center' },
   action: { marginTop: space.lg, paddingHorizontal: space.xl },
-}));
+});

@@ -1,10 +1,11 @@
 import { Platform } from 'react-native';
 
+/** @typedef {'Discover' | 'Likes' | 'Chats' | 'Profile'} TabName */
 /**
  * @typedef {object} Routes
  * @property {undefined} Welcome
  * @property {undefined} Onboarding
- * @property {{screen: 'Discover' | 'Likes' | 'Chats' | 'Profile', params?: {matchId?: string}} | undefined} Tabs
+ * @property {{screen: TabName, params?: {matchId?: string}} | undefined} Tabs
  * @property {{userId: string, matchId?: string}} ProfileDetail
  * @property {{matchId: string}} Chat
  * @property {undefined} Preview

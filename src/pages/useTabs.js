@@ -1,0 +1,28 @@
+import { Compass, EyeOff, Heart, MessageCircle, UserRound } from '../components/ui/icons';
+import { useLikeCount, useLikesInfiniteQuery } from '../utils/api/likeLists';
+import { useMeQuery } from '../utils/api/profile';
+import { useChatsBadge } from '../utils/chat/useChatsBadge';
+import { briefCount } from '../utils/format/count';
+import { useAppSelector } from '../utils/state/hooks';
+import { selectIsUnsure } from '../utils/state/writes';
+
+/** The four tabs with their badges, and how many things wait in all. */
+export function useTabs() {
+  // Held here, so that it stays current before its tab has been opened.
+  useLikesInfiniteQuery('received', { selectFromResult: () => ({}) });
+  const likes = useLikeCount();
+  const chats = useChatsBadge();
+  const isUnsure = useAppSelector((state) => selectIsUnsure(state, 'incognito'));
+  const isIncognito = useMeQuery().data?.profile?.incognito && !isUnsure;
+
+  /** @type {Parameters<typeof import('../components/navigation/TabBar').TabBar<import('../utils/navigation/routes').TabName>>[0]['tabs']} */
+  const tabs = [
+    { name: 'Discover', icon: Compass },
+    { name: 'Likes', icon: Heart, count: likes, note: likes ? `${briefCount(likes)} waiting` : '' },
+    { name: 'Chats', icon: MessageCircle, ...chats },
+    isIncognito
+      ? { name: 'Profile', icon: EyeOff, note: 'incognito is on' }
+      : { name: 'Profile', icon: UserRound },
+  ];
+  return { tabs, count: likes + chats.count };
+}
