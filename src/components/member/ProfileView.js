@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { answersOf, nameOf } from '../../utils/format/profile';
 import { radius, space } from '../../utils/theme/tokens';
+import { useIsWide } from '../../utils/theme/useIsWide';
 import { Heading } from '../ui/Heading';
 import { Touchable } from '../ui/Touchable';
 import { useSheet } from '../ui/useSheet';
@@ -20,6 +21,8 @@ import { Words } from './Words';
 export function ProfileView({ profile, mine }) {
   /** @type {ReturnType<typeof useSheet<number>>} */
   const viewer = useSheet();
+  // A wide window is short, and a square would fill it.
+  const shape = useIsWide() ? styles.landscape : undefined;
   const name = nameOf(profile);
   const [first, ...others] = profile.photos;
   const everyPhoto = [...profile.photos, ...profile.gallery];
@@ -42,12 +45,17 @@ export function ProfileView({ profile, mine }) {
       >
         {/* The list has usually loaded this already, so there is something sharp to see at once. */}
         {index === 0 && (
-          <Photo path={photo.thumbUrl} placeholder={photo.placeholder} style={styles.under} />
+          <Photo
+            path={photo.thumbUrl}
+            placeholder={photo.placeholder}
+            style={[styles.under, shape]}
+          />
         )}
         <Photo
           path={isSmall ? photo.thumbUrl : photo.url}
           placeholder={index === 0 ? undefined : photo.placeholder}
           isOverAnother={index === 0}
+          style={!isSmall && shape}
         />
       </Touchable>
     );
@@ -92,6 +100,7 @@ const styles = StyleSheet.create({
   page: { gap: space.lg },
   photo: { overflow: 'hidden', borderRadius: radius.card },
   small: { borderRadius: radius.input },
+  landscape: { aspectRatio: 4 / 3 },
   under: { position: 'absolute', width: '100%' },
   gallery: { gap: space.md, marginTop: space.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
