@@ -12,7 +12,7 @@ const storedOf = (app) => JSON.stringify([...app.storage]);
 
 /** Adds the chat's modules to an app, and ways to read them. */
 async function withChat(app) {
-  const names = ['conversations', 'drafts', 'history', 'link', 'newMatches', 'outbox'];
+  const names = ['conversations', 'drafts', 'history', 'link', 'newMatches', 'outbox', 'overview'];
   const chat = await app.load('api/matches', ...names.map((name) => `chat/${name}`));
   const conversation = (matchId) => app.select(chat.selectConversation, matchId);
   return Object.assign(app, {
@@ -126,6 +126,21 @@ test('a second match does not take over the sheet, and an ended one closes it', 
 
   await a.ok('DELETE', `/matches/${first}`);
   await becomes(() => app.select(selectIsSheetDue), false);
+});
+
+test('a row shows a message that failed, until a newer one comes', async () => {
+  const { app, matchId, socket } = await matched(['hello']);
+  const { queueMessage, gaveUp, selectOverview } = app.chat;
+  const unsentInRow = () => app.select(selectOverview).chats[0].unsent?.status;
+  app.goOffline();
+  await app.dispatch(queueMessage({ id: 'mine', matchId, text: 'hi' }));
+  assert.equal(unsentInRow(), 'sending');
+  app.dispatch(gaveUp({ id: 'mine', status: 'failed' }));
+  assert.equal(unsentInRow(), 'failed');
+
+  app.goOnline();
+  await socket.say(matchId, 'still there?');
+  await becomes(unsentInRow, undefined);
 });
 
 test('stored pages stay within their share of the storage, most recent chats first', async () => {

@@ -71,7 +71,9 @@ export const ChatRow = memo(Row);
 const useStyles = themedStyles((colors) => ({
   end: { alignSelf: 'flex-start', alignItems: 'flex-end', gap: space.xs + 2, paddingTop: space.sm },
   turn: {
-    paddingHorizontal: space.sm,
+    paddingLeft: space.sm,
+    // A Line ends in a space.
+    paddingRight: space.xs + 1,
     paddingVertical: 2,
     borderRadius: radius.pill,
     backgroundColor: colors.warmFill,

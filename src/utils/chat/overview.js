@@ -1,11 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { selectChats } from '../api/matches';
 import { selectOutbox } from './outbox';
+import { comesBefore } from './rows';
 
 /** @import { Match } from '../rules/schemas/replies' */
 /** @import { Unsent } from './outbox' */
 
-/** @typedef {{id: string, match: Match, unsent?: Unsent}} ChatEntry */
+/** @typedef {{id: string, match: Match, unsent?: Unsent}} ChatEntry `unsent` is there if it is the chat's latest. */
 
 /** @param {ChatEntry} entry */
 const sendingSince = ({ unsent }) => (unsent?.status === 'sending' ? unsent.writtenAt : 0);
@@ -16,7 +17,11 @@ export const selectOverview = createSelector([selectChats, selectOutbox], ({ mat
   const entries = matches.map((match) => ({
     id: match.id,
     match,
-    unsent: outbox.findLast(({ matchId }) => matchId === match.id),
+    unsent: outbox.findLast(
+      (unsent) =>
+        unsent.matchId === match.id &&
+        !(match.lastMessage && comesBefore(unsent, match.lastMessage)),
+    ),
   }));
   /** @param {ChatEntry} entry */
   const hasBegun = ({ match, unsent }) => Boolean(match.lastMessage ?? unsent);

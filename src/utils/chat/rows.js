@@ -27,7 +27,7 @@ const dayOf = (message) => new Date(timeOf(message)).toDateString();
  * @param {Unsent} unsent
  * @param {Message} message
  */
-const comesBefore = ({ status, writtenAt, afterSeq = 0, beforeSeq = Infinity }, message) =>
+export const comesBefore = ({ status, writtenAt, afterSeq = 0, beforeSeq = Infinity }, message) =>
   status !== 'sending' &&
   message.seq > afterSeq &&
   (message.seq >= beforeSeq || writtenAt < timeOf(message));
