@@ -11,6 +11,8 @@ import { selectAccessToken, selectIsRestored } from './utils/state/account';
 import { useAppSelector } from './utils/state/hooks';
 import { selectIsOnline } from './utils/state/network';
 import { createStore } from './utils/store';
+// It reads a shared link's invitation before the navigator rewrites the address.
+import './utils/device/invitation';
 
 /** @param {{store: import('./utils/store').Store}} props */
 function Running({ store }) {

@@ -17,6 +17,7 @@ import './chat/chatsList';
 import './chat/latestPages';
 import './chat/newMatches';
 import './session/push';
+import './state/passkeyOffer';
 
 slices.inject(api);
 
