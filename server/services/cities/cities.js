@@ -6,7 +6,7 @@ import { readQualifiers } from './qualifiers.js';
 const MOST_RESULTS = 10;
 const MOST_WORDS = 8;
 /** Of the places whose names only begin with what was typed, just the largest are looked at. */
-const MOST_CONSIDERED = 400;
+const MOST_CONSIDERED = 200;
 /** Below this, a place's other names are too little known to count against another's usual one. */
 const FAMOUS_POPULATION = 100_000;
 

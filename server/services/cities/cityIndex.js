@@ -13,16 +13,16 @@ const files = () =>
  */
 export function placesNamed(start, most) {
   const { names, places } = files();
-  const lines = names.slice(
-    names.firstWhere((line) => line >= start),
-    names.firstWhere((line) => line > start && !line.startsWith(start)),
-  );
-  return lines
-    .map((line) => line.split('\t'))
-    .map(([name, number, mark]) => ({ name, number: Number(number), isAlias: Boolean(mark) }))
-    .sort((a, b) => a.number - b.number)
-    .slice(0, most)
-    .map(({ number, ...known }) => ({ ...known, city: parseCity(places.at(number)) }));
+  const from = names.firstWhere((line) => line >= start);
+  const count = names.firstWhere((line) => line > start && !line.startsWith(start)) - from;
+  // One number holds a place and its name's line, so that 50,000 of them sort in a few milliseconds.
+  const ranked = new Float64Array(count)
+    .map((_, at) => names.secondColumn(from + at) * count + at)
+    .sort();
+  return Array.from(ranked.subarray(0, most), (both) => {
+    const [name, number, mark] = names.at(from + (both % count)).split('\t');
+    return { name, isAlias: Boolean(mark), city: parseCity(places.at(Number(number))) };
+  });
 }
 
 /** @param {string} id */

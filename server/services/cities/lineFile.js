@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { brotliDecompressSync } from 'node:zlib';
 
-const NEWLINE = 10;
+const [TAB, NEWLINE, ZERO] = Buffer.from('\t\n0');
 const LARGEST_BYTES = 24 * 2 ** 20;
 
 /**
@@ -27,6 +27,17 @@ export function openLineFile(file) {
      */
     slice: (from, to) =>
       from < to ? bytes.toString('utf8', starts[from], starts[to] - 1).split('\n') : [],
+
+    /**
+     * A line's second column, which must be a whole number. It makes no string, so it suits long scans.
+     * @param {number} number
+     */
+    secondColumn(number) {
+      let [offset, value] = [starts[number], 0];
+      while (bytes[offset++] !== TAB);
+      while (bytes[offset] >= ZERO) value = value * 10 + bytes[offset++] - ZERO;
+      return value;
+    },
 
     /**
      * A binary search, for a test that every later line passes too.

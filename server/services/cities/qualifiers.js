@@ -7,6 +7,7 @@ import { foldName } from './foldName.js';
 
 const PART_OF = { km: 40, population: 100_000 };
 const LONGEST_ABBREVIATION = 3;
+const LONGEST_PHRASE = 4;
 const WIDELY_SPOKEN = ['en', 'ar', 'de', 'es', 'fr', 'it', 'ja', 'ko', 'nl', 'pt', 'ru', 'zh'];
 
 /** @type {Record<string, string[]>} */
@@ -52,6 +53,11 @@ function abbreviates(short, full) {
 export function readQualifiers(words) {
   /** @type {Map<string, CityRecord | undefined>} */
   const cities = new Map();
+  const phrasesFrom = words.map((_, from) =>
+    words
+      .slice(from, from + LONGEST_PHRASE)
+      .map((_word, last, run) => run.slice(0, last + 1).join(' ')),
+  );
 
   /**
    * @param {string} phrase
@@ -79,13 +85,12 @@ export function readQualifiers(words) {
     const isExact = (phrase) => areas.includes(phrase) || isPartOf(phrase, city);
     /** @param {string} phrase */
     const isLikely = (phrase) =>
-      areas.some((area) => area.startsWith(phrase) || area.endsWith(` ${phrase}`)) ||
+      areas.some((area) => area.startsWith(phrase)) ||
+      foldedRegion.endsWith(` ${phrase}`) ||
       abbreviates(phrase, foldedRegion);
 
     for (let from = 0; from < words.length;) {
-      const phrases = words
-        .slice(from)
-        .map((_, last) => words.slice(from, from + last + 1).join(' '));
+      const phrases = phrasesFrom[from];
       const last = phrases.findLastIndex((phrase) => isExact(phrase) || isLikely(phrase));
       if (last === -1) verdict.unexplained++;
       else verdict.isGuess ||= !isExact(phrases[last]);

@@ -93,7 +93,9 @@ export const match = z
 
 export const nextCursor = z.string().nullable();
 export const profilePage = z.object({ items: z.array(publicProfile), nextCursor });
-export const likePage = profilePage.extend({ total: z.int() });
+export const likePage = profilePage.extend({
+  total: z.int().meta({ description: 'Counted up to 100, which means 100 or more.' }),
+});
 export const discoverItem = publicProfile.extend({
   withinKm: z
     .literal(RINGS_KM)
