@@ -59,6 +59,12 @@ export const STATEMENTS = [
   `create index on blocks (from_mailbox, to_mailbox)`,
   `create index on blocks (from_mailbox, created_at, id)`,
 
+  // A block now covers the other accounts on a mailbox, and no match may stand across a block.
+  `update matches set ended_at = now()
+    from users as a, users as b, blocks
+    where ended_at is null and a.id = user_a and b.id = user_b
+      and (from_mailbox, to_mailbox) in ((a.mailbox, b.mailbox), (b.mailbox, a.mailbox))`,
+
   // A match that a suspension ended keeps its messages, so that it can be resumed.
   `alter table matches add is_paused boolean not null default false`,
 

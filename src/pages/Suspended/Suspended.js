@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Button } from '../../components/ui/Button';
+import { Emblem } from '../../components/ui/Emblem';
 import { Heading } from '../../components/ui/Heading';
-import { Icon } from '../../components/ui/Icon';
 import { Lock, LogOut } from '../../components/ui/icons';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
@@ -33,7 +33,7 @@ export function Suspended() {
     >
       <View style={styles.page}>
         <View style={styles.emblem}>
-          <Icon glyph={Lock} color="notice" size={30} />
+          <Emblem icon={Lock} />
         </View>
         <Heading level={1} variant="title">
           Your account is suspended
@@ -60,12 +60,7 @@ export function Suspended() {
 
 const useStyles = themedStyles((colors) => ({
   page: { flexGrow: 1, justifyContent: 'center', gap: space.lg, padding: space.sm },
-  emblem: {
-    alignSelf: 'flex-start',
-    padding: space.lg + space.xs,
-    borderRadius: radius.pill,
-    backgroundColor: colors.noticeFill,
-  },
+  emblem: { alignSelf: 'flex-start' },
   reason: {
     gap: space.xs,
     padding: space.lg,

@@ -4,6 +4,7 @@ import { on } from '../state/listeners';
 import { api } from './api';
 
 /** @import { About } from '../rules/schemas/about' */
+/** @import { Dispatch } from '../store' */
 
 export const aboutApi = api.enhanceEndpoints({ addTagTypes: ['About'] }).injectEndpoints({
   endpoints: (build) => ({
@@ -13,7 +14,7 @@ export const aboutApi = api.enhanceEndpoints({ addTagTypes: ['About'] }).injectE
        * @param {void} _nothing
        */
       queryFn: (_nothing, { dispatch }) =>
-        dispatch(send({ url: '/about' })).then(
+        /** @type {Dispatch} */ (dispatch)(send({ url: '/about' })).then(
           (/** @type {About} */ data) => ({ data }),
           (error) => ({ error: asFailure(error) }),
         ),
