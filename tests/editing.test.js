@@ -127,7 +127,7 @@ test('a slow Save keeps what is typed meanwhile, offers no Discard, and reports 
   await seen(page.words('Your profile was not saved.'));
 });
 
-test('check 9: photos upload three at a time, move by touch, mouse and keys, and save at once', async () => {
+test('photos upload three at a time, move by touch, mouse and keys, and save at once', async () => {
   const { page, member, saved } = await openEditor();
   const uploads = await holdRequests(page, '**/photos');
   await pickFiles(page, 'Add photo from library', [smallJpeg, smallJpeg]);

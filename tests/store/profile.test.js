@@ -13,7 +13,12 @@ const uploads = (member, count) =>
 
 async function open(member, native) {
   const app = await launch({ member, native });
-  const code = await app.load('api/profileWrites', 'api/locationRefresh', 'forms/profileDraft');
+  const code = await app.load(
+    'api/profileWrites',
+    'api/locationRefresh',
+    'forms/profileDraft',
+    'forms/profileEdits',
+  );
   await app.watch('me');
   const shown = () => app.cached('me').profile;
   const base = shown() && code.draftFrom(shown());

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { saveProfile } from '../../utils/api/profileWrites';
-import { changesIn, draftFrom, rebased } from '../../utils/forms/profileDraft';
+import { draftFrom } from '../../utils/forms/profileDraft';
+import { changesIn, rebased } from '../../utils/forms/profileEdits';
 import { useProfileForm } from '../../utils/forms/useProfileForm';
 import { reportFailure } from '../../utils/session/http';
 import { useAppDispatch } from '../../utils/state/hooks';

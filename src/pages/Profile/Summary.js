@@ -1,23 +1,46 @@
-import { StyleSheet, View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { IdentityChips } from '../../components/member/IdentityChips';
 import { Photo, thumbOf } from '../../components/member/Photo';
 import { Heading } from '../../components/ui/Heading';
 import { Text } from '../../components/ui/Text';
 import { TypedText } from '../../components/ui/TypedText';
+import { textSize } from '../../utils/device/textSize';
 import { dotted, nameAndAge } from '../../utils/format/profile';
 import { inline } from '../../utils/format/typed';
 import { ageOn } from '../../utils/rules/age';
+import { LIMITS } from '../../utils/rules/limits';
 import { INTENT_TERMS } from '../../utils/rules/terms';
 import { radius, space } from '../../utils/theme/tokens';
+import { themedStyles } from '../../utils/theme/useTheme';
+
+const SIDE = 136;
+
+/** @param {{photo?: import('../../utils/rules/schemas/replies').Photo, number: number}} props */
+function SmallPhoto({ photo, number }) {
+  const styles = useStyles();
+  if (!photo) return <View style={styles.small} />;
+  const { thumbUrl, placeholder } = photo;
+  return (
+    <Photo
+      path={thumbUrl}
+      placeholder={placeholder}
+      label={`Your photo ${number}`}
+      style={styles.small}
+    />
+  );
+}
 
 /** @param {{profile: import('../../utils/rules/schemas/replies').OwnProfile}} props */
 export function Summary({ profile }) {
+  const styles = useStyles();
   const { displayName, birthDate, pronouns, intent, location, photos, bio } = profile;
+  // Enlarged text goes beneath the photo, rather than break the name.
+  const flexBasis = textSize(SIDE * useWindowDimensions().fontScale);
   return (
     <View style={styles.summary}>
       <View style={styles.top}>
         <Photo {...thumbOf(profile)} label="Your photo 1" style={styles.first} />
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis }]}>
           <Heading variant="title">
             {nameAndAge({ displayName, age: ageOn(birthDate, new Date()) })}
           </Heading>
@@ -31,14 +54,9 @@ export function Summary({ profile }) {
       </View>
       {photos.length > 1 && (
         <View style={styles.others}>
-          {photos.slice(1).map(({ id, thumbUrl, placeholder }, index) => (
-            <View key={id} style={styles.cell}>
-              <Photo
-                path={thumbUrl}
-                placeholder={placeholder}
-                label={`Your photo ${index + 2}`}
-                style={styles.other}
-              />
+          {Array.from({ length: LIMITS.photos.max - 1 }, (_, index) => (
+            <View key={index} style={styles.cell}>
+              <SmallPhoto photo={photos[index + 1]} number={index + 2} />
             </View>
           ))}
         </View>
@@ -49,12 +67,12 @@ export function Summary({ profile }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   summary: { gap: space.md },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.lg },
-  first: { width: 136, borderRadius: radius.card },
-  words: { flexGrow: 1, flexBasis: 136, gap: 2 },
+  first: { width: SIDE, borderRadius: radius.card },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
   others: { flexDirection: 'row', margin: -space.xs },
   cell: { width: '20%', padding: space.xs },
-  other: { borderRadius: radius.input },
-});
+  small: { aspectRatio: 1, borderRadius: radius.input, backgroundColor: colors.sunken },
+}));

@@ -1,8 +1,6 @@
 // A profile as it stands in a form, and its translation to and from the API.
 import { plainDigits } from '../rules/digits';
 import { GROUPS, GROUP_NAMES, byGroup, byOwnWords } from '../rules/identities';
-import { isSame } from '../rules/isSame';
-import { LIST_FIELDS, keyOfItem, mergeList } from '../rules/merge';
 import { isVisible, tidyName, tidyText } from '../rules/text';
 
 /** @import { Changes } from '../api/profileWrites' */
@@ -131,40 +129,4 @@ export function toInput(draft) {
     location: city ? { city } : location?.input,
     invite: invite.trim() || undefined,
   };
-}
-
-/**
- * Only what differs, so that saving cannot undo a change made on another device, and nothing that
- * was valid once has to be valid now.
- * @param {Draft} draft
- * @param {Draft} base
- * @returns {Changes}
- */
-export function changesIn(draft, base) {
-  /** @type {Record<string, unknown>} */
-  const before = toInput(base);
-  const changed = Object.entries(toInput(draft)).filter(
-    ([field, value]) => !isSame(value, before[field]),
-  );
-  const lists = LIST_FIELDS.filter((name) => changed.some(([field]) => field === name));
-  const basedOn = Object.fromEntries(lists.map((name) => [name, before[name]]));
-  return { ...Object.fromEntries(changed), ...(lists.length > 0 && { basedOn }) };
-}
-
-/** @param {any} item */
-const keyOfDraftItem = (item) => item.uploaded?.id ?? item.key ?? keyOfItem(item);
-
-/**
- * The latest saved profile, with the edits made to `draft` since `base` laid over it.
- * @param {Record<string, any>} draft
- * @param {Record<string, any>} base
- * @param {Draft} latest
- */
-export function rebased(draft, base, latest) {
-  const fields = Object.entries(latest).map(([name, value]) => {
-    if (isSame(draft[name], base[name])) return [name, value];
-    if (!Array.isArray(value)) return [name, draft[name]];
-    return [name, mergeList(base[name], draft[name], value, keyOfDraftItem)];
-  });
-  return /** @type {Draft} */ (Object.fromEntries(fields));
 }

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { profileInput } from '../rules/schemas/profile';
 import { asFailure } from '../session/http';
-import { PHOTO_FIELDS, changesIn, toInput } from './profileDraft';
+import { PHOTO_FIELDS, toInput } from './profileDraft';
+import { changesIn } from './profileEdits';
 import { useCitySearch } from './useCitySearch';
 import { useForm } from './useForm';
 import { usePhotoUploads } from './usePhotoUploads';
