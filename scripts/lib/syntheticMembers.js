@@ -4,11 +4,10 @@ import { sql } from 'kysely';
 import { startOfHour } from '../../server/people/activity.js';
 import { readCities } from '../../server/services/cities/cityData.js';
 import { utcDate } from '../../src/utils/rules/age.js';
+import { DAY_MS } from '../../src/utils/rules/durations.js';
 import { snapToGrid } from '../../src/utils/rules/grid.js';
 
 /** @import { Database } from '../../server/services/database/database.js' */
-
-const DAY_MS = 86_400_000;
 
 // The chance of each answer. These are guesses, chosen to give both common and rare identities.
 const ACE = {

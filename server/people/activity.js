@@ -2,11 +2,11 @@
 // So activity waits in a table of its own, and takes effect for everyone when the hour turns.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { HOUR_MS } from '../../src/utils/rules/durations.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Services } from '../services/services.js' */
 
-const HOUR_MS = 60 * 60_000;
 const BATCH = 2000;
 const LONGEST_WAIT_MS = 1000;
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { eventually } from '../../testing/eventually.js';
+import { suspend } from '../../testing/moderation.js';
 import { startTestServer } from '../../testing/testServer.js';
 
 const server = await startTestServer();
@@ -54,8 +55,6 @@ test('a socket that ignores its rate limit is closed', async () => {
 
 test('a suspended member cannot connect', async () => {
   const member = await server.join();
-  await server.query(
-    `insert into suspensions (mailbox, reason, created_at) select mailbox, 'Spam', now() from users where id = '${member.id}'`,
-  );
+  await suspend(server, member);
   await assert.rejects(member.connect(), { message: 'suspended' });
 });

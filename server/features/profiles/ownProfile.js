@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
 import { invalid } from '../../errors.js';
 import { startOfHour } from '../../people/activity.js';
 import { SHOWN_COLUMNS, attachedPhotos, photoGrids } from '../../people/publicProfile.js';
+import { asJson } from '../../services/database/asJson.js';
 import { spendInvite } from '../invites/invites.js';
 import { arrangePhotos } from '../photos/arrange.js';
 
@@ -50,13 +50,6 @@ export async function readMe({ db }, userId) {
 }
 
 /**
- * The driver would send a list as an SQL array.
- * @param {ProfileInput['prompts']} prompts
- */
-const promptsColumn = (prompts) =>
-  prompts && sql`${JSON.stringify(prompts)}::text::jsonb`.$castTo();
-
-/**
  * Changes nothing if the profile exists: a device that lags behind must not overwrite it.
  * @param {Transaction} tx
  * @param {string} userId
@@ -74,7 +67,7 @@ export async function createProfile(
       userId,
       ...fields,
       ...place,
-      prompts: promptsColumn(prompts),
+      prompts: prompts && asJson(prompts),
       locationUpdatedAt: now,
       lastActiveAt: startOfHour(now),
     })
@@ -102,7 +95,7 @@ export async function updateProfile(
     .set((eb) => ({
       ...fields,
       ...place,
-      prompts: promptsColumn(prompts),
+      prompts: prompts && asJson(prompts),
       photoRemovedFor: photoIds || galleryIds ? null : undefined,
       locationUpdatedAt: place ? tx.clock() : eb.ref('locationUpdatedAt'),
     }))
