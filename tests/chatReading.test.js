@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY_MS } from '../src/utils/rules/durations.js';
 import { isOnScreen, numbered, openChat } from './support/chats.js';
 import { becomes, bubbles, gone, say, scrollBy, seen, tapSocket } from './support/steps.js';
 import { startSuite } from './support/suite.js';
 
 const suite = await startSuite();
 
-const DAY = 24 * 3_600_000;
 const topOf = async (page, text) => (await page.getByText(text, { exact: true }).boundingBox()).y;
 const countOf = (page) => page.getByRole('article').count();
 const nextFrame = (page) => page.evaluate(() => new Promise(requestAnimationFrame));
@@ -117,7 +117,7 @@ test('reading on one device clears the other, and "Today" becomes "Yesterday" on
 
   await seen(page.words('Today'));
   for (const device of [page, other]) {
-    await device.clock.setSystemTime(Date.now() + DAY);
+    await device.clock.setSystemTime(Date.now() + DAY_MS);
     await seen(device.words('Yesterday'));
   }
 });

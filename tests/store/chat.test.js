@@ -12,7 +12,15 @@ const storedOf = (app) => JSON.stringify([...app.storage]);
 
 /** Adds the chat's modules to an app, and ways to read them. */
 async function withChat(app) {
-  const names = ['conversations', 'drafts', 'history', 'link', 'newMatches', 'outbox', 'overview'];
+  const names = [
+    'conversations',
+    'drafts',
+    'history',
+    'socketState',
+    'newMatches',
+    'outbox',
+    'overview',
+  ];
   const chat = await app.load('api/matches', ...names.map((name) => `chat/${name}`));
   const conversation = (matchId) => app.select(chat.selectConversation, matchId);
   return Object.assign(app, {

@@ -1,7 +1,7 @@
 import { Banner } from '../../components/ui/Banner';
 import { useOnline } from '../../components/ui/contexts';
 import { MessageCircleOff } from '../../components/ui/icons';
-import { selectIsStalled } from '../../utils/chat/link';
+import { selectIsStalled } from '../../utils/chat/socketState';
 import { useAppSelector } from '../../utils/state/hooks';
 
 /** Offline, the screen's own banner says enough. */

@@ -10,9 +10,9 @@ import { selectIsForeground, selectIsOnline } from '../state/network';
 import { rereadChats } from './chatsList';
 import { startCourier } from './courier';
 import { restoreDrafts } from './drafts';
-import { stalledChanged } from './link';
 import { restoreOutbox } from './outbox';
 import { holdSocket } from './socket';
+import { stalledChanged } from './socketState';
 
 /** @import { Socket } from 'socket.io-client' */
 /** @import { Store } from '../store' */

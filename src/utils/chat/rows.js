@@ -1,9 +1,10 @@
 // What a chat draws, from oldest to newest.
+import { MINUTE_MS } from '../rules/durations.js';
 
 /** @import { Message } from '../rules/schemas/replies' */
 /** @import { Unsent } from './outbox' */
 
-const RUN_MS = 5 * 60_000;
+const RUN_MS = 5 * MINUTE_MS;
 
 /**
  * @typedef {{kind: 'message', key: string, message: Message | Unsent, isMine: boolean, endsRun: boolean}} MessageRow

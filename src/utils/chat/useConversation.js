@@ -4,9 +4,9 @@ import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { selectIsOnline } from '../state/network';
 import { chatOpened, olderPagesDropped, selectConversation } from './conversations';
 import { catchUp, fetchPage } from './history';
-import { selectReconnections } from './link';
 import { gapsIn, merge } from './messages';
 import { selectOutbox } from './outbox';
+import { selectReconnections } from './socketState';
 
 /** @import { Message } from '../rules/schemas/replies' */
 /** @import { Failure } from '../session/http' */

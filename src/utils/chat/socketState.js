@@ -9,8 +9,8 @@ const initialState = {
   reconnections: 0,
 };
 
-const linkSlice = createSlice({
-  name: 'link',
+const socketSlice = createSlice({
+  name: 'socket',
   initialState,
   reducers: {
     /** @type {import('../store').Reducer<typeof initialState, boolean>} */
@@ -25,5 +25,5 @@ const linkSlice = createSlice({
   },
 });
 
-export const { stalledChanged } = linkSlice.actions;
-export const { selectIsStalled, selectReconnections } = addSlice(linkSlice);
+export const { stalledChanged } = socketSlice.actions;
+export const { selectIsStalled, selectReconnections } = addSlice(socketSlice);
