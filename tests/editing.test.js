@@ -90,7 +90,7 @@ test('a photo that expired is named, and nothing is lost', async () => {
   const { page, saved } = await openEditor();
   await addPhoto(page);
   await page.field('Bio').fill('Kept');
-  await seen(page.getByRole('img', { name: 'Photo 2' }));
+  await seen(page.getByRole('img', { name: 'Photo 2' }).last());
   await server.query('delete from photos where position is null');
   await page.press('Save');
   await seen(page.getByRole('group', { name: 'Photos' }).getByText('Photo 2 has expired'));
@@ -143,7 +143,7 @@ test('photos upload three at a time, move by touch, mouse and keys, and save at 
     ]);
     ids.push((await reply.json()).id);
   }
-  await seen(page.getByRole('img', { name: 'Gallery photo 3' }));
+  await seen(page.getByRole('img', { name: 'Gallery photo 3' }).last());
 
   await dragPhoto(page, 'Photo 3', 'Photo 1', 'touch');
   await dragPhoto(page, 'Gallery photo 1', 'Gallery photo 3', 'mouse');
@@ -221,7 +221,7 @@ test('a member whose last photo was removed is told why, and can add another', a
   await page.press('Add a photo');
   await addPhoto(page);
   await page.press('Save');
-  await seen(page.getByRole('img', { name: 'Your photo 1' }));
+  await seen(page.getByRole('img', { name: 'Your photo 1' }).last());
   await gone(page.words('It shows someone else.'));
 });
 

@@ -85,7 +85,7 @@ test('going back, reloading or a failed request loses nothing entered', async ()
   const page = await open({ member });
   await reachLastStep(page, 'Robin');
   await addPhoto(page);
-  await seen(page.getByRole('img', { name: 'Photo 1' }));
+  await seen(page.getByRole('img', { name: 'Photo 1' }).last());
   await chooseCity(page, 'Reykjavik', 'Reykjavík, Capital Region, Iceland');
   await page.getByRole('switch', { name: /^Incognito/ }).click();
 
@@ -132,7 +132,8 @@ test('the picker converts what the browser can display, and the rest is refused 
   );
   await pickFiles(page, 'Add photo from library', await Promise.all(formats));
   await gone(refusal);
-  for (const number of [1, 2, 3]) await seen(page.getByRole('img', { name: `Photo ${number}` }));
+  for (const number of [1, 2, 3])
+    await seen(page.getByRole('img', { name: `Photo ${number}` }).last());
 });
 
 test('a draft from 0.1.0 opens whole, and its expired photos are named', async () => {

@@ -36,7 +36,7 @@ export const addPhoto = (page, buffer = smallJpeg, origin = 'library') =>
 
 /** Holds one photo of a grid, such as "Photo 3", and drags it onto another. */
 export async function dragPhoto(page, from, to, by = 'touch') {
-  const tile = (name) => page.getByRole('img', { name, exact: true });
+  const tile = (name) => page.getByRole('img', { name, exact: true }).last();
   // The tiles are drawn again once the drag code has loaded, and placed once they are measured.
   const isPlaced = (node) => {
     for (; node; node = node.parentElement) if (node.style.touchAction) return true;

@@ -1,5 +1,6 @@
 import { locateDevice } from '../device/location';
 import { readStored, writeStored } from '../device/storage';
+import { DAY_MS } from '../rules/durations';
 import { request } from '../session/request';
 import { selectUserId } from '../state/account';
 import { memberKey } from '../state/storageKeys';
@@ -7,8 +8,6 @@ import { api } from './api';
 import { refetchMe } from './profile';
 
 /** @import { Thunk } from '../store' */
-
-const DAY_MS = 24 * 60 * 60_000;
 
 /** @param {number} instant One in the future means that the device's clock was wrong. */
 const isWithinADay = (instant) => Math.abs(Date.now() - instant) < DAY_MS;

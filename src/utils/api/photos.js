@@ -1,10 +1,11 @@
+import { MINUTE_MS } from '../rules/durations';
 import { find, request } from '../session/request';
 
 /** @import { PickedPhoto } from '../device/photoPicker' */
 /** @import { Photo } from '../rules/schemas/replies' */
 /** @import { Thunk } from '../store' */
 
-const UPLOAD_TIMEOUT_MS = 3 * 60_000;
+const UPLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
 
 /**
  * Safe to repeat after a lost reply: an upload that no profile takes up is erased within a day.

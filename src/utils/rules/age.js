@@ -1,3 +1,4 @@
+import { MINUTE_MS } from './durations.js';
 import { LIMITS } from './limits.js';
 
 /**
@@ -38,7 +39,7 @@ export function latestBirthDate(age, now) {
  * @param {number} offset Minutes behind UTC, as `getTimezoneOffset` gives them.
  */
 export function comesOfAgeAt(birthDate, now, offset) {
-  const local = new Date(now.getTime() - offset * 60_000);
+  const local = new Date(now.getTime() - offset * MINUTE_MS);
   const isEarly =
     ageOn(birthDate, now) < LIMITS.age.min && ageOn(birthDate, local) >= LIMITS.age.min;
   return isEarly ? new Date(utcDate(local)) : undefined;
