@@ -9,14 +9,8 @@ import { test } from 'node:test';
 import { freePort } from '../scripts/lib/freePort.js';
 import { startPostgres } from '../scripts/lib/postgres.js';
 import { eventually } from './testing/eventually.js';
-import { serverProcess } from './testing/serverProcess.js';
-import { POSTGRES_URL, emptyStorage, tempFolder } from './testing/storage.js';
-
-async function running(t, env) {
-  const server = serverProcess(env ?? (await emptyStorage()));
-  t.after(() => server.kill());
-  return server.start();
-}
+import { running, serverProcess } from './testing/serverProcess.js';
+import { embeddedStorage, emptyStorage, needsPostgres, tempFolder } from './testing/storage.js';
 
 test('after each of five kill -9s, everything acknowledged is there, once', async (t) => {
   const server = await running(t);
@@ -57,7 +51,7 @@ test('after each of five kill -9s, everything acknowledged is there, once', asyn
 });
 
 test('a second server on one embedded database stops, even while the first is paused', async (t) => {
-  const env = { DATA_DIR: tempFolder(), PORT: '0' };
+  const env = embeddedStorage();
   const first = await running(t, env);
   const member = await first.join();
   process.kill(first.pid, 'SIGSTOP');
@@ -198,7 +192,7 @@ test('a setting that cannot work stops start-up and is named', async (t) => {
 
 test(
   'while PostgreSQL is away errors are clear, and afterwards nobody is signed out',
-  { skip: !POSTGRES_URL && 'runs with npm run test:postgres' },
+  needsPostgres,
   async (t) => {
     const postgres = await startPostgres();
     t.after(postgres.remove);

@@ -3,7 +3,7 @@
 import fs from 'node:fs';
 import { syncBuiltinESMExports } from 'node:module';
 
-const { FULL_WHILE } = process.env;
+const FULL_WHILE = process.env.FULL_WHILE;
 const fullness = () => fs.existsSync(FULL_WHILE) && fs.readFileSync(FULL_WHILE, 'utf8');
 const [{ writeSync }, { statfs }] = [fs, fs.promises];
 

@@ -4,6 +4,7 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { SETTINGS } from '../config.js';
 import { withMembers } from './client.js';
+import { emptyStorage } from './storage.js';
 
 const MAIN = fileURLToPath(new URL('../main.js', import.meta.url));
 const NO_SETTINGS = Object.fromEntries(Object.keys(SETTINGS).map((name) => [name, '']));
@@ -43,4 +44,11 @@ export function serverProcess(env, command = [process.execPath, MAIN]) {
     });
 
   return server;
+}
+
+/** A server process that lasts as long as the test. */
+export async function running(t, env) {
+  const server = serverProcess(env ?? (await emptyStorage()));
+  t.after(() => server.kill());
+  return server.start();
 }

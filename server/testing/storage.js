@@ -13,15 +13,21 @@ export function tempFolder() {
 }
 process.setMaxListeners(0);
 
+export async function queryPostgres(url, text) {
+  const client = new pg.Client(url);
+  await client.connect();
+  return client.query(text).finally(() => client.end());
+}
+
+export const embeddedStorage = () => ({ DATA_DIR: tempFolder(), PORT: '0', DATABASE_URL: '' });
+
 /** Settings for an empty server: on PostgreSQL if TEST_DATABASE_URL is set, else embedded. */
 export async function emptyStorage() {
-  const settings = { DATA_DIR: tempFolder(), PORT: '0' };
-  if (!POSTGRES_URL) return settings;
-
+  if (!POSTGRES_URL) return embeddedStorage();
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  const admin = new pg.Client(POSTGRES_URL);
-  await admin.connect();
-  await admin.query(`create database ${name}`);
-  await admin.end();
-  return { ...settings, DATABASE_URL: new URL(name, POSTGRES_URL).href };
+  await queryPostgres(POSTGRES_URL, `create database ${name}`);
+  return { ...embeddedStorage(), DATABASE_URL: new URL(name, POSTGRES_URL).href };
 }
+
+/** For a test's options. */
+export const needsPostgres = { skip: !POSTGRES_URL && 'runs with npm run test:postgres' };
