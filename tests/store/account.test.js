@@ -86,3 +86,13 @@ test('the address that a code was asked for is forgotten once the code has expir
   t.mock.method(Date, 'now', () => later);
   assert.deepEqual([await readCodeRequest(), app.storage.size], [null, 0]);
 });
+
+test('a deletion on another device clears this one too', async () => {
+  const { member, app } = await signedIn();
+  app.storage.set(`member/${member.id}/drafts/x`, '"words"');
+  await member.deleteAccount();
+  app.watch('passkeys');
+  await eventually(() =>
+    assert.deepEqual([app.notices(), [...app.storage.keys()]], [[DELETED], []]),
+  );
+});

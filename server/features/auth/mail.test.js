@@ -89,6 +89,17 @@ test('TLS is required unless the host is loopback, whatever the URL asks for', (
   }
 });
 
+test('an email goes over STARTTLS, with the password, where TLS is required', async (t) => {
+  const onAuth = ({ password }, { secure }, done) => done(null, { user: secure && password });
+  const secured = await startMailbox({ disabledCommands: [], authOptional: false, onAuth });
+  t.after(secured.stop);
+  // The stand-in's certificate is its library's sample.
+  const smtpUrl = `${secured.env.SMTP_URL.replace('//', '//user:password@')}?requireTLS=true&tls.rejectUnauthorized=false`;
+  const mail = createMail({ smtpUrl, mailFrom: 'codes@example.com' }, assert.fail);
+  await mail.send({ to: 'sam@example.com', subject: 'Hello', text: 'Hello' });
+  assert.equal(secured.received.length, 1);
+});
+
 test('the check names the cause of each failure, and sends no password without required TLS', async () => {
   let passwordsSeen = 0;
   const onAuth = (_auth, _session, done) => (passwordsSeen++, done(refusal(535, 'No')));
