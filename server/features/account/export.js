@@ -6,6 +6,8 @@ import { loadFeatures } from '../features.js';
 
 /** @import { Services } from '../../services/services.js' */
 
+const CHUNK_BYTES = 64 * 1024;
+
 /**
  * What each feature holds of a member, by table.
  * @param {Services} services
@@ -22,7 +24,48 @@ async function collect(services, userId) {
 }
 
 /**
- * Adds one photo at a time, as fast as the download is read.
+ * @param {any} value
+ * @returns {value is AsyncIterable<unknown>}
+ */
+const isRowByRow = (value) => Boolean(value?.[Symbol.asyncIterator]);
+
+/**
+ * The text of `data.json`. A table that can grow without limit gives its rows as they are wanted.
+ * @param {Record<string, unknown>} data
+ */
+async function* toJson(data) {
+  let opening = '{';
+  for (const [table, value] of Object.entries(data)) {
+    yield `${opening}\n${JSON.stringify(table)}: `;
+    opening = ',';
+    if (!isRowByRow(value)) {
+      yield JSON.stringify(value ?? null, null, 2);
+      continue;
+    }
+    let comma = '';
+    yield '[';
+    for await (const row of value) {
+      yield `${comma}\n  ${JSON.stringify(row)}`;
+      comma = ',';
+    }
+    yield '\n]';
+  }
+  yield '\n}\n';
+}
+
+/**
+ * Resolves once the download has taken the file, so that only one is ever held in memory.
+ * @param {ZipFile} zip
+ * @param {string} name
+ * @param {Buffer | AsyncIterable<string>} content
+ */
+function addFile(zip, name, content) {
+  const stream = Readable.from(content, { objectMode: false, highWaterMark: CHUNK_BYTES });
+  zip.addReadStream(stream, name, { compress: name.endsWith('.json') });
+  return finished(stream);
+}
+
+/**
  * @param {ZipFile} zip
  * @param {Services} services
  * @param {{id: string}[]} photos
@@ -33,10 +76,7 @@ async function addPhotos(zip, { photoFiles }, photos) {
       // It was removed meanwhile.
       if (!(error instanceof ApiError && error.status === 404)) throw error;
     });
-    if (!bytes) continue;
-    const stream = Readable.from(bytes);
-    zip.addReadStream(stream, `photos/${id}.jpg`, { compress: false });
-    await finished(stream);
+    if (bytes) await addFile(zip, `photos/${id}.jpg`, bytes);
   }
 }
 
@@ -57,10 +97,11 @@ export async function exportAccount(services, userId) {
   const output = /** @type {Readable} */ (zip.outputStream);
   // A download that breaks off cannot be mistaken for a whole one.
   zip.on('error', (error) => output.destroy(error));
-  zip.addBuffer(Buffer.from(JSON.stringify(data, null, 2)), 'data.json');
-  addPhotos(zip, services, photos).then(
-    () => zip.end(),
-    (error) => output.destroy(error),
-  );
+  addFile(zip, 'data.json', toJson(data))
+    .then(() => addPhotos(zip, services, photos))
+    .then(
+      () => zip.end(),
+      (error) => output.destroy(error),
+    );
   return output;
 }

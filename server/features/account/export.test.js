@@ -73,3 +73,13 @@ test('a suspended member can still export and delete, and ten exports an hour is
   await member.deleteAccount();
   assert.equal((await (await server.signIn(member.email)).request('GET', '/me')).status, 403);
 });
+
+test('a long chat is exported whole, and in order', async () => {
+  const { a, matchId } = await server.matchedPair();
+  await server.query(`insert into messages (match_id, seq, sender_id, id, text, sent_at)
+    select '${matchId}', n, '${a.id}', n::text, 'Hello', now() from generate_series(1, 1234) as n`);
+  assert.deepEqual(
+    (await exportOf(a)).messages.map(({ seq }) => seq),
+    Array.from({ length: 1234 }, (_, index) => index + 1),
+  );
+});

@@ -7,6 +7,8 @@ import { exportAccount } from './export.js';
 
 /** @import { Routes } from '../../http/types.js' */
 
+const UNREAD_LIMIT_MS = 60_000;
+
 /** @type {Routes} */
 export function accountRoutes(app, services) {
   app.delete(
@@ -24,6 +26,7 @@ export function accountRoutes(app, services) {
     async ({ member }, reply) => {
       await services.limits.exports.spend(member.userId);
       const zip = await exportAccount(services, member.userId);
+      reply.raw.setTimeout(UNREAD_LIMIT_MS, () => reply.raw.destroy());
       return reply
         .type('application/zip')
         .header('content-disposition', 'attachment; filename="my-data.zip"')
