@@ -1,13 +1,11 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/rules/durations.js';
 import { ApiError } from '../errors.js';
 
-const MINUTE = 60;
-const HOUR = 60 * MINUTE;
-
-/** @param {number} seconds */
-function describeWait(seconds) {
-  if (seconds <= MINUTE) return 'a minute';
-  if (seconds <= 2 * HOUR) return `${Math.ceil(seconds / MINUTE)} minutes`;
-  return `${Math.ceil(seconds / HOUR)} hours`;
+/** @param {number} ms */
+function describeWait(ms) {
+  if (ms <= MINUTE_MS) return 'a minute';
+  if (ms <= 2 * HOUR_MS) return `${Math.ceil(ms / MINUTE_MS)} minutes`;
+  return `${Math.ceil(ms / HOUR_MS)} hours`;
 }
 
 /**
@@ -16,7 +14,7 @@ function describeWait(seconds) {
  */
 export function rateLimited(reason, waitMs) {
   const retryAfter = Math.max(1, Math.ceil(waitMs / 1000));
-  const message = `${reason} Try again in ${describeWait(retryAfter)}.`;
+  const message = `${reason} Try again in ${describeWait(waitMs)}.`;
   return new ApiError({ error: 'rate_limited', message }, { retryAfter });
 }
 
@@ -24,10 +22,10 @@ export function rateLimited(reason, waitMs) {
  * Counts in fixed windows.
  * @param {() => Date} clock
  * @param {number} points
- * @param {number} seconds
+ * @param {number} ms
  * @param {string} reason
  */
-function createLimit(clock, points, seconds, reason) {
+function createLimit(clock, points, ms, reason) {
   /** @type {Map<string, {spent: number, endsAt: number}>} In the order that they end. */
   const windows = new Map();
 
@@ -44,7 +42,7 @@ function createLimit(clock, points, seconds, reason) {
     async spend(key) {
       const now = clock().getTime();
       dropEnded(now);
-      const window = windows.get(key) ?? { spent: 0, endsAt: now + seconds * 1000 };
+      const window = windows.get(key) ?? { spent: 0, endsAt: now + ms };
       if (window.spent >= points) throw rateLimited(reason, window.endsAt - now);
       window.spent++;
       windows.set(key, window);
@@ -63,15 +61,11 @@ function createLimit(clock, points, seconds, reason) {
  * @param {{clock: () => Date}} services
  */
 export const createRateLimits = ({ clock }) => ({
-  requests: createLimit(clock, 1200, MINUTE, 'Too many requests.'),
-  messages: createLimit(clock, 300, MINUTE, 'Too many messages.'),
-  photoDownloads: createLimit(clock, 6000, 10 * MINUTE, 'Too many photos were requested.'),
-  discoverPages: createLimit(
-    clock,
-    300,
-    24 * HOUR,
-    'You have looked through a lot of people today.',
-  ),
-  reports: createLimit(clock, 20, 24 * HOUR, 'You have sent a lot of reports today.'),
-  exports: createLimit(clock, 10, HOUR, 'You have asked for your data many times.'),
+  requests: createLimit(clock, 1200, MINUTE_MS, 'Too many requests.'),
+  messages: createLimit(clock, 300, MINUTE_MS, 'Too many messages.'),
+  photoDownloads: createLimit(clock, 6000, 10 * MINUTE_MS, 'Too many photos were requested.'),
+  discoverPages: createLimit(clock, 300, DAY_MS, 'You have looked through a lot of people today.'),
+  reports: createLimit(clock, 20, DAY_MS, 'You have sent a lot of reports today.'),
+  addressBlocks: createLimit(clock, 100, DAY_MS, 'You have blocked a lot of addresses today.'),
+  exports: createLimit(clock, 10, HOUR_MS, 'You have asked for your data many times.'),
 });

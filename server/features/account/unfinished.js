@@ -1,6 +1,6 @@
+import { DAY_MS } from '../../../src/utils/rules/durations.js';
 import { isModerator } from '../../people/standing.js';
 import { inTransaction } from '../../services/database/transaction.js';
-import { DAY_MS } from '../auth/allowances.js';
 import { awaitTurnToDelete, deleteAccount } from './deleteAccount.js';
 
 /** @import { Services } from '../../services/services.js' */

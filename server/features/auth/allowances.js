@@ -7,9 +7,6 @@ import { keyedHash } from './keyedHash.js';
 /** @import { Transaction } from '../../services/database/transaction.js' */
 /** @import { Services } from '../../services/services.js' */
 
-export const HOUR_MS = 60 * 60_000;
-export const DAY_MS = 24 * HOUR_MS;
-
 /** @typedef {{name: string, uses: number, withinMs: number}} Rule */
 
 /**

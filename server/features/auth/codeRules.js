@@ -8,17 +8,17 @@
 // - Only what a network did itself earns it a refusal. The limits that all networks share are silent.
 //
 // That allows 25 × 5 + 100 guesses at an address a day, and 25 + 24 emails.
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/utils/rules/durations.js';
 import { LIMITS } from '../../../src/utils/rules/limits.js';
 import { LONG_CODE_DIGITS } from '../../../src/utils/rules/schemas/account.js';
 import { networkOf } from '../../services/networks.js';
-import { DAY_MS, HOUR_MS } from './allowances.js';
 import { keyedHash } from './keyedHash.js';
 
 /** @import { Services } from '../../services/services.js' */
 
 /** @typedef {{email: string, secret?: string, ip: string}} Caller */
 
-export const LIFETIME_MS = 10 * 60_000;
+export const LIFETIME_MS = 10 * MINUTE_MS;
 export const OWN_TRIES = 5;
 
 export const ASKS_FROM_NETWORK = { name: 'asks', uses: 100, withinMs: HOUR_MS };

@@ -1,9 +1,9 @@
+import { DAY_MS, HOUR_MS } from '../../../src/utils/rules/durations.js';
 import { unauthorized } from '../../errors.js';
 import { describeUser, suspensionReason } from '../../people/standing.js';
 import { inTransaction } from '../../services/database/transaction.js';
 import { rateLimited } from '../../services/rateLimits.js';
 import { signAccessToken } from './accessTokens.js';
-import { DAY_MS, HOUR_MS } from './allowances.js';
 import { addRefreshToken, findRefreshToken } from './refreshTokens.js';
 
 /** @import { Tokens } from '../../../src/utils/rules/schemas/replies.js' */

@@ -1,13 +1,14 @@
 // A challenge carries its own expiry under our seal, so any server can check it and asking for one
 // stores nothing. It is recorded only once a real passkey has answered it.
 import { randomBytes } from 'node:crypto';
+import { MINUTE_MS } from '../../../src/utils/rules/durations.js';
 import { openAllowance } from '../auth/allowances.js';
 import { seal, unseal } from '../auth/keyedHash.js';
 
 /** @import { Transaction } from '../../services/database/transaction.js' */
 /** @import { Services } from '../../services/services.js' */
 
-export const LIFETIME_MS = 5 * 60_000;
+export const LIFETIME_MS = 5 * MINUTE_MS;
 // Remembered for longer than it lasts, as servers' clocks differ.
 const ANSWERS = { name: 'passkey challenge', uses: 1, withinMs: 2 * LIFETIME_MS };
 

@@ -1,9 +1,10 @@
 import { generateRegistrationOptions, verifyRegistrationResponse } from '@simplewebauthn/server';
 import { decodeAttestationObject } from '@simplewebauthn/server/helpers';
+import { HOUR_MS } from '../../../src/utils/rules/durations.js';
 import { DISCREET_NAME } from '../../../src/utils/rules/notifications.js';
 import { invalid } from '../../errors.js';
 import { inTransaction } from '../../services/database/transaction.js';
-import { HOUR_MS, openAllowance } from '../auth/allowances.js';
+import { openAllowance } from '../auth/allowances.js';
 import { LIFETIME_MS, newChallenge, spendChallenge } from './challenges.js';
 import { relyingParty } from './relyingParty.js';
 

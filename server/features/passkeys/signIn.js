@@ -2,9 +2,10 @@ import {
   generateAuthenticationOptions,
   verifyAuthenticationResponse,
 } from '@simplewebauthn/server';
+import { HOUR_MS } from '../../../src/utils/rules/durations.js';
 import { invalid } from '../../errors.js';
 import { inTransaction } from '../../services/database/transaction.js';
-import { HOUR_MS, openAllowance } from '../auth/allowances.js';
+import { openAllowance } from '../auth/allowances.js';
 import { startSession } from '../auth/sessions.js';
 import { LIFETIME_MS, newChallenge, spendChallenge } from './challenges.js';
 import { relyingParty } from './relyingParty.js';

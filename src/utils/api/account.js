@@ -1,10 +1,11 @@
 import { saveFile } from '../device/savedFile';
+import { MINUTE_MS } from '../rules/durations';
 import { request } from '../session/request';
 import { write } from '../session/write';
 
 /** @import { Thunk } from '../store' */
 
-const DOWNLOAD_TIMEOUT_MS = 15 * 60_000;
+const DOWNLOAD_TIMEOUT_MS = 15 * MINUTE_MS;
 const NOT_SAVED = { status: 422, message: 'The file could not be saved on this device.' };
 
 /** @type {import('axios').AxiosResponseTransformer} A refusal is JSON, though we asked for bytes. */

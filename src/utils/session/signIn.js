@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { readStored, removeStored, writeStored } from '../device/storage';
+import { MINUTE_MS } from '../rules/durations';
 import { CODE_REQUEST_KEY, eraseMemberData } from '../state/storageKeys';
 import { send } from './http';
 import { saveAccount, toAccount } from './tokens';
@@ -12,7 +13,7 @@ import { saveAccount, toAccount } from './tokens';
  * @property {string} secret Shows the server that we asked, so that nobody else can use up our tries.
  */
 
-const CODE_LIFETIME_MS = 10 * 60_000;
+const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 // The server waits for a slow mail server before it answers.
 const ASK_TIMEOUT_MS = 30_000;
 
