@@ -9,13 +9,13 @@ import { suspendedPage } from './pages/suspended.js';
 
 /** @import { Child } from './dom.js' */
 
-/** @type {Map<string, (id: string) => Promise<Child>>} By the first part of the address after "#/". */
-const PAGES = new Map([
-  ['members', casePage],
-  ['suspended', suspendedPage],
-  ['invitations', invitationsPage],
-  ['log', logPage],
-]);
+/** @type {Record<string, (id: string) => Promise<Child>>} By what follows "#/" in the address. */
+const PAGES = {
+  members: casePage,
+  suspended: suspendedPage,
+  invitations: invitationsPage,
+  log: logPage,
+};
 
 /** @param {import('./api.js').Refusal} error */
 const failedPage = ({ status, message }) => [
@@ -36,7 +36,8 @@ async function show() {
     link.ariaCurrent = link.getAttribute('href') === `#/${section}` ? 'page' : null;
 
   main.ariaBusy = 'true';
-  const page = isIn ? (PAGES.get(section) ?? queuePage) : signInPage;
+  const wanted = Object.hasOwn(PAGES, section) ? PAGES[section] : queuePage;
+  const page = isIn ? wanted : signInPage;
   const content = await page(encodeURIComponent(id)).catch(failedPage);
   if (turn !== latest) return;
   fill(main, content).ariaBusy = null;

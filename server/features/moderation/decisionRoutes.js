@@ -28,7 +28,8 @@ export function decisionRoutes(app, services) {
       url: `/moderation${url}`,
       schema: { summary, params: z.object({ id }), body, response: noContent },
       async handler(request, reply) {
-        const decision = Object.assign({ moderator: request.member }, request.body);
+        const given = /** @type {z.infer<typeof withReason>} */ (request.body);
+        const decision = { ...given, moderator: request.member };
         await inTransaction(services, (tx) => decide(tx, request.params.id, decision));
         return reply.code(204).send();
       },
