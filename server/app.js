@@ -1,4 +1,4 @@
-import Fastify from 'fastify';
+import Fastify, { errorCodes } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { notFound } from './errors.js';
 import { loadFeatures } from './features/features.js';
@@ -31,10 +31,13 @@ export async function buildApp(services, extend) {
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((request, reply) => replyWithError(notFound(), request, reply));
 
-  // Many HTTP clients label every request as JSON, even one with no body.
+  // Many HTTP clients give every request a type, even one with no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null, undefined) : parseJson(request, String(body), done),
+  );
+  app.addContentTypeParser('*', { parseAs: 'string' }, (_request, body, done) =>
+    done(body === '' ? null : new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE(), undefined),
   );
 
   await extend?.(app);

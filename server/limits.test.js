@@ -47,6 +47,15 @@ test('a JSON body may be 64 KB and no more', async () => {
   );
 });
 
+test('a request with no body may name any type', async () => {
+  const member = await server.signIn();
+  for (const type of ['application/json', 'application/x-www-form-urlencoded'])
+    assert.equal(
+      (await member.request('POST', '/passkeys/options', '', { 'content-type': type })).status,
+      200,
+    );
+});
+
 test('a socket packet may be 64 KB; a larger one closes that socket', async () => {
   const { a, matchId } = await server.matchedPair();
   const socket = await a.connect();

@@ -12,7 +12,7 @@ import { readdirSync } from 'node:fs';
  * @property {(services: Services) => string[]} [notes] What start-up should tell the host.
  * @property {(services: Services) => object | Promise<object>} [about] Its entries in `GET /about`.
  * @property {Record<string, (services: Services) => Promise<string>>} [checks] For the `check` command, by name. Each says what it found, or throws the cause.
- * @property {Record<string, (services: Services, userId: string) => Promise<unknown>>} [exported] A member's own data, by table.
+ * @property {Record<string, (services: Services, userId: string) => Promise<unknown> | AsyncIterable<unknown>>} [exported] A member's own data, by table. One with no bound gives its rows one by one.
  * @property {Record<string, string>} [notExported] Its other tables, each with the reason.
  */
 

@@ -1,4 +1,5 @@
 import { activeMatchesOf } from '../../people/matches.js';
+import { everyMessageOf } from './messages.js';
 import { chatRoutes } from './routes.js';
 import { chatSocket } from './socket.js';
 
@@ -12,13 +13,6 @@ export const feature = {
         .select(['id', 'otherId', 'createdAt'])
         .orderBy('createdAt')
         .execute(),
-    messages: ({ db }, userId) =>
-      db
-        .selectFrom('messages')
-        .selectAll()
-        .where('matchId', 'in', activeMatchesOf(db, userId).select('id'))
-        .orderBy('matchId')
-        .orderBy('seq')
-        .execute(),
+    messages: everyMessageOf,
   },
 };

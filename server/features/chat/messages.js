@@ -10,6 +10,7 @@ import { QUEUE_MESSAGE } from '../notifications/queue.js';
 /** @import { Transaction } from '../../services/database/transaction.js' */
 
 const HISTORY_PAGE = 50;
+const EXPORT_PAGE = 200;
 
 // Locking the match's row gives the message the next number, and keeps it from landing after an
 // unmatch. It is plain text because it runs for every message. $1 is the sender.
@@ -61,6 +62,22 @@ export async function storeMessage(db, senderId, { id, matchId, text, sentAt }) 
 
 /**
  * @param {Database} db
+ * @param {string} matchId
+ * @param {number} first
+ * @param {number} last
+ */
+const selectRange = (db, matchId, first, last) =>
+  db
+    .selectFrom('messages')
+    .selectAll()
+    .where('matchId', '=', matchId)
+    .where('seq', '>=', first)
+    .where('seq', '<=', last)
+    .orderBy('seq')
+    .execute();
+
+/**
+ * @param {Database} db
  * @param {string} userId
  * @param {{matchId: string, before?: number, after?: number}} range The latest page by default.
  * @returns {Promise<MessagePage>}
@@ -78,18 +95,25 @@ export async function readMessages(db, userId, { matchId, before, after }) {
     after === undefined ? Math.max(1, newest - HISTORY_PAGE + 1) : Math.min(after, newest) + 1;
   const last = Math.min(newest, first + HISTORY_PAGE - 1);
 
-  const rows = await db
-    .selectFrom('messages')
-    .selectAll()
-    .where('matchId', '=', matchId)
-    .where('seq', '>=', first)
-    .where('seq', '<=', last)
-    .orderBy('seq')
-    .execute();
+  const rows = await selectRange(db, matchId, first, last);
   return {
     items: rows.map((row) => ({ ...row, sentAt: row.sentAt.toISOString() })),
     hasMore: after === undefined ? first > 1 : last < newest,
   };
+}
+
+/**
+ * A page at a time, as a member can write more than the server could hold at once.
+ * @param {{db: Database}} services
+ * @param {string} userId
+ */
+export async function* everyMessageOf({ db }, userId) {
+  for (const { id, lastSeq } of await activeMatchesOf(db, userId)
+    .select(['id', 'lastSeq'])
+    .execute()) {
+    for (let first = 1; first <= lastSeq; first += EXPORT_PAGE)
+      yield* await selectRange(db, id, first, first + EXPORT_PAGE - 1);
+  }
 }
 
 /**
