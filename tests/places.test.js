@@ -54,12 +54,19 @@ test('Discover opens at the same card with no server, and stays there as it refr
   const me = await server.join();
   const page = await open({ member: me, serviceWorkers: 'block' });
   const top = await readAt(page, 'Member 22');
-  const storedPlace = () => page.evaluate((key) => JSON.parse(localStorage[key]).value?.id, `member/${me.id}/stored/place`);
+  const storedPlace = () =>
+    page.evaluate((key) => JSON.parse(localStorage[key]).value?.id, `member/${me.id}/stored/place`);
   await becomes(storedPlace, members[21].id);
 
   let isOffline = true;
-  await page.route('**/*', (route) => (isOffline && ['xhr', 'fetch'].includes(route.request().resourceType()) ? route.abort() : route.continue()));
-  await page.routeWebSocket(/socket\.io/, (socket) => (isOffline ? socket.close() : socket.connectToServer()));
+  await page.route('**/*', (route) =>
+    isOffline && ['xhr', 'fetch'].includes(route.request().resourceType())
+      ? route.abort()
+      : route.continue(),
+  );
+  await page.routeWebSocket(/socket\.io/, (socket) =>
+    isOffline ? socket.close() : socket.connectToServer(),
+  );
   await page.reload();
   await seen(page.words('You are offline.'));
   await seen(page.card('Member 22'));
@@ -72,4 +79,21 @@ test('Discover opens at the same card with no server, and stays there as it refr
   await page.tab('Discover').click();
   await becomes(async () => (await cardNames(page))[0], 'Newcomer');
   assert.equal(await page.words('You are offline.').count(), 0);
+});
+
+test('in the wide grid, the row being read stays put as cards above it leave', async () => {
+  const members = await joinInOrder(15, mixed);
+  const me = await server.join();
+  const page = await open({ member: me, isMobile: false, viewport: { width: 1280, height: 800 } });
+  const top = await readAt(page, 'Member 8');
+  await Promise.all(members.slice(0, 4).map((member) => member.block(me)));
+  await page.evaluate(() => window.dispatchEvent(new Event('offline')));
+  const leftOf = async (name) => (await page.card(name).boundingBox()).x;
+  await becomes(
+    async () =>
+      (await leftOf('Member 8')) < (await leftOf('Member 10')) &&
+      (await topOf(page.card('Member 10'))),
+    top,
+  );
+  assert.equal(await topOf(page.card('Member 8')), top);
 });

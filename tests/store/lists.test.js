@@ -99,6 +99,22 @@ test('members I can no longer see leave every list within a minute, with no word
   assert.deepEqual([app.select(app.selectLikeCount), app.notices()], [0, []]);
 });
 
+test('incognito, switched on another device, shows here within a minute', async (t) => {
+  t.mock.timers.enable({ apis: ['setInterval'] });
+  const { app, me } = await open(['Ash']);
+  await me.edit({ incognito: true });
+  t.mock.timers.tick(45_000);
+  await eventually(() => assert.equal(app.cached('me').profile.incognito, true));
+});
+
+test('a card that I pass stays away when the clock is put back', async (t) => {
+  const { app } = await open(['Ash', 'Bay']);
+  const { now } = Date;
+  t.mock.method(Date, 'now', () => now() - 60_000);
+  await app.dispatch(app.pass(app.card('Ash')));
+  assert.deepEqual(app.names('discover'), ['Bay']);
+});
+
 test('coming back on screen rereads my profile, filters, likes and cards', async () => {
   const { app, me, Ash, Bay } = await open(['Ash', 'Bay', 'Cam'], { Cam: { genders: ['man'] } });
   app.link.blocksSockets = true;

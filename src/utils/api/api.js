@@ -3,13 +3,14 @@ import { asFailure } from '../session/http';
 import { request } from '../session/request';
 import { reconnected } from '../state/events';
 import { on } from '../state/listeners';
+import { stamp } from '../state/stamp';
 
 /** @import { AxiosRequestConfig } from 'axios' */
 /** @import { Failure } from '../session/http' */
 
 /** @type {import('@reduxjs/toolkit/query').BaseQueryFn<AxiosRequestConfig, unknown, Failure, {}, {requestedAt: number}>} */
 async function baseQuery(config, { dispatch }) {
-  const meta = { requestedAt: Date.now() };
+  const meta = { requestedAt: stamp() };
   try {
     return { data: await dispatch(request(config)), meta };
   } catch (error) {

@@ -6,6 +6,8 @@ import { selectDecisions, verdictOf, verdictsLearned } from '../state/decisions'
 import { reconnected } from '../state/events';
 import { on } from '../state/listeners';
 import { selectIsForeground, selectIsOnline } from '../state/network';
+import { stamp } from '../state/stamp';
+import { api } from './api';
 import { patchDiscover, selectDiscoverPages } from './discover';
 import { LIST_NAMES, patchList, rereadLists, selectListPages } from './likeLists';
 
@@ -33,7 +35,7 @@ function verdictOn(member, passedIds) {
  * @returns {Thunk<Promise<Record<string, Verdict>>>}
  */
 export const recheck = (ids) => async (dispatch, getState) => {
-  const at = Date.now();
+  const at = stamp();
   /** @type {{items: PublicProfile[], passedIds: string[]}} */
   const { items, passedIds } = await dispatch(
     request({ url: '/profiles', params: { ids: ids.join() } }),
@@ -90,7 +92,10 @@ on(reconnected, recheckLists);
  */
 export function startRechecking({ dispatch, getState }) {
   const timer = setInterval(() => {
-    if (selectIsOnline(getState()) && selectIsForeground(getState())) dispatch(recheckLists());
+    if (!selectIsOnline(getState()) || !selectIsForeground(getState())) return;
+    dispatch(recheckLists());
+    // Another device, or a write that arrived very late, may have changed who can see me.
+    dispatch(api.util.invalidateTags(['Me', 'Filters']));
   }, EVERY_MS);
   return () => clearInterval(timer);
 }

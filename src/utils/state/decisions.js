@@ -2,6 +2,7 @@
 // fetched, and members who no longer belong are left out as they are drawn. Undo is then exact.
 import { createSlice } from '@reduxjs/toolkit';
 import { addSlice } from './slices';
+import { stamp } from './stamp';
 
 /** @typedef {'none' | 'liked' | 'passed' | 'matched' | 'gone'} Verdict Where a member stands with me. */
 /**
@@ -49,7 +50,7 @@ export const { selectDecisions } = addSlice(decisionsSlice);
  * @param {Verdict} verdict
  */
 export const verdictLearned = (userId, verdict) =>
-  verdictsLearned({ verdicts: { [userId]: verdict }, at: Date.now() });
+  verdictsLearned({ verdicts: { [userId]: verdict }, at: stamp() });
 
 /**
  * @param {Decision | undefined} decision
