@@ -61,9 +61,9 @@ test('a card that moves up by itself ignores the tap that was on its way', async
   const me = await server.join();
   const page = await open({ member: me });
   await seen(page.card('Member 1'));
-  await first.block(me);
   await page.tapTwice(page.heading('Discover'), {
     async between() {
+      await first.block(me);
       await page.evaluate(() => window.dispatchEvent(new Event('offline')));
       await gone(page.card('Member 1'));
     },

@@ -13,10 +13,14 @@ import './api/filters';
 import './api/likeLists';
 import './api/matches';
 import './api/profile';
+import './api/recheck';
 import './chat/chatsList';
+import './chat/drafts';
 import './chat/latestPages';
 import './chat/newMatches';
+import './chat/outbox';
 import './session/push';
+import './session/suspension';
 import './state/passkeyOffer';
 
 slices.inject(api);

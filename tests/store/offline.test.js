@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eventually } from '../../server/testing/eventually.js';
 import { reinstate, suspend } from '../../server/testing/moderation.js';
+import { DAY_MS } from '../../src/utils/rules/durations.js';
 import { startStoreSuite } from './support/app.js';
 import { withLists } from './support/lists.js';
 
 const { server, launch } = await startStoreSuite();
-const DAY = 24 * 60 * 60_000;
 
 /** A member with somebody in every list, whose app has loaded them all. */
 async function used(native) {
@@ -73,10 +73,10 @@ test('stored lists last seven days, however often the app is opened offline', as
     return (last = await withLists(await last.restart({ isOffline: true })));
   };
   const { now } = Date;
-  const clock = t.mock.method(Date, 'now', () => now() + 6.9 * DAY);
+  const clock = t.mock.method(Date, 'now', () => now() + 6.9 * DAY_MS);
   assert.deepEqual(await read(await reopen()), all);
 
-  clock.mock.mockImplementation(() => now() + 7.1 * DAY);
+  clock.mock.mockImplementation(() => now() + 7.1 * DAY_MS);
   const { me, discover, received, chats, messages } = await read(await reopen());
   assert.deepEqual(
     [me, discover, received, chats, messages],

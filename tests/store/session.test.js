@@ -40,6 +40,20 @@ test('a write whose request is lost fails, and is not sent again', async () => {
   assert.equal(app.link.log.filter((line) => line.startsWith('PATCH')).length, 1);
 });
 
+test('a write that arrives after we gave up on it is shown, and the member is told', async () => {
+  const member = await server.join({ incognito: true });
+  const app = await launch({ member });
+  const { saveProfile } = await app.load('api/profileWrites');
+  const isIncognito = () => app.cached('me')?.profile.incognito;
+  app.link.loseRequest(/^PATCH/);
+  await assert.rejects(app.dispatch(saveProfile({ incognito: false })), { status: 'lost' });
+  await eventually(() => assert.equal(isIncognito(), true));
+
+  await member.edit({ incognito: false });
+  await eventually(() => assert.match(app.notices().join(), /gone through after all/));
+  assert.equal(isIncognito(), false);
+});
+
 test('a refused write fails with the refusal', async () => {
   const { save } = await bioWriter();
   await assert.rejects(save('x'.repeat(501)), { status: 422, code: 'invalid' });

@@ -1,5 +1,6 @@
 // Saves and restores the parts of the state that `keepStored` names.
 import { readStored, removeStored, storedKeys, writeStored } from '../device/storage';
+import { DAY_MS } from '../rules/durations';
 import { accountChanged, selectUserId } from '../state/account';
 import { accountClosed } from '../state/events';
 import { on } from '../state/listeners';
@@ -10,7 +11,7 @@ import { readAccount } from './tokens';
 
 /** @import { Store, Thunk } from '../store' */
 
-const LIFETIME_MS = 7 * 24 * 60 * 60_000;
+const LIFETIME_MS = 7 * DAY_MS;
 const SAVE_AFTER_MS = 300;
 
 /** @param {string} userId */

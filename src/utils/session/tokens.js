@@ -1,8 +1,9 @@
 import { readStored, removeStored, writeStored } from '../device/storage';
 import { withAccountLock } from '../device/tabs';
-import { accountChanged } from '../state/account';
+import { accountChanged, selectUserId } from '../state/account';
 import { noticeShown } from '../state/notices';
-import { ACCOUNT_KEY } from '../state/storageKeys';
+import { ACCOUNT_KEY, eraseMemberData } from '../state/storageKeys';
+import { deletionShown, isDeleted } from './deleted';
 import { asFailure, send } from './http';
 
 /** @import { Tokens } from '../rules/schemas/replies' */
@@ -61,11 +62,11 @@ export const noteProfileCreated = (userId) => amendAccount(userId, { hasProfile:
 
 /**
  * Replaces an access token, unless another request or tab already has. Only a 401 here signs the
- * member out, and that leaves their outbox for when they sign in again.
+ * member out, and that leaves their outbox for when they sign in again, unless they were deleted.
  * @param {string} staleToken
  * @returns {Thunk<Promise<void>>}
  */
-export const renewTokens = (staleToken) => (dispatch) =>
+export const renewTokens = (staleToken) => (dispatch, getState) =>
   withAccountLock(async () => {
     const stored = await readAccount();
     if (!stored || (stored.accessToken !== staleToken && Date.now() < stored.renewAt)) {
@@ -85,5 +86,9 @@ export const renewTokens = (staleToken) => (dispatch) =>
     // Tokens say that a member is suspended, but not why.
     if (account?.suspension && stored.suspension) account.suspension = stored.suspension;
     await dispatch(saveAccount(account));
-    if (!tokens) dispatch(noticeShown('You have been signed out. Sign in again to carry on.'));
+    if (tokens) return;
+    if (await dispatch(isDeleted(stored.accessToken)).catch(() => false)) {
+      await eraseMemberData(selectUserId(getState()));
+      dispatch(deletionShown());
+    } else dispatch(noticeShown('You have been signed out. Sign in again to carry on.'));
   });

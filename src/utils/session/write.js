@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '../rules/durations';
+import { reconnected } from '../state/events';
 import { noticeDismissed, noticeShown } from '../state/notices';
 import { doubtRaised, doubtSettled } from '../state/writes';
 import { CANCELLED, asFailure, isUnanswered } from './http';
@@ -7,11 +9,20 @@ import { request } from './request';
 
 const FIRST_PAUSE_MS = 100;
 const LONGEST_PAUSE_MS = 2_000;
+/** The server gives a request this long to arrive. */
+const LATEST_ARRIVAL_MS = 5 * MINUTE_MS;
+const WATCH_EVERY_MS = 3_000;
 
+const LATE = 'Your last change was only delayed. It has gone through after all.';
 const CHECKING = 'No reply yet. We are checking whether that went through.';
 
 /** @type {import('./http').Failure} */
 const LOST = { status: 'lost', message: 'It did not get through. Please try again.' };
+
+let writesBegun = 0;
+
+/** @param {number} ms */
+const sleep = (ms) => new Promise((resume) => setTimeout(resume, ms));
 
 /**
  * @template T
@@ -25,10 +36,33 @@ async function untilAnswered(read, signal) {
     } catch (error) {
       if (!isUnanswered(error) && asFailure(error).status !== 429) throw error;
     }
-    await new Promise((resume) => setTimeout(resume, Math.min(pause, LONGEST_PAUSE_MS)));
+    await sleep(Math.min(pause, LONGEST_PAUSE_MS));
   }
   throw CANCELLED;
 }
+
+/**
+ * A request that we gave up on may only have been held up. After the member's next write, a change
+ * could be that one's doing, so the regular rereading takes over.
+ * @param {() => Promise<unknown>} reread
+ * @returns {Thunk<Promise<void>>}
+ */
+const watchForLateArrival = (reread) => async (dispatch, _getState, accountScope) => {
+  const { signal } = accountScope.current;
+  const until = Date.now() + LATEST_ARRIVAL_MS;
+  const begun = writesBegun;
+  const isLatest = () => writesBegun === begun;
+
+  await sleep(WATCH_EVERY_MS);
+  while (!signal.aborted && isLatest() && Date.now() < until) {
+    const isMade = await reread().catch(() => false);
+    if (signal.aborted) return;
+    // A read that crossed a newer write may have put something stale in the cache.
+    if (isMade || !isLatest()) dispatch(reconnected());
+    if (isMade && isLatest()) return void dispatch(noticeShown(LATE, { kind: 'problem' }));
+    await sleep(WATCH_EVERY_MS);
+  }
+};
 
 /**
  * The one way to change something on the server. A write with no reply may or may not have been
@@ -47,6 +81,7 @@ export const write =
   async (dispatch, _getState, accountScope) => {
     const scope = accountScope.current;
     const { signal } = { signal: scope.signal, ...config };
+    writesBegun++;
     try {
       return await dispatch(request(config));
     } catch (error) {
@@ -58,8 +93,9 @@ export const write =
     onUnsure?.();
     try {
       const held = await untilAnswered(reread, signal);
-      if (!held) throw LOST;
-      return held;
+      if (held) return held;
+      dispatch(watchForLateArrival(reread));
+      throw LOST;
     } finally {
       dispatch(noticeDismissed(notice.payload.id));
       if (!scope.signal.aborted) dispatch(doubtSettled(subject));
