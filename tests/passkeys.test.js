@@ -3,26 +3,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertRefused, newEmail } from '../server/testing/client.js';
 import { suspend } from '../server/testing/moderation.js';
+import { addAuthenticator } from './support/authenticator.js';
 import { addPhoto, chooseCity, gone, reachLastStep, seen, signIn } from './support/steps.js';
 import { startSuite } from './support/suite.js';
 
 const { server, open } = await startSuite();
 
 const SIGN_IN = 'Sign in with a passkey';
-
-async function addAuthenticator(page) {
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('WebAuthn.enable');
-  await devtools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
-}
 
 const openAtPublicUrl = (options) =>
   open({ on: { url: server.services.publicUrl() }, prepare: addAuthenticator, ...options });
