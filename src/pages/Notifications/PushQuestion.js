@@ -1,8 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { Button } from '../../components/ui/Button';
+import { ButtonRow } from '../../components/ui/ButtonRow';
+import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
-import { questionClosed, selectPush, turnPushOn } from '../../utils/session/push';
+import { answerQuestion } from '../../utils/session/push';
 import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
+import { selectPush } from '../../utils/state/push';
 import { WHAT_IT_SHOWS } from './words';
 
 /** Asks after the first like, when there is something to wait for. It waits for a tab to be on screen. */
@@ -10,18 +13,23 @@ export function PushQuestion() {
   const dispatch = useAppDispatch();
   const { isAsking } = useAppSelector(selectPush);
   const isOnTab = useIsFocused();
+  const decline = () => dispatch(answerQuestion(false));
   return (
-    <ConfirmSheet
+    <Sheet
       title="Know when they answer?"
-      body="We can tell you of new matches, messages and likes while the app is closed."
-      action="Notify me"
-      cancel="Not now"
-      isDanger={false}
       isOpen={isAsking && isOnTab}
-      perform={() => dispatch(turnPushOn())}
-      onClose={() => dispatch(questionClosed())}
+      onClose={decline}
+      footer={
+        <ButtonRow>
+          <Button kind="outlined" title="Not now" onPress={decline} />
+          <Button title="Notify me" onPress={() => dispatch(answerQuestion(true))} />
+        </ButtonRow>
+      }
     >
+      <Text color="muted">
+        We can tell you of new matches, messages and likes while the app is closed.
+      </Text>
       <Text color="muted">{WHAT_IT_SHOWS}</Text>
-    </ConfirmSheet>
+    </Sheet>
   );
 }

@@ -6,8 +6,9 @@ import { SwitchRow } from '../../components/ui/SwitchRow';
 import { Text } from '../../components/ui/Text';
 import { PUSH_HELP, isPushServed } from '../../utils/device/push';
 import { useAction } from '../../utils/forms/useAction';
-import { selectPush, turnPushOff, turnPushOn } from '../../utils/session/push';
+import { turnPushOff, turnPushOn } from '../../utils/session/push';
 import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
+import { selectPush } from '../../utils/state/push';
 
 /** @param {{about: import('../../utils/rules/schemas/about').About}} props */
 export function ThisDevice({ about }) {

@@ -1,5 +1,4 @@
 // Keeps this device's push address true to who is signed in, and to what they agreed to.
-import { createSlice } from '@reduxjs/toolkit';
 import pLimit from 'p-limit';
 import {
   askPushPermission,
@@ -12,12 +11,11 @@ import { readStored, removeStored, writeStored } from '../device/storage';
 import { accountChanged, selectUserId } from '../state/account';
 import { likeSent, reconnected } from '../state/events';
 import { on } from '../state/listeners';
-import { addSlice } from '../state/slices';
+import { pushChanged, selectPush } from '../state/push';
 import { memberKey } from '../state/storageKeys';
-import { isUnanswered, send } from './http';
+import { isUnanswered, reportFailure, send } from './http';
 import { request } from './request';
 
-/** @import { PushPermission } from '../device/push' */
 /** @import { Thunk } from '../store' */
 
 /** Set while the device has an address. It outlasts a sign-out until that address has been ended. */
@@ -25,31 +23,24 @@ const IS_OPEN_KEY = 'push-open';
 /** @param {string} userId Holds whether they agreed on this device, once they have been asked. */
 const choiceKey = (userId) => memberKey(userId, 'push');
 
+const SERVICE_TIMEOUT_MS = 20_000;
 const NO_ADDRESS = {
   status: 'lost',
   message: 'This device could not reach its notification service. Try again later.',
 };
 
-const initialState = {
-  permission: /** @type {PushPermission | undefined} */ (undefined),
-  isOn: false,
-  isAsking: false,
-  /** The address that the server last took from us. */
-  registered: '',
-};
-
-const pushSlice = createSlice({
-  name: 'push',
-  initialState,
-  reducers: {
-    /** @type {import('../store').Reducer<typeof initialState, Partial<typeof initialState>>} */
-    pushChanged: (state, { payload }) => ({ ...state, ...payload }),
-  },
-  selectors: { selectPush: (state) => state },
-});
-
-const { pushChanged } = pushSlice.actions;
-export const { selectPush } = addSlice(pushSlice);
+/**
+ * A push service that is out of reach may never answer.
+ * @template T
+ * @param {Promise<T>} call
+ * @returns {Promise<T>}
+ */
+const fromService = (call) =>
+  new Promise((resolve, reject) => {
+    const fail = () => reject(NO_ADDRESS);
+    const timer = setTimeout(fail, SERVICE_TIMEOUT_MS);
+    call.then(resolve, fail).finally(() => clearTimeout(timer));
+  });
 
 // One queue for all accounts, so that one member's address is ended before the next gets theirs.
 const inTurn = pLimit(1);
@@ -60,7 +51,7 @@ const register = () => async (dispatch, getState, accountScope) => {
   const about = await dispatch(send({ url: '/about', signal }));
   if (!isPushServed(about)) return;
   await writeStored(IS_OPEN_KEY, true);
-  const data = await openPush(about).catch(() => Promise.reject(NO_ADDRESS));
+  const data = await fromService(openPush(about));
   const registered = JSON.stringify(data);
   if (registered === selectPush(getState()).registered) return;
   await dispatch(request({ method: 'POST', url: '/devices', data, signal }));
@@ -72,7 +63,7 @@ const unregister = () => async (dispatch, getState) => {
   if (!(await readStored(IS_OPEN_KEY))) return;
   dispatch(pushChanged({ registered: '' }));
   await Promise.all([
-    closePush().catch(() => Promise.reject(NO_ADDRESS)),
+    fromService(closePush()),
     selectUserId(getState()) && dispatch(request({ method: 'DELETE', url: '/devices' })),
   ]);
   await removeStored([IS_OPEN_KEY]);
@@ -133,10 +124,16 @@ export const turnPushOn = () => async (dispatch, _getState, accountScope) => {
   }
 };
 
-/** @returns {Thunk<Promise<void>>} */
-export const questionClosed = () => async (dispatch, getState) => {
+/**
+ * The question closes at once, as the system's prompt that follows may never be answered.
+ * @param {boolean} isWanted
+ * @returns {Thunk<Promise<unknown>>}
+ */
+export const answerQuestion = (isWanted) => (dispatch) => {
   dispatch(pushChanged({ isAsking: false }));
-  if (!selectPush(getState()).isOn) await dispatch(remember(false));
+  return Promise.all([dispatch(remember(false)), isWanted && dispatch(turnPushOn())]).catch(
+    (error) => dispatch(reportFailure('Notifications are off.', error)),
+  );
 };
 
 /** @returns {Thunk<Promise<void>>} */
