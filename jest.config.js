@@ -16,7 +16,10 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   testMatch: ['<rootDir>/tests/phone/*.spec.js'],
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/phone/support/nativeModules.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/tests/phone/support/nativeModules.js',
+  ],
   setupFilesAfterEnv: ['<rootDir>/tests/phone/support/eachFile.js'],
   resolver: 'react-native-worklets/jest/resolver.js',
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],

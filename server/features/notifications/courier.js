@@ -3,6 +3,7 @@
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { MINUTE_MS } from '../../../src/utils/rules/durations.js';
 import { isStillNews, takeDue } from './due.js';
 import { createEmail } from './email.js';
 import { createFcm } from './fcm.js';
@@ -15,7 +16,7 @@ import { createWebPush } from './webPush.js';
 const EVERY_MS = 1_000;
 const MOST_IN_FLIGHT = 200;
 const FIRST_RETRY_MS = 10_000;
-const LONGEST_RETRY_MS = 10 * 60_000;
+const LONGEST_RETRY_MS = 10 * MINUTE_MS;
 
 /** @param {Services} services */
 export function createCourier(services) {
@@ -55,7 +56,7 @@ export function createCourier(services) {
    * @param {unknown} err
    */
   function report(err) {
-    if (stopping.signal.aborted || performance.now() - loggedAt < 60_000) return;
+    if (stopping.signal.aborted || performance.now() - loggedAt < MINUTE_MS) return;
     loggedAt = performance.now();
     log.warn({ err }, 'a notification was not sent');
   }

@@ -1,5 +1,6 @@
 // Which queued notifications to send now, and which never.
 import { sql } from 'kysely';
+import { DAY_MS } from '../../../src/utils/rules/durations.js';
 import { NOTIFICATIONS } from '../../../src/utils/rules/notifications.js';
 import { suspensionReason } from '../../people/standing.js';
 import { visibleTo } from '../../people/visibility.js';
@@ -23,7 +24,7 @@ import { QUIET_MINUTES } from './queue.js';
 
 /** Twice as long as a push service is waited for. */
 const LEASE_MS = 20_000;
-const GIVE_UP_MS = 3 * 24 * 60 * 60_000;
+const GIVE_UP_MS = 3 * DAY_MS;
 
 /**
  * Leases the rows that have waited longest.

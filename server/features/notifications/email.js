@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
+import { DAY_MS } from '../../../src/utils/rules/durations.js';
 import { DISCREET_NAME, NOTIFICATIONS } from '../../../src/utils/rules/notifications.js';
 
 /** @import { Config } from '../../config.js' */
 /** @import { Services } from '../../services/services.js' */
-
-const DAY_MS = 24 * 60 * 60_000;
 
 /** @param {Config} config */
 export const canEmail = ({ smtpUrl, publicUrl }) => Boolean(smtpUrl && publicUrl);

@@ -1,4 +1,5 @@
 // What FCM and the browsers' push services have in common.
+import { DAY_MS, MINUTE_MS } from '../../../src/utils/rules/durations.js';
 import { DISCREET_NAME, NOTIFICATIONS } from '../../../src/utils/rules/notifications.js';
 
 /**
@@ -11,7 +12,7 @@ import { DISCREET_NAME, NOTIFICATIONS } from '../../../src/utils/rules/notificat
 /** @typedef {(due: import('./due.js').Due, stop: AbortSignal) => Promise<Outcome>} Sender Throws to be tried again. */
 
 /** How long a service keeps a push for a device that is off. */
-export const LIFETIME_SECONDS = 24 * 60 * 60;
+export const LIFETIME_SECONDS = DAY_MS / 1000;
 
 const TIMEOUT_MS = 10_000;
 
@@ -55,8 +56,8 @@ export async function withDeadline(stop, requests) {
 function waitAskedBy({ headers, status }, now) {
   const asked = headers.get('retry-after') ?? '';
   const ms = /^\d+$/.test(asked) ? Number(asked) * 1000 : Date.parse(asked) - now.getTime();
-  if (Number.isNaN(ms)) return status === 429 ? 60_000 : 0;
-  return Math.min(ms, LIFETIME_SECONDS * 1000);
+  if (Number.isNaN(ms)) return status === 429 ? MINUTE_MS : 0;
+  return Math.min(ms, DAY_MS);
 }
 
 /**

@@ -63,6 +63,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 global.FormData = class extends require('form-data') {
   append(field, { uri, type, name }) {
     const { File } = require('expo-file-system');
-    super.append(field, Buffer.from(new File(uri).bytesSync()), { filename: name, contentType: type });
+    super.append(field, Buffer.from(new File(uri).bytesSync()), {
+      filename: name,
+      contentType: type,
+    });
   }
 };
