@@ -78,6 +78,7 @@ test('a long chat is exported whole, and in order', async () => {
   const { a, matchId } = await server.matchedPair();
   await server.query(`insert into messages (match_id, seq, sender_id, id, text, sent_at)
     select '${matchId}', n, '${a.id}', n::text, 'Hello', now() from generate_series(1, 1234) as n`);
+  await server.query(`update matches set last_seq = 1234 where id = '${matchId}'`);
   assert.deepEqual(
     (await exportOf(a)).messages.map(({ seq }) => seq),
     Array.from({ length: 1234 }, (_, index) => index + 1),
