@@ -85,6 +85,8 @@ function Rows({ items, paging, renderItem, header, columns = 1, edition, getPlac
       <FlashList
         ref={list}
         data={items}
+        // Otherwise a row is not told that its index has changed, which the tap guard goes by.
+        extraData={items}
         renderItem={renderItem}
         keyExtractor={idOf}
         getItemType={typeOf}
