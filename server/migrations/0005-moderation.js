@@ -25,7 +25,7 @@ export const STATEMENTS = [
     mailbox bytea primary key,
     reason text not null,
     created_at timestamptz(3) not null,
-    member_id uuid not null default gen_random_uuid()
+    member_id uuid not null
   )`,
   `create index on suspensions (created_at, member_id)`,
   `alter table profiles add photo_removed_for text`,

@@ -1,4 +1,5 @@
 // Sets up the scenes of the visibility test.
+import { PROFILE } from './client.js';
 import { report } from './moderation.js';
 import { SECRETS } from './scenes.js';
 
@@ -30,13 +31,35 @@ const FACTS = [
 const readFacts = async (server) =>
   JSON.stringify(await server.query(`${FACTS.join(' union all ')} order by 1`));
 
-async function build(server, relationship, others) {
-  // Earlier scenes go, so that lists stay one page long.
-  await server.query(
-    `delete from users where id not in ('${others.accounts.map(({ id }) => id).join(`', '`)}')`,
-  );
-  const me = await server.join(relationship.isMe ? SECRETS : {});
-  const them = relationship.isMe ? me : await server.join(SECRETS);
+/** Leaves the others' things, and the bare accounts of `kept`. Lists then stay one page long. */
+async function clear(server, others, kept) {
+  const listOf = (members) => `('${members.map(({ id }) => id).join(`', '`)}')`;
+  const theirs = listOf(others.accounts);
+  await server.query(`do $$ begin
+    delete from users where id not in ${listOf([...others.accounts, ...kept])};
+    delete from profiles where user_id not in ${theirs};
+    delete from likes where from_id not in ${theirs};
+    delete from matches where id <> '${others.matchId}';
+    delete from blocks where id <> '${others.blockId}';
+    delete from reports where id <> '${others.reportId}';
+    delete from passes; delete from filters; delete from ended_chats; delete from suspensions;
+  end $$`);
+}
+
+/** Making a profile again is much quicker than signing in and uploading, if the account is left. */
+async function joinAgain(server, member, fields) {
+  const reply = await member?.request('POST', '/profile', {
+    ...PROFILE,
+    ...fields,
+    photoIds: [member.photo.id],
+  });
+  return reply?.status === 201 ? member : server.join(fields);
+}
+
+async function build(server, relationship, others, last) {
+  await clear(server, others, last ? [last.me, last.them] : []);
+  const me = await joinAgain(server, last?.me, relationship.isMe ? SECRETS : {});
+  const them = relationship.isMe ? me : await joinAgain(server, last?.them, SECRETS);
   const made = await relationship.make?.(me, them);
   // With no match of our own, try somebody else's.
   const matchId = typeof made === 'string' ? made : others.matchId;
@@ -50,7 +73,7 @@ export function scenesOf(server, relationship, others) {
   return async () => {
     if (!scene?.socket.connected || facts !== (await readFacts(server))) {
       scene?.socket.close();
-      scene = await build(server, relationship, others);
+      scene = await build(server, relationship, others, scene);
       facts = await readFacts(server);
     }
     return scene;

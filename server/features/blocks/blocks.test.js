@@ -123,3 +123,11 @@ test('a full list refuses more blocks, but not a report', async () => {
   await report(me, them);
   assert.equal(await sees(them, me), false);
 });
+
+test('nobody can try a whole address book', async () => {
+  const me = await server.join();
+  for (let spent = 0; spent < 99; spent++) await server.services.limits.addressBlocks.spend(me.id);
+  const block = async () => (await me.request('POST', '/blocks', { email: newEmail() })).status;
+  assert.deepEqual([await block(), await block()], [204, 429]);
+  await me.block(await server.join());
+});

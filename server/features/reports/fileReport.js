@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { notFound } from '../../errors.js';
 import { endedChatsOf } from '../../people/endedChats.js';
 import { activeMatchesOf } from '../../people/matches.js';
+import { asJson } from '../../services/database/asJson.js';
 import { blockMember } from '../blocks/block.js';
 import { profileRequired } from '../profiles/ownProfile.js';
 import { keepPhotos, readReportedProfile } from './evidence.js';
@@ -11,12 +12,6 @@ import { lockReports, rankCase } from './ranking.js';
 /** @import { Transaction } from '../../services/database/transaction.js' */
 
 const MOST_ADDITIONS = 20;
-
-/**
- * The driver would send a list as an SQL array.
- * @param {unknown} value
- */
-const asJson = (value) => sql`${JSON.stringify(value)}::text::jsonb`.$castTo();
 
 /**
  * The other member in one of my chats, open or lately ended.
