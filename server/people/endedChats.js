@@ -1,17 +1,12 @@
 import { sql } from 'kysely';
 import { SEALED_DAYS } from '../../src/utils/rules/reports.js';
 import { newestFirst } from '../services/database/newestFirst.js';
+import { daysAgo } from '../services/daysAgo.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Message } from '../../src/utils/rules/schemas/replies.js' */
 /** @import { Place } from '../services/cursors.js' */
 /** @import { Services } from '../services/services.js' */
-
-/**
- * @param {Pick<Services, 'clock'>} services
- * @param {number} days
- */
-export const daysAgo = ({ clock }, days) => new Date(clock().getTime() - days * 24 * 60 * 60_000);
 
 /**
  * The ended chats that a member can still report.

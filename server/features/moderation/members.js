@@ -1,9 +1,9 @@
 // What moderators may know of members.
 import { sql } from 'kysely';
 import { notFound } from '../../errors.js';
-import { daysAgo } from '../../people/endedChats.js';
 import { isAutoHidden } from '../../people/visibility.js';
 import { newestFirst } from '../../services/database/newestFirst.js';
+import { daysAgo } from '../../services/daysAgo.js';
 import { readReportedProfile } from '../reports/evidence.js';
 import { listActions } from './log.js';
 import { describeReport, openReportsAbout, selectReports } from './queue.js';

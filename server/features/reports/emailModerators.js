@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { daysAgo } from '../../people/endedChats.js';
 import { mailboxOf } from '../../people/mailboxes.js';
+import { daysAgo } from '../../services/daysAgo.js';
 
 /** @import { Services } from '../../services/services.js' */
 

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { ageOn } from '../../../src/utils/rules/age.js';
 import { EVIDENCE_DAYS } from '../../../src/utils/rules/reports.js';
-import { daysAgo } from '../../people/endedChats.js';
 import { SHOWN_COLUMNS, attachedPhotos, photoGrids } from '../../people/publicProfile.js';
+import { daysAgo } from '../../services/daysAgo.js';
 import { removeDiscardedFiles } from '../photos/storage.js';
 
 /** @import { Photo } from '../../../src/utils/rules/schemas/replies.js' */
