@@ -1,21 +1,31 @@
 // A list never moves unless the member moves it.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { becomes, cardNames, gone, scrollBy, scrollTo, seen } from './support/steps.js';
+import { becomes, cardNames, gone, scrollBy, seen } from './support/steps.js';
 import { startSuite } from './support/suite.js';
 
 const { server, open, joinInOrder } = await startSuite();
 
 // Cards of mixed height, as real ones are.
 const mixed = (number) => ({ bio: 'Tea and long walks. '.repeat((number * 3) % 7) });
-const topOf = async (locator) => Math.round((await locator.boundingBox()).y);
+// Found and measured in one step, as the list may give its element to another card at any time.
+const topOf = (card) =>
+  card.evaluateAll(([node]) => node && Math.round(node.getBoundingClientRect().top));
+const READING_AT = 120;
 
 /** Scrolls until the card is the one being read, and returns where it is. */
 async function readAt(page, name) {
   await seen(page.getByRole('article').first());
-  await scrollTo(page, page.card(name));
-  await scrollBy(page, (await topOf(page.card(name))) - 120);
-  return topOf(page.card(name));
+  await becomes(
+    async () => {
+      const top = await topOf(page.card(name));
+      if (top !== READING_AT) await scrollBy(page, top === undefined ? 500 : top - READING_AT);
+      return top;
+    },
+    READING_AT,
+    60_000,
+  );
+  return READING_AT;
 }
 
 test('a like-back on the Likes tab does not move Discover, and a new like does not move Likes', async () => {
