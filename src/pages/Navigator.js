@@ -1,7 +1,9 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { keepPlace, useStackOptions } from '../components/navigation/navigationOptions';
+import { Mark } from '../components/ui/Mark';
 import { documentTitle, linkingFrom } from '../utils/navigation/routes';
 import { selectHasProfile, selectSuspension, selectUserId } from '../utils/state/account';
 import { useAppSelector } from '../utils/state/hooks';
@@ -25,7 +27,7 @@ function useHome() {
   return hasProfile ? 'Tabs' : 'Onboarding';
 }
 
-export function Navigator() {
+function Screens() {
   const home = useHome();
   const userId = useAppSelector(selectUserId);
   const [count, setCount] = useState(0);
@@ -73,3 +75,23 @@ export function Navigator() {
     </LaterPages>
   );
 }
+
+/** Lets the first requests leave before the screens are drawn, so that the two waits overlap. */
+export function Navigator() {
+  const [isDue, setIsDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDue(true));
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (isDue) return <Screens />;
+  return (
+    <View style={styles.opening}>
+      <Mark size={96} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  opening: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useTheme } from '../../utils/theme/useTheme';
@@ -24,6 +25,10 @@ export function Overlay({ label, fades, isOpen, onClose, onClosed, children }) {
   const isMeant = useTapGuard(label, isShown);
   // The library takes 0 to mean its default.
   const duration = useTheme().motionMs || 1;
+  // Most sheets are never opened, and should cost their page nothing.
+  const [hasOpened, setHasOpened] = useState(false);
+  if (isShown && !hasOpened) setHasOpened(true);
+  if (!hasOpened) return null;
 
   const onTap = (/** @type {any} */ event = undefined) => isMeant(event) && onClose();
   // In a browser the library's own backdrop would take the keyboard's focus.

@@ -1,10 +1,10 @@
-import { getLocales } from 'expo-localization';
+import { getRegion } from '../device/region';
 
 const KM_IN_A_MILE = 1.609344;
 /** Where road signs are in miles. */
 const MILE_REGIONS = 'US AS GU MP PR VI GB GG IM JE LR MM'.split(' ');
 
-const isInMiles = MILE_REGIONS.includes(getLocales()[0].regionCode ?? '');
+const isInMiles = MILE_REGIONS.includes(getRegion() ?? '');
 
 /**
  * "25 km", or "16 miles" where the device's region uses them.

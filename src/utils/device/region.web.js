@@ -1,0 +1,4 @@
+// expo-localization also builds number formats here, which holds up the first card.
+
+/** @type {typeof import('./region').getRegion} */
+export const getRegion = () => /-([a-z]{2})\b/i.exec(navigator.language)?.[1].toUpperCase();
