@@ -71,7 +71,7 @@ test('a profile alternates photos and words, defines a chip, and opens photos at
   await seen(page.words('May enjoy the idea of sex'));
 
   await page.press('Open photo 3 of 4');
-  const shown = (number) => page.getByRole('img', { name: `Wren, photo ${number} of 4` }).last();
+  const shown = (number) => page.getByRole('img', { name: `Wren, photo ${number} of 4` });
   const across = async (number) => {
     const { x, width } = await shown(number).boundingBox();
     return [Math.round(x), Math.round(width)];

@@ -12,6 +12,7 @@ import { LaterPage, LaterPages } from './later';
 import { Notices } from './Notices';
 import { PageBesideRail } from './PageBesideRail';
 import { Tabs } from './Tabs';
+import { useFirstPhoto } from './useFirstPhoto';
 import { Welcome } from './Welcome/Welcome';
 
 /** @type {ReturnType<typeof createStackNavigator<import('../utils/navigation/routes').Routes>>} */
@@ -78,6 +79,7 @@ function Screens() {
 
 /** Lets the first requests leave before the screens are drawn, so that the two waits overlap. */
 export function Navigator() {
+  useFirstPhoto();
   const [isDue, setIsDue] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setIsDue(true));

@@ -23,7 +23,7 @@ export const thumbOf = ({ photos: [first] }) => ({
  *   Leave out `label` where the text beside it says who this is, and `path` for a member with no photo.
  *   It is cropped to a square, unless `isWhole`.
  */
-export function Photo({ path, placeholder, label = '', isWhole, isOverAnother, style }) {
+export function Photo({ path, placeholder, label, isWhole, isOverAnother, style }) {
   const styles = useStyles();
   const { source, failed, onLoad, onError } = usePhotoSource(
     path,
@@ -44,8 +44,8 @@ export function Photo({ path, placeholder, label = '', isWhole, isOverAnother, s
           recyclingKey={path}
           cachePolicy="memory"
           draggable={false}
-          accessible={Boolean(label)}
-          accessibilityLabel={label}
+          accessible={false}
+          accessibilityLabel=""
           onLoad={() => {
             onLoad?.();
             noteFirstScreen();

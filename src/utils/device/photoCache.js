@@ -44,6 +44,12 @@ export function usePhotoSource(path, accessToken, isOnline) {
   };
 }
 
+/**
+ * A phone draws quickly enough to gain nothing from it.
+ * @type {(path: string, accessToken: string) => unknown}
+ */
+export const preloadPhoto = () => {};
+
 export function clearPhotoCache() {
   loadedWith.clear();
   Image.clearMemoryCache();

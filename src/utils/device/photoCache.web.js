@@ -37,7 +37,7 @@ function download(path, accessToken) {
  * @param {string} path
  * @param {string} accessToken
  */
-function hold(path, accessToken) {
+export function preloadPhoto(path, accessToken) {
   const photo = photos.get(path) ?? download(path, accessToken);
   photos.delete(path);
   photos.set(path, photo);
@@ -53,7 +53,7 @@ export function usePhotoSource(path = '', accessToken, isOnline) {
   useEffect(() => {
     if (!path || !accessToken) return undefined;
     let isCurrent = true;
-    hold(path, accessToken).then(
+    preloadPhoto(path, accessToken).then(
       (result) => isCurrent && !uri && setFetched({ path, uri: result }),
     );
     return () => void (isCurrent = false);
