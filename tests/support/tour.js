@@ -1,6 +1,7 @@
 import { BERLIN, newEmail } from '../../server/testing/client.js';
 import { removePhoto, suspend } from '../../server/testing/moderation.js';
 import { GROUP_NAMES, GROUPS } from '../../src/utils/rules/identities.js';
+import { addAuthenticator } from './authenticator.js';
 import { addPhoto, chooseCity, gone, reachLastStep, say, seen } from './steps.js';
 
 const NAME = 'W'.repeat(30);
@@ -184,18 +185,7 @@ async function moderated({ server, page, visit }, me) {
  * each. The page must be at localhost, where passkeys work.
  */
 export async function tourEveryScreen(server, page, inspect) {
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('WebAuthn.enable');
-  await devtools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
-
+  await addAuthenticator(page);
   const tour = {
     server,
     page,

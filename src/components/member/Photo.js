@@ -32,7 +32,10 @@ export function Photo({ path, placeholder, label, isWhole, isOverAnother, style 
   );
   const fit = isWhole ? 'contain' : 'cover';
   return (
-    <View style={[styles.frame, !isWhole && styles.square, isOverAnother && styles.clear, style]}>
+    <View
+      {...(label && { accessible: true, role: 'img', 'aria-label': label })}
+      style={[styles.frame, !isWhole && styles.square, isOverAnother && styles.clear, style]}
+    >
       {!path || (failed && !placeholder && !isOverAnother) ? (
         <Icon glyph={path ? ImageOff : UserRound} color="muted" />
       ) : (
