@@ -1,7 +1,5 @@
 // Imported one by one, because Metro would bundle the whole set.
 export { default as ArrowDown } from 'lucide-react-native/icons/arrow-down';
-export { default as ArrowLeft } from 'lucide-react-native/icons/arrow-left';
-export { default as ArrowRight } from 'lucide-react-native/icons/arrow-right';
 export { default as ArrowUp } from 'lucide-react-native/icons/arrow-up';
 export { default as Ban } from 'lucide-react-native/icons/ban';
 export { default as Bell } from 'lucide-react-native/icons/bell';
@@ -43,7 +41,6 @@ export { default as RefreshCw } from 'lucide-react-native/icons/refresh-cw';
 export { default as RotateCw } from 'lucide-react-native/icons/rotate-cw';
 export { default as SearchX } from 'lucide-react-native/icons/search-x';
 export { default as Settings } from 'lucide-react-native/icons/settings';
-export { default as ShieldCheck } from 'lucide-react-native/icons/shield-check';
 export { default as SlidersHorizontal } from 'lucide-react-native/icons/sliders-horizontal';
 export { default as Trash } from 'lucide-react-native/icons/trash-2';
 export { default as Undo } from 'lucide-react-native/icons/undo-2';

@@ -10,6 +10,7 @@ import {
   LifeBuoy,
   Lock,
   MessageCircleOff,
+  Undo,
   UserRound,
 } from '../../components/ui/icons';
 import { Row } from '../../components/ui/Row';
@@ -21,7 +22,7 @@ import { useAboutQuery } from '../../utils/api/about';
 /** @param {import('../../utils/navigation/routes').PageProps<'Settings'>} props */
 export function Settings({ navigation }) {
   const about = useAboutQuery().data;
-  /** @param {'Notifications' | 'Passkeys' | 'Account' | 'Blocked' | 'EndedChats'} page */
+  /** @param {'Notifications' | 'Passkeys' | 'Account' | 'Passed' | 'Blocked' | 'EndedChats'} page */
   const open = (page) => () => navigation.navigate(page);
   /** @param {'rules' | 'privacy' | 'safety'} topic */
   const read = (topic) => () => navigation.navigate('Reading', { topic });
@@ -29,6 +30,7 @@ export function Settings({ navigation }) {
   const sections = {
     You: [
       { icon: Bell, title: 'Notifications', onPress: open('Notifications') },
+      { icon: Undo, title: 'People you passed', onPress: open('Passed') },
       { icon: KeyRound, title: 'Passkeys', onPress: open('Passkeys') },
       {
         icon: UserRound,
