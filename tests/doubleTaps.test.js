@@ -7,15 +7,15 @@ const { server, open, joinInOrder } = await startSuite();
 
 for (const by of ['touch', 'mouse']) {
   test(`two taps on Like, by ${by}, like one member`, async () => {
-    const [first] = await joinInOrder(3);
+    const [first, second] = await joinInOrder(3);
     const me = await server.join();
     const page = await open({ member: me });
     const between = () => gone(page.card('Member 1'));
     await page.tapTwice(page.button('Like: Member 1'), { by, between });
 
     await page.press('Not for me: Member 2');
-    await gone(page.card('Member 2'));
-    await becomes(() => me.ids('/likes/sent'), [first.id]);
+    await becomes(() => me.ids('/passes'), [second.id]);
+    assert.deepEqual(await me.ids('/likes/sent'), [first.id]);
   });
 
   test(`two taps on Block, by ${by}, leave its question open, as do two on the menu`, async () => {

@@ -1,6 +1,7 @@
 import { arrangePhotos } from '../../server/features/photos/arrange.js';
 import { renderPhoto } from '../../server/features/photos/images.js';
 import { storePhoto } from '../../server/features/photos/storage.js';
+import { startOfHour } from '../../server/people/activity.js';
 import { inTransaction } from '../../server/services/database/transaction.js';
 import { insertMembers, memberMaker } from '../lib/syntheticMembers.js';
 import { drawLandscape } from './landscapes.js';
@@ -69,7 +70,7 @@ export async function welcome(services, userId) {
   for (const [index, { id }] of neighbours.entries()) {
     await db
       .updateTable('profiles')
-      .set({ ...near(home), lastActiveAt: clock() })
+      .set({ ...near(home), lastActiveAt: startOfHour(clock()) })
       .where('userId', '=', id)
       .execute();
     if (index % ADMIRER_EVERY !== 0) continue;

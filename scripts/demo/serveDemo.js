@@ -27,4 +27,4 @@ await serve(demoConfig, {
   },
 });
 console.log('This is the demo. Sign in with any email address.');
-console.log(`To try the moderator console, add /moderate to that and sign in as ${MODERATOR}.`);
+console.log(`Sample reports are waiting at /moderate. Sign in there as ${MODERATOR}.`);

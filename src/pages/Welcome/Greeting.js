@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   widePicture: { height: 560, maxHeight: 560 },
-  words: { gap: space.lg, paddingHorizontal: space.xs },
+  words: { gap: space.lg },
   wideWords: { width: 420, gap: space.xl },
   tight: { gap: space.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

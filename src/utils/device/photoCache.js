@@ -46,7 +46,7 @@ export function usePhotoSource(path, accessToken, isOnline) {
 
 /**
  * A phone draws quickly enough to gain nothing from it.
- * @type {(path: string, accessToken: string) => unknown}
+ * @type {(path: string, accessToken: string) => void}
  */
 export const preloadPhoto = () => {};
 
