@@ -85,6 +85,36 @@ test('a profile alternates photos and words, defines a chip, and opens photos at
   await gone(page.getByRole('dialog'));
 });
 
+test('from a profile, an incognito member is asked before a like, and can take back a like or a pass', async () => {
+  const [me, ash] = await Promise.all([
+    server.join({ incognito: true }),
+    server.join({ displayName: 'Ash' }),
+  ]);
+  const page = await open({ member: me });
+  async function onProfile(button) {
+    await page.row('Ash').click();
+    await seen(page.button('Open photo 1 of 1'));
+    await page.press(`${button}: Ash`);
+  }
+
+  await onProfile('Like');
+  await seen(page.heading('Let Ash see you?'));
+  assert.deepEqual(await me.ids('/likes/sent'), []);
+  await page.press('Like and show me');
+  await becomes(() => me.ids('/likes/sent'), [ash.id]);
+
+  await page.tab('Likes').click();
+  await page.tab('Sent').click();
+  await onProfile('Withdraw like');
+  await becomes(() => me.ids('/likes/sent'), []);
+
+  await me.pass(ash);
+  await page.goto('/app/settings');
+  await page.press('People you passed');
+  await onProfile('Take back');
+  await becomes(() => me.ids('/passes'), []);
+});
+
 test('a photo that has not arrived shows its blurred placeholder', async () => {
   await server.join({ displayName: 'Ash' });
   const prepare = (page) => page.route('**/photos/**', (route) => route.abort());

@@ -80,6 +80,20 @@ test('a second sheet waits until the first has natively gone', async () => {
   expect(onClosed).toHaveBeenCalledTimes(1);
 });
 
+test('a sheet that is dropped just as its turn comes holds up no other', async () => {
+  const sheets = (isEarly) => (
+    <>
+      {isEarly && <Sheet title="First" isOpen onClose={ignore} />}
+      <Sheet title="Second" isOpen={isEarly} onClose={ignore} />
+      <Sheet title="Third" isOpen onClose={ignore} />
+    </>
+  );
+  show(sheets(true));
+  await screen.findByText('First');
+  screen.rerender(sheets(false));
+  expect(await screen.findByText('Third')).toBeTruthy();
+});
+
 test('a screen reader hears each error once', () => {
   show(<TextField label="Email" />);
   for (const error of ['Enter an address.', 'Enter an address.', 'Try later.'])

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useId, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useId, useRef, useSyncExternalStore } from 'react';
 
 /** @type {string[]} The first is on screen. */
 let queue = [];
@@ -24,13 +24,20 @@ function subscribe(listener) {
 export function useTurn(isWanted) {
   const id = useId();
   const place = useSyncExternalStore(subscribe, () => queue.indexOf(id));
-  const endTurn = useCallback(() => setQueue(queue.filter((other) => other !== id)), [id]);
+  const isShown = isWanted && place === 0;
+  const isOnScreen = useRef(false);
+  const endTurn = useCallback(() => {
+    isOnScreen.current = false;
+    setQueue(queue.filter((other) => other !== id));
+  }, [id]);
 
   useEffect(() => {
-    if (isWanted && place < 0) setQueue([...queue, id]);
-    if (!isWanted && place > 0) endTurn();
-  }, [endTurn, id, isWanted, place]);
+    isOnScreen.current ||= isShown;
+    if (isWanted && !queue.includes(id)) setQueue([...queue, id]);
+    // One that never appeared will never say that it has gone.
+    if (!isWanted && place >= 0 && !isOnScreen.current) endTurn();
+  }, [endTurn, id, isShown, isWanted, place]);
   useEffect(() => endTurn, [endTurn]);
 
-  return { isShown: isWanted && place === 0, endTurn };
+  return { isShown, endTurn };
 }
