@@ -2,11 +2,14 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import * as fc from 'fast-check';
 import { assertRefused } from './testing/client.js';
+import { makeProfile } from './testing/moderation.js';
 import { plainPicture, smallJpeg } from './testing/pictures.js';
 import { startTestServer } from './testing/testServer.js';
 
 const routes = [];
+const MODERATOR = 'moderator@example.com';
 const server = await startTestServer({
+  env: { MODERATORS: MODERATOR },
   extend: (app) => app.addHook('onRoute', (route) => routes.push(route)),
 });
 after(server.close);
@@ -114,6 +117,14 @@ const KEYS = [
   'matchId',
   'text',
   'upTo',
+  'reason',
+  'note',
+  'prompts',
+  'basedOn',
+  'token',
+  'subscription',
+  'response',
+  'uses',
   'toString',
 ];
 const anyValue = fc.oneof(
@@ -126,7 +137,7 @@ const anyPayload = fc.oneof(
 );
 
 test('malformed requests get a 4xx in the documented shape', async () => {
-  const member = await server.join();
+  const member = await makeProfile(await server.signIn(MODERATOR));
   const broken = [
     '{',
     '{"a":',

@@ -61,7 +61,7 @@ function parse([
 /**
  * The places that only the newer source has, many of them districts. It gives no ids or populations.
  * @param {ReturnType<typeof parse>[]} known
- * @returns {typeof known}
+ * @returns {ReturnType<typeof parse>[]}
  */
 function additions(known) {
   const taken = new Set(known.map(({ twin }) => twin));

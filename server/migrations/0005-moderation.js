@@ -36,6 +36,7 @@ export const STATEMENTS = [
     from_mailbox bytea not null,
     to_mailbox bytea,
     named bytea not null,
+    is_by_address boolean not null default false,
     label text,
     created_at timestamptz(3) not null,
     unique (from_mailbox, named)

@@ -55,16 +55,27 @@ const isOutsideTheirFilters = (viewerId, now) => sql`exists (
 /**
  * Whether the member in the query's `profiles` row is suspended, or a block stands between them and
  * the viewer. Both follow the mailbox, so a new account on it gets round neither.
+ *
+ * Blocking an address changes nothing that the blocker can see, or they could watch its owner vanish.
+ * So it hides from them only accounts made later, and it leaves a match alone.
  * @param {Who} viewerId
  */
 const isShutOut = (viewerId) => sql`exists (
   select from (
-    select mailbox as theirs, (select mailbox from users where id = ${viewerId}) as mine
+    select mailbox as theirs, created_at as joined_at, (select mailbox from users where id = ${viewerId}) as mine
     from users where id = ${THEM}
   ) as mailboxes
   where exists (select from suspensions where mailbox = theirs offset 0)
-    or exists (select from blocks where from_mailbox = mine and to_mailbox = theirs offset 0)
-    or exists (select from blocks where from_mailbox = theirs and to_mailbox = mine offset 0)
+    or exists (
+      select from blocks where from_mailbox = mine and to_mailbox = theirs
+        and (not is_by_address or blocks.created_at < joined_at) offset 0
+    )
+    or exists (
+      select from blocks where from_mailbox = theirs and to_mailbox = mine
+        and not (is_by_address and exists (
+          select from likes where from_id = ${viewerId} and to_id = ${THEM} and answered
+        )) offset 0
+    )
   offset 0
 )`;
 

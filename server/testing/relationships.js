@@ -77,10 +77,22 @@ export const RELATIONSHIPS = {
       await me.ok('DELETE', `/blocks/${(await me.ids('/blocks'))[0]}`);
     },
   },
-  'whose mailbox I blocked': {
+  'whose mailbox I blocked before they joined': {
+    async make(me, them) {
+      await blockAddress(me, them);
+      await me.server.query(
+        `update users set created_at = now() + '1 minute' where id = '${them.id}'`,
+      );
+    },
+  },
+  'whose mailbox I blocked after they liked me': {
+    relation: 'likesMe',
+    in: ['/discover', '/likes/received'],
     make: (me, them) => them.like(me).then(() => blockAddress(me, them)),
   },
   'who blocked my mailbox': {
+    // Answering my like is their own choice.
+    hears: ['match:new'],
     make: (me, them) => me.like(them).then(() => blockAddress(them, me)),
   },
   'whose deleted account I blocked': {

@@ -16,21 +16,29 @@ const findAccount = ({ db }, userId) =>
   db.selectFrom('users').select('mailbox').where('id', '=', userId).executeTakeFirst();
 
 /**
- * Hides two mailboxes from each other, and ends any match between them.
+ * Hides two mailboxes from each other, and ends any match between them. A block by address ends
+ * none, as that would tell the blocker whose address it is.
  * @param {Transaction} tx
  * @param {string} fromId
- * @param {{named: string, toMailbox?: Buffer, label?: string}} entry
+ * @param {{named: string, toMailbox?: Buffer, label?: string, isByAddress?: boolean}} entry
  */
-async function addBlock(tx, fromId, { named, toMailbox, label }) {
+async function addBlock(tx, fromId, { named, toMailbox, label, isByAddress }) {
   const fromMailbox = (await findAccount(tx, fromId))?.mailbox;
   if (!fromMailbox) throw unauthorized();
   const [mine, theirs = []] = await lockMailboxes(tx, [fromMailbox].concat(toMailbox ?? []));
   await tx.db
     .insertInto('blocks')
-    .values({ fromMailbox, toMailbox, named: mailboxOf(named), label, createdAt: tx.clock() })
+    .values({
+      fromMailbox,
+      toMailbox,
+      named: mailboxOf(named),
+      label,
+      isByAddress,
+      createdAt: tx.clock(),
+    })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  await endMatchesBetween(tx, mine, theirs);
+  if (!isByAddress) await endMatchesBetween(tx, mine, theirs);
 }
 
 /**
@@ -72,5 +80,10 @@ export async function blockAddress(tx, blocker, email) {
     .selectNoFrom([mailboxOf(blocker.email).as('mine'), mailboxOf(email).as('toMailbox')])
     .executeTakeFirstOrThrow();
   if (Buffer.compare(mine, toMailbox) === 0) throw invalid({ email: 'This is your own address.' });
-  await addBlock(tx, blocker.userId, { named: email, toMailbox, label: masked(email) });
+  await addBlock(tx, blocker.userId, {
+    named: email,
+    toMailbox,
+    label: masked(email),
+    isByAddress: true,
+  });
 }

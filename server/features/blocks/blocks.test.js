@@ -72,6 +72,31 @@ test('an address can be blocked before it joins, however it is typed, and is not
   assert.deepEqual([await sees(me, boss), await sees(boss, me)], [true, true]);
 });
 
+test("blocking a member's address hides me from them, and changes nothing that I can see", async () => {
+  const [me, stranger, admirer, match] = await server.joinMany(4);
+  await admirer.like(me);
+  await me.matchWith(match);
+  const socket = await me.connect();
+  const myView = () =>
+    Promise.all(['/discover', '/likes/received', '/matches'].map((path) => me.all(path)));
+  const before = await myView();
+
+  for (const { email } of [stranger, admirer, match]) await me.ok('POST', '/blocks', { email });
+  await socket.settle();
+  assert.deepEqual([await myView(), socket.heard], [before, []]);
+  assert.deepEqual(await Promise.all([stranger, admirer, match].map((other) => sees(other, me))), [
+    false,
+    false,
+    true,
+  ]);
+
+  // A like cannot reach someone who never saw me. Answering theirs is my own choice.
+  await me.like(stranger);
+  assert.deepEqual([await sees(stranger, me), await stranger.ids('/likes/received')], [false, []]);
+  assert.ok((await me.like(admirer)).match);
+  assert.equal(await sees(admirer, me), true);
+});
+
 test('the list tells nothing of who has joined, left, hidden or changed their name', async () => {
   const me = await server.join();
   const [seen, leaver] = await server.joinMany(2, { displayName: 'Robin' });

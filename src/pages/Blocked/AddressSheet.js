@@ -31,7 +31,8 @@ export function AddressSheet(sheet) {
     >
       <Text color="muted">
         For a relative, a colleague or an ex. Nobody who signs in with this address will see you,
-        now or later. They are not told, and you are not told whether they have joined.
+        now or later, unless you have matched with them. They are not told, and you are not told
+        whether they have joined: if they already have, you may still see their profile.
       </Text>
       <TextField
         label="Their email"

@@ -34,7 +34,7 @@ export function Blocked({ navigation }) {
         header={
           <View style={styles.header}>
             <Text color="muted">
-              You and they cannot see each other, even from a new account on the same address.
+              These people cannot see you, even from a new account on the same address.
             </Text>
             <Button
               kind="tonal"

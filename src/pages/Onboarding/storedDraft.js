@@ -1,18 +1,11 @@
 // The draft is kept on the device, since a phone may close the app while its camera is open.
 import { takeInvitation } from '../../utils/device/invitation';
-import { readStored, removeStored, writeStored } from '../../utils/device/storage';
+import { readStored, writeStored } from '../../utils/device/storage';
 import { EMPTY_DRAFT } from '../../utils/forms/profileDraft';
 import { FIRST_PROMPT } from '../../utils/rules/prompts';
-import { accountChanged } from '../../utils/state/account';
-import { on } from '../../utils/state/listeners';
 import { onboardingKey } from '../../utils/state/storageKeys';
 
 /** @import { Draft } from '../../utils/forms/profileDraft' */
-
-on(
-  accountChanged,
-  (account) => () => account?.hasProfile && removeStored([onboardingKey(account.userId)]),
-);
 
 /**
  * A draft from an earlier version lacks the later fields, and is otherwise the same.

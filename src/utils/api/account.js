@@ -1,7 +1,7 @@
 import { saveFile } from '../device/savedFile';
 import { MINUTE_MS } from '../rules/durations';
 import { request } from '../session/request';
-import { write } from '../session/write';
+import { insist } from '../session/write';
 
 /** @import { Thunk } from '../store' */
 
@@ -29,9 +29,4 @@ export const downloadMyData = () => async (dispatch) => {
   );
 };
 
-/** @returns {Thunk<Promise<unknown>>} */
-export const signOutOtherDevices = () => (dispatch) => {
-  const config = { method: 'DELETE', url: '/me/sessions' };
-  // There is no list to read, and doing it twice is the same as doing it once.
-  return dispatch(write(config, { reread: () => dispatch(request(config)).then(() => true) }));
-};
+export const signOutOtherDevices = () => insist({ method: 'DELETE', url: '/me/sessions' });

@@ -1,5 +1,4 @@
-import { request } from '../session/request';
-import { write } from '../session/write';
+import { insist } from '../session/write';
 import { matchEnded, matchMade, memberHidden, reconnected } from '../state/events';
 import { on } from '../state/listeners';
 import { BY_CURSOR, api, pageRequest } from './api';
@@ -39,15 +38,6 @@ on(memberHidden, rereadBlocks);
 on(reconnected, rereadEndedChats);
 on(matchEnded, rereadEndedChats);
 on(matchMade, rereadEndedChats);
-
-/**
- * By design, no read shows all that these writes did. So with no reply they are sent again, which
- * the server takes as the same write.
- * @param {AxiosRequestConfig} config
- * @returns {Thunk<Promise<unknown>>}
- */
-const insist = (config) => (dispatch) =>
-  dispatch(write(config, { reread: () => dispatch(request(config)).then(() => true) }));
 
 /**
  * @param {Complaint & {userId?: string, matchId?: string}} what

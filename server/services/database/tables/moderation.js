@@ -38,7 +38,7 @@
 
 /**
  * @typedef {object} Tables
- * @property {{id: Generated<string>, fromMailbox: Buffer, toMailbox: Buffer | null, named: Buffer, label: string | null, createdAt: Date}} blocks
+ * @property {{id: Generated<string>, fromMailbox: Buffer, toMailbox: Buffer | null, named: Buffer, isByAddress: Generated<boolean>, label: string | null, createdAt: Date}} blocks
  * @property {{mailbox: Buffer, memberId: string, reason: string, createdAt: Date}} suspensions
  * @property {{userId: string, matchId: string, otherId: string, otherMailbox: Buffer, matchedAt: Date, endedAt: Date, messages: Message[]}} endedChats
  * @property {ReportRow} reports
