@@ -1,23 +1,30 @@
 import { useEffect } from 'react';
-import { useStore } from 'react-redux';
 import { selectDiscover } from '../utils/api/discover';
 import { preloadPhoto } from '../utils/device/photoCache';
 import { selectAccessToken } from '../utils/state/account';
+import { useAppDispatch } from '../utils/state/hooks';
+import { listeners } from '../utils/state/listeners';
+
+/** @import { State } from '../utils/store' */
 
 /** Asks for the first card's photo as soon as it is known, so that it travels while the card is drawn. */
 export function useFirstPhoto() {
-  const store = useStore();
+  const dispatch = useAppDispatch();
   useEffect(() => {
-    const stop = store.subscribe(ask);
-    function ask() {
-      const state = /** @type {import('../utils/store').State} */ (store.getState());
+    // A listener, because subscribers hear of a query's reply only at the next frame.
+    const stop = listeners.startListening({
+      predicate: () => true,
+      effect: (_action, { getState }) => ask(/** @type {State} */ (getState())),
+    });
+    /** @param {State} state */
+    function ask(state) {
       const path = selectDiscover(state)?.[0]?.photos[0]?.thumbUrl;
       const accessToken = selectAccessToken(state);
       if (!path || !accessToken) return;
       stop();
       preloadPhoto(path, accessToken);
     }
-    ask();
+    dispatch((_dispatch, getState) => ask(getState()));
     return stop;
-  }, [store]);
+  }, [dispatch]);
 }
