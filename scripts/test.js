@@ -1,26 +1,28 @@
 import './prepare.js';
 import { availableParallelism } from 'node:os';
 import { ensureChromium } from './lib/chromium.js';
-import { announce, run, runTests, runTool } from './lib/run.js';
+import { announce, runTests } from './lib/run.js';
 
+// Loaded only now, since its dependencies may have just been installed.
+const { runTogether } = await import('./lib/runTogether.js');
 await ensureChromium();
 
-announce('Linting');
-runTool('eslint/bin/eslint.js', ['--max-warnings=0', '.']);
-runTool('prettier/bin/prettier.cjs', ['--check', '--log-level=warn', '.']);
+/** @param {string} project */
+const types = (project) => ['node_modules/typescript/bin/tsc', '-p', project];
 
-announce('Checking types');
-for (const project of ['tsconfig.json', 'tsconfig.node.json', 'server/console/tsconfig.json'])
-  runTool('typescript/bin/tsc', ['-p', project]);
-
-announce('Checking that docs/openapi.json matches the routes');
-run(process.execPath, ['scripts/openapi.js', '--check']);
+announce('Linting, checking types, and testing under Jest');
+await runTogether({
+  "Jest's iOS and Android presets": ['node_modules/jest/bin/jest.js', '--maxWorkers=2'],
+  ESLint: ['node_modules/eslint/bin/eslint.js', '--max-warnings=0', '.'],
+  "The app's types": types('tsconfig.json'),
+  "The server's types": types('tsconfig.node.json'),
+  "The console's types": types('server/console/tsconfig.json'),
+  Prettier: ['node_modules/prettier/bin/prettier.cjs', '--check', '--log-level=warn', '.'],
+  'docs/openapi.json matches the routes': ['scripts/openapi.js', '--check'],
+});
 
 announce('Testing the rules and the server');
-runTests(['src', 'server']);
+runTests(['src', 'server'], { flags: [`--test-concurrency=${availableParallelism()}`] });
 
-announce("Testing the app under Jest's iOS and Android presets");
-runTool('jest/bin/jest.js', []);
-
-announce('Testing the app in Chromium');
-runTests(['tests'], { flags: [`--test-concurrency=${Math.ceil(availableParallelism() / 2)}`] });
+announce("Testing the app's store, and the app in Chromium");
+runTests(['tests'], { flags: [`--test-concurrency=${Math.ceil(availableParallelism() * 0.75)}`] });
