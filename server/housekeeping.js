@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
+import { MINUTE_MS } from '../src/utils/rules/durations.js';
 import { loadFeatures } from './features/features.js';
 
 /** @import { Services } from './services/services.js' */
 
-const EVERY_MS = 15 * 60_000;
+const EVERY_MS = 15 * MINUTE_MS;
 
 /**
  * Erases what has expired. A sweep that fails does not keep the others from running.

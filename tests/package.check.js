@@ -1,11 +1,11 @@
 // Installs the committed HEAD outside the checkout, both ways that a host can. It needs the registry.
 import assert from 'node:assert/strict';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 import { ROOT, run } from '../scripts/lib/run.js';
-import { serverProcess } from '../server/testing/serverProcess.js';
+import { running } from '../server/testing/serverProcess.js';
 import { emptyStorage, tempFolder } from '../server/testing/storage.js';
 
 const { version } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
@@ -21,7 +21,7 @@ const SOURCES = {
 };
 
 for (const [name, source] of Object.entries(SOURCES)) {
-  test(`${name} installs a command that serves the API and the app`, async (t) => {
+  test(`${name} installs a command that serves the API, the app and the console`, async (t) => {
     const folder = tempFolder();
     writeFileSync(join(folder, 'package.json'), '{}');
     output('npm', ['install', '--no-audit', '--no-fund', source(folder)], folder);
@@ -39,11 +39,27 @@ for (const [name, source] of Object.entries(SOURCES)) {
     assert.equal(output(command, ['--version'], folder), version);
     assert.match(output(command, ['--help'], folder), /Usage: asexual-dating[^]*DATABASE_URL/);
 
-    const server = await serverProcess(await emptyStorage(), [command]).start();
-    t.after(() => server.kill());
+    // Without it, a first start would need twice the memory.
+    assert.equal(readdirSync(join(folder, 'node_modules/asexual-dating/dist/database')).length, 1);
+
+    const env = await emptyStorage();
+    const server = await running(t, env, [command]);
     const { a } = await server.matchedPair({ location: { city: 'Munich' } });
     assert.equal((await a.all('/matches')).length, 1);
     const [, script] = String(await a.get('/')).match(/<script src="(.*?)"/);
-    assert.match(String(await a.get(script)), /Send me a code/);
+    assert.match(String(await a.get(script)), /Discover/);
+    assert.match(String(await a.get('/sw.js')), /addEventListener/);
+
+    const [, entry] = String(await a.get('/moderate')).match(/<script .*?src="(.*?)"/);
+    const modules = new Set([entry]);
+    for (const path of modules) {
+      for (const [, imported] of String(await a.get(path)).matchAll(/ from '(.*?)'/g))
+        modules.add(new URL(imported, server.url + path).pathname);
+    }
+    assert.ok(modules.size > 5);
+
+    const inFolder = { stdio: 'pipe', cwd: folder, env };
+    assert.match(run(command, ['check'], inFolder), /has 2 accounts/);
+    assert.match(run(command, ['backup', 'saved'], inFolder), /and 2 photos/);
   });
 }

@@ -26,6 +26,8 @@ test("0.1.0's stored account is still signed in, and its outbox is delivered onc
   await page.tab('Chats').click();
   await page.row('Dee').click();
   await seen(page.words('Written before the upgrade'));
+  // It has waited for more than 30 seconds.
+  await page.press('Retry');
   await becomes(
     async () => (await dee.get(`/matches/${id}/messages`)).items.map(({ text }) => text),
     ['Written before the upgrade'],

@@ -4,7 +4,8 @@ import { sql } from 'kysely';
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Database } from '../services/database/database.js' */
 
-const BATCH = 1000;
+// A row of evidence can be long, and the server that relays a batch holds several copies of it.
+const BATCH = 200;
 
 /**
  * @param {Database} db

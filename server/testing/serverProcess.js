@@ -47,8 +47,8 @@ export function serverProcess(env, command = [process.execPath, MAIN]) {
 }
 
 /** A server process that lasts as long as the test. */
-export async function running(t, env) {
-  const server = serverProcess(env ?? (await emptyStorage()));
+export async function running(t, env, command) {
+  const server = serverProcess(env ?? (await emptyStorage()), command);
   t.after(() => server.kill());
   return server.start();
 }

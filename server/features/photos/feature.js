@@ -1,11 +1,10 @@
+import { DAY_MS } from '../../../src/utils/rules/durations.js';
 import { repeat } from '../../housekeeping.js';
 import { checkStore } from './checkStore.js';
 import { downloadRoute } from './download.js';
 import { reconcilePhotos } from './reconcile.js';
 import { purgeUnattachedPhotos } from './storage.js';
 import { uploadRoute } from './upload.js';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 /** @type {import('../features.js').Feature} */
 export const feature = {

@@ -1,19 +1,13 @@
-import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { LIMITS } from '../../../src/utils/rules/limits.js';
-import { inspect, refuseDamaged } from './inspect.js';
+import { refuseDamaged } from './inspect.js';
 
 const THUMB_PIXELS = 640;
 const PLACEHOLDER_PIXELS = 32;
 // Only a picture of pure noise needs more than the first.
 const QUALITIES = [82, 60, 30];
 const END_OF_JPEG = Buffer.from([0xff, 0xd9]);
-
-// Node has four worker threads, which token checks and file reads need too, so photos get two.
-// One is kept for photos of the size that the app sends, which never queue behind large ones.
-const [quickLane, slowLane] = [pLimit(1), pLimit(1)];
-const QUICK = { bytes: 3_000_000, pixels: 4_000_000 };
 
 // libvips would otherwise keep recent uploads in memory, and a strip of each for every core.
 sharp.cache(false);
@@ -84,16 +78,3 @@ export async function renderPhoto(bytes) {
 }
 
 /** @typedef {Awaited<ReturnType<typeof renderPhoto>>} Rendered */
-
-/**
- * Checks and renders a member's file, which is in memory only during its turn.
- * @param {{size: number, read: () => Promise<Buffer>}} upload
- */
-export async function renderUpload(upload) {
-  async function render(maxPixels = Infinity) {
-    const bytes = await upload.read();
-    return (await inspect(bytes)) <= maxPixels ? renderPhoto(bytes) : undefined;
-  }
-  const quick = upload.size <= QUICK.bytes && (await quickLane(render, QUICK.pixels));
-  return quick || /** @type {Rendered} */ (await slowLane(render));
-}

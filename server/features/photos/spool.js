@@ -5,6 +5,7 @@ import { requireRoom } from '../../services/dataFolder.js';
 import { refuseForNow } from '../../services/trouble.js';
 
 const CIPHER = 'aes-256-ctr';
+const CHUNK_BYTES = 64 * 1024;
 
 /**
  * A place on disk for an upload to arrive and wait, so that many, or slow ones, cost no memory.
@@ -29,11 +30,17 @@ export async function openSpool(folder) {
       spool.size += chunk.length;
     },
 
-    async read() {
+    /** @param {Buffer} room */
+    async readInto(room) {
       const decipher = createDecipheriv(CIPHER, key, counter);
-      const bytes = Buffer.alloc(spool.size);
+      const bytes = room.subarray(0, spool.size);
       for (let at = 0; at < bytes.length;) {
-        const { bytesRead } = await file.read(bytes, at, Math.min(1 << 18, bytes.length - at), at);
+        const { bytesRead } = await file.read(
+          bytes,
+          at,
+          Math.min(CHUNK_BYTES, bytes.length - at),
+          at,
+        );
         if (bytesRead === 0) refuseForNow(new Error('The upload was cut short on disk.'));
         at += decipher.update(bytes.subarray(at, at + bytesRead)).copy(bytes, at);
       }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { DAY_MS } from '../../../src/utils/rules/durations.js';
 import { LIMITS } from '../../../src/utils/rules/limits.js';
 import { notFound } from '../../errors.js';
 import { isBackupRunning } from '../../services/photos/backupMark.js';
@@ -6,7 +7,7 @@ import { markStoreAsUsed } from './owners.js';
 
 /** @import { Services } from '../../services/services.js' */
 
-const UNATTACHED_LIFETIME_MS = 24 * 60 * 60_000;
+const UNATTACHED_LIFETIME_MS = DAY_MS;
 
 /**
  * Keeps an upload, unattached. The row comes before the files, so no file is ever unaccounted for.

@@ -3,7 +3,7 @@ import { UPLOAD_BYTES, UPLOAD_TOO_LARGE } from '../../../src/utils/rules/limits.
 import * as replies from '../../../src/utils/rules/schemas/replies.js';
 import { ApiError, invalid, tooLarge } from '../../errors.js';
 import { photoLinks } from '../../people/publicProfile.js';
-import { renderUpload } from './images.js';
+import { renderUpload } from './lanes.js';
 import { openSpool } from './spool.js';
 import { storePhoto } from './storage.js';
 import { STALLED_MS, createTurns } from './turns.js';
