@@ -1,4 +1,5 @@
-#!/usr/bin/env node
+#!/usr/bin/env -S MALLOC_ARENA_MAX=2 node
+// Without that setting, glibc keeps the memory that photos have used, once for each thread.
 import { createRequire } from 'node:module';
 import { parseArgs } from 'node:util';
 import { SETTINGS, readConfig } from './config.js';

@@ -48,7 +48,7 @@ for (const [name, source] of Object.entries(SOURCES)) {
     assert.equal((await a.all('/matches')).length, 1);
     const [, script] = String(await a.get('/')).match(/<script src="(.*?)"/);
     assert.match(String(await a.get(script)), /Discover/);
-    assert.match(String(await a.get('/sw.js')), /addEventListener/);
+    assert.match(String(await a.get('/service-worker.js')), /addEventListener/);
 
     const [, entry] = String(await a.get('/moderate')).match(/<script .*?src="(.*?)"/);
     const modules = new Set([entry]);
