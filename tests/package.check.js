@@ -53,7 +53,7 @@ for (const [name, source] of Object.entries(SOURCES)) {
     const [, entry] = String(await a.get('/moderate')).match(/<script .*?src="(.*?)"/);
     const modules = new Set([entry]);
     for (const path of modules) {
-      for (const [, imported] of String(await a.get(path)).matchAll(/ from '(.*?)'/g))
+      for (const [, imported] of String(await a.get(path)).matchAll(/ from '(.*?)';$/gm))
         modules.add(new URL(imported, server.url + path).pathname);
     }
     assert.ok(modules.size > 5);

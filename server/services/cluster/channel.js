@@ -74,8 +74,9 @@ export function openChannel(url, io, log) {
     }),
   );
 
-  /** Resolves once every event so far has been handed over. */
-  const flush = () => sender.query('select').catch(() => {});
+  const queueUp = () => sender.query('select').catch(() => {});
+  /** Resolves once every event so far has been handed over. A long one takes two queries. */
+  const flush = () => queueUp().then(queueUp);
 
   return {
     /** The listening session, while there is one. */

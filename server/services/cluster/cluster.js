@@ -11,6 +11,7 @@ import { answerGreetings, greet } from './greeting.js';
 /**
  * @typedef {object} Cluster
  * @property {() => Promise<boolean>} leads Whether this server does the work that only one should.
+ * @property {() => Promise<void>} flush Resolves once every event so far is on its way to the others.
  * @property {() => Promise<void>} leave
  */
 
@@ -108,6 +109,10 @@ export async function joinCluster(url, parts) {
       return session !== undefined && tryLock(session, LOCKS.lead);
     },
 
+    async flush() {
+      if (peers.size > 0) await channel.flush();
+    },
+
     async leave() {
       clearInterval(timer);
       await looking;
@@ -118,4 +123,4 @@ export async function joinCluster(url, parts) {
 }
 
 /** @type {Cluster} The embedded database has only one server. */
-export const ALONE = { leads: async () => true, leave: async () => {} };
+export const ALONE = { leads: async () => true, flush: async () => {}, leave: async () => {} };
