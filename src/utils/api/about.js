@@ -6,7 +6,7 @@ import { api } from './api';
 /** @import { About } from '../rules/schemas/about' */
 /** @import { Dispatch } from '../store' */
 
-export const aboutApi = api.enhanceEndpoints({ addTagTypes: ['About'] }).injectEndpoints({
+const aboutApi = api.enhanceEndpoints({ addTagTypes: ['About'] }).injectEndpoints({
   endpoints: (build) => ({
     about: build.query({
       /**
