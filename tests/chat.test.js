@@ -15,7 +15,7 @@ test('the acknowledgement is lost and the member retries: one copy, shown as sen
     },
   });
   // Catching up would settle it without a retry, so that is cut off too.
-  await page.route('**/messages*', (route) =>
+  await page.route(/\/matches/, (route) =>
     route.fulfill({ status: 503, json: { error: 'unavailable', message: 'Later.' } }),
   );
   tap.drop = (frame) => frame.includes('"seq"');

@@ -40,6 +40,10 @@ test('in 400 messages of mixed length, each older page moves the view by 0 px', 
 test('messages that arrive together come into view, unless I am reading further up', async () => {
   const { page, baySays, unread } = await openChat(suite, { earlier: numbered(1, 40) });
   const long = (number) => `${number} ${'word '.repeat(30)}`.trim();
+  // More is unread than fits, so it opens at the first of those, and the rest stay unread.
+  await becomes(async () => (await unread()) < 40, true);
+  assert.ok(await isOnScreen(page, 'message 1'));
+  await page.press(`${await unread()} new messages`);
   await becomes(unread, 0);
   await baySays([1, 2, 3].map(long));
   await becomes(() => isOnScreen(page, long(3)), true);
@@ -64,8 +68,15 @@ test('messages that arrive together come into view, unless I am reading further 
   // As when the keyboard takes half the screen.
   await page.setViewportSize({ width: 390, height: 450 });
   await becomes(() => isOnScreen(page, long(6)), true);
+  await baySays([`taller than the screen${'\n.'.repeat(30)}`, 'below it']);
+  await seen(page.button('1 new message'));
+  await becomes(unread, 1);
+  await say(page, 'reply');
+  await becomes(unread, 0);
+  await seen(page.words('· Sent'));
+  assert.ok(await isOnScreen(page, 'reply'));
   await scrollBy(page, -200);
-  await becomes(() => isOnScreen(page, long(6)), false);
+  await becomes(() => isOnScreen(page, 'reply'), false);
 });
 
 test('a missed message shows as a gap until it can be fetched, and is not marked read', async () => {
@@ -99,8 +110,9 @@ test('a missed message shows as a gap until it can be fetched, and is not marked
     () => bubbles(page),
     all.map((text) => `Bay: ${text}`),
   );
-  assert.ok(await isOnScreen(page, 'message 123'));
-  await becomes(unread, 0);
+  assert.ok(await isOnScreen(page, 'missed'));
+  await becomes(async () => (await unread()) < 122, true);
+  assert.ok((await unread()) > 100);
 });
 
 test('reading on one device clears the other, and "Today" becomes "Yesterday" on both', async () => {

@@ -12,6 +12,7 @@ test('the list starts from its newest row, and follows new ones unless it is scr
   const timeline = (rows) => (
     <Timeline
       rows={rows}
+      firstUnread={-1}
       renderRow={({ key }) => <Text>{key}</Text>}
       header={null}
       onNearOldest={onNearOldest}
@@ -39,4 +40,23 @@ test('the list starts from its newest row, and follows new ones unless it is scr
   screen.rerender(timeline(rowsTo(102)));
   await waitFor(() => expect(screen.getByText('row 5')).toBeTruthy());
   expect(scrollTo).not.toHaveBeenCalled();
+});
+
+test.each([
+  [60, 'row 61'],
+  [98, 'row 100'],
+])('with unread rows from index %i, it opens at %s', async (firstUnread, expected) => {
+  const shown = new Set();
+  render(
+    <Timeline
+      rows={rowsTo(100)}
+      firstUnread={firstUnread}
+      renderRow={({ key }) => <Text>{key}</Text>}
+      header={null}
+      onNearOldest={() => {}}
+      onShown={(now) => now.forEach(({ key }) => shown.add(key))}
+    />,
+  );
+  await waitFor(() => expect([...shown]).toContain(expected));
+  expect(shown.has('row 100')).toBe(expected === 'row 100');
 });

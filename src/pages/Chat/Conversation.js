@@ -7,7 +7,6 @@ import { selectMatch, useMatchQuery } from '../../utils/api/matches';
 import { useRecovery } from '../../utils/api/queryHooks';
 import { chatHidden, chatShown } from '../../utils/chat/newMatches';
 import { useConversation } from '../../utils/chat/useConversation';
-import { nameOf } from '../../utils/format/profile';
 import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
 import { ChatHeader } from './ChatHeader';
 import { Composer } from './Composer';
@@ -47,12 +46,10 @@ export function Conversation({ matchId, onBack, onLeave }) {
         />
       );
     }
-    if (messages.length + unsent.length > 0) {
-      const name = match ? nameOf(match.profile) : 'Your match';
-      return <MessageList matchId={matchId} conversation={conversation} name={name} />;
-    }
-    if (match) return <Starter match={match} onQuoted={focusInput} />;
-    return failure ? <Pending failure={failure} retry={retry} /> : <Pending {...recovery} />;
+    if (!match) return <Pending {...(failure ? { failure, retry } : recovery)} />;
+    if (messages.length + unsent.length === 0)
+      return <Starter match={match} onQuoted={focusInput} />;
+    return <MessageList match={match} conversation={conversation} />;
   }
 
   return (

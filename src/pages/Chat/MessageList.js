@@ -8,6 +8,7 @@ import { Text } from '../../components/ui/Text';
 import { useSheet } from '../../components/ui/useSheet';
 import { rowsOf } from '../../utils/chat/rows';
 import { useReading } from '../../utils/chat/useReading';
+import { nameOf } from '../../utils/format/profile';
 import { useToday } from '../../utils/format/useToday';
 import { selectUserId } from '../../utils/state/account';
 import { useAppSelector } from '../../utils/state/hooks';
@@ -38,15 +39,16 @@ function Earlier({ conversation: { isLoadingOlder, showOlder } }) {
   );
 }
 
-/** @param {{matchId: string, conversation: OpenConversation, name: string}} props */
-export function MessageList({ matchId, conversation, name }) {
+/** @param {{match: import('../../utils/rules/schemas/replies').Match, conversation: OpenConversation}} props */
+export function MessageList({ match, conversation }) {
+  const name = nameOf(match.profile);
   const { messages, unsent, readableTo, hasOlder, onNearOldest } = conversation;
   const userId = useAppSelector(selectUserId);
   const today = useToday();
   const { colors } = useTheme();
   const timeline = useRef(/** @type {{showNewest: () => void} | null} */ (null));
   const rows = useMemo(() => rowsOf(messages, unsent, userId), [messages, unsent, userId]);
-  const { unseen, onShown } = useReading(matchId, messages, readableTo);
+  const { unseen, firstUnread, onShown } = useReading(match, messages, readableTo);
   /** @type {ReturnType<typeof useSheet<URL>>} */
   const linkSheet = useSheet();
   // It only sets state, so the first will do, and bubbles stay memoised.
@@ -71,6 +73,7 @@ export function MessageList({ matchId, conversation, name }) {
       <Timeline
         ref={timeline}
         rows={rows}
+        firstUnread={rows.findIndex((row) => row.kind === 'message' && row.message === firstUnread)}
         renderRow={renderRow}
         header={hasOlder ? <Earlier conversation={conversation} /> : null}
         onNearOldest={onNearOldest}

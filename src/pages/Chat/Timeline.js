@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useImperativeHandle, useMemo, useRef } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef } from 'react';
 
 /** @import { Row } from '../../utils/chat/rows' */
 
 /**
  * @typedef {object} TimelineProps
  * @property {Row[]} rows Oldest first.
+ * @property {number} firstUnread Its index, or -1. The list does not scroll past it by itself.
  * @property {(row: Row) => import('react').ReactElement} renderRow
  * @property {import('react').ReactElement | null} header Above the oldest row.
  * @property {() => void} onNearOldest
@@ -27,7 +28,7 @@ const kindOf = ({ kind }) => kind;
  * new rows while it is at that end, and otherwise keeps its place.
  * @param {TimelineProps} props
  */
-export function Timeline({ rows, renderRow, header, onNearOldest, onShown, ref }) {
+export function Timeline({ rows, firstUnread, renderRow, header, onNearOldest, onShown, ref }) {
   const list = useRef(/** @type {import('@shopify/flash-list').FlashListRef<Row> | null} */ (null));
   const newestFirst = useMemo(() => [...rows].reverse(), [rows]);
   const isFollowing = useRef(true);
@@ -36,9 +37,16 @@ export function Timeline({ rows, renderRow, header, onNearOldest, onShown, ref }
   const showNewest = () => list.current?.scrollToIndex({ index: 0, animated: false });
   useImperativeHandle(ref, () => ({ showNewest }));
 
+  const follow = useEffectEvent(() => {
+    const index = rows.length - 1 - firstUnread;
+    const box = list.current?.getLayout(index);
+    if (list.current && box && box.y + box.height > list.current.getWindowSize().height)
+      list.current.scrollToIndex({ index, viewPosition: 1, animated: false });
+    else showNewest();
+  });
   const newestKey = rows.at(-1)?.key;
   useEffect(() => {
-    if (isFollowing.current) showNewest();
+    if (isFollowing.current) follow();
   }, [newestKey]);
   // FlashList reports a change of indexes, and a new row can take the place of the last without one.
   useEffect(() => list.current?.recomputeViewableItems(), [rows]);

@@ -22,12 +22,20 @@ const CELL = { display: 'flow-root' };
 const boxOf = (element) => element.getBoundingClientRect();
 
 /** @param {import('./Timeline').TimelineProps} props */
-export function Timeline({ rows, renderRow, header, onNearOldest, onShown, ref }) {
+export function Timeline({ rows, firstUnread, renderRow, header, onNearOldest, onShown, ref }) {
   const scroller = useRef(/** @type {HTMLDivElement} */ (/** @type {unknown} */ (null)));
   const list = useRef(/** @type {HTMLDivElement} */ (/** @type {unknown} */ (null)));
   /** The rows last seen on screen, each with its distance from the list's end. */
   const anchors = useRef(/** @type {{cell: Element, depth: number}[]} */ ([]));
-  useImperativeHandle(ref, () => ({ showNewest: () => void (scroller.current.scrollTop = 0) }));
+  /** The unread row that the member has chosen to jump past. */
+  const skipped = useRef(/** @type {Element | undefined} */ (undefined));
+  useImperativeHandle(ref, () => ({
+    showNewest() {
+      skipped.current = list.current.children[firstUnread];
+      scroller.current.scrollTop = 0;
+      look();
+    },
+  }));
 
   /** @param {Element} cell */
   const depthOf = (cell) => boxOf(list.current).bottom - boxOf(cell).top;
@@ -40,7 +48,10 @@ export function Timeline({ rows, renderRow, header, onNearOldest, onShown, ref }
     const first = cells.findLastIndex((cell) => boxOf(cell).bottom <= view.top) + 1;
     anchors.current = cells.slice(first, last + 1).map((cell) => ({ cell, depth: depthOf(cell) }));
 
-    const isCutOff = last >= 0 && boxOf(cells[last]).bottom > view.bottom + FOLLOW_WITHIN_PX / 2;
+    // A row has been shown once its end is in view, or it fills the screen.
+    const slack = FOLLOW_WITHIN_PX / 2;
+    const { top, bottom } = last >= 0 ? boxOf(cells[last]) : view;
+    const isCutOff = bottom > view.bottom + slack && top > view.top + slack;
     onShown(rows.slice(first, isCutOff ? last : last + 1));
     if (view.top - boxOf(list.current).top < view.height) onNearOldest();
   }
@@ -50,8 +61,12 @@ export function Timeline({ rows, renderRow, header, onNearOldest, onShown, ref }
     const growth = anchor ? depthOf(anchor.cell) - anchor.depth : 0;
     // `scrollTop` is 0 at the newest row, and negative above. Writing to it would stop a fling.
     const { scrollTop } = scroller.current;
-    if (Math.abs(growth) >= 1)
-      scroller.current.scrollTop = scrollTop > -FOLLOW_WITHIN_PX ? 0 : scrollTop - growth;
+    const isFollowing = scrollTop > -FOLLOW_WITHIN_PX;
+    if (Math.abs(growth) >= 1) scroller.current.scrollTop = isFollowing ? 0 : scrollTop - growth;
+    const unread = list.current.children[firstUnread];
+    const overshoot = unread ? boxOf(scroller.current).top - boxOf(unread).top : 0;
+    if (isFollowing && overshoot > 0 && unread !== skipped.current)
+      scroller.current.scrollTop -= overshoot;
     look();
   });
 

@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { selectIsForeground } from '../state/network';
 import { markedRead } from './readMarks';
 
-/** @import { Message } from '../rules/schemas/replies' */
+/** @import { Match, Message } from '../rules/schemas/replies' */
 /** @import { Row } from './rows' */
 
 /** @param {Row} row */
@@ -13,11 +13,11 @@ const seqOf = (row) => (row.kind === 'message' && 'seq' in row.message ? row.mes
 
 /**
  * Marks a chat read up to the newest message that has been on screen, and counts those below it.
- * @param {string} matchId
+ * @param {Match} match
  * @param {Message[]} messages
  * @param {number} readableTo
  */
-export function useReading(matchId, messages, readableTo) {
+export function useReading({ id: matchId, lastMessage, unreadCount }, messages, readableTo) {
   const dispatch = useAppDispatch();
   const userId = useAppSelector(selectUserId);
   const isForeground = useAppSelector(selectIsForeground);
@@ -27,22 +27,27 @@ export function useReading(matchId, messages, readableTo) {
   const [seenTo, setSeenTo] = useState(0);
   if (isLooking && inView > seenTo) setSeenTo(inView);
 
-  const upTo = Math.min(seenTo, readableTo);
   useEffect(() => {
-    if (upTo > 0) dispatch(markedRead({ matchId, upTo }));
-  }, [dispatch, matchId, upTo]);
+    if (seenTo > 0) dispatch(markedRead({ matchId, upTo: seenTo }));
+  }, [dispatch, matchId, seenTo]);
 
   /** @param {Row[]} rows */
   function onShown(rows) {
     const seq = Math.max(0, ...rows.map(seqOf));
     // Nothing numbered is in view, as among several unsent messages.
     if (seq === 0) return;
-    const view = { inView: seq, isFollowing: seq === messages.at(-1)?.seq };
+    const view = { inView: Math.min(seq, readableTo), isFollowing: seq === messages.at(-1)?.seq };
     if (view.inView !== inView || view.isFollowing !== isFollowing) setView(view);
   }
 
-  const unseen = isFollowing
-    ? 0
-    : messages.filter(({ seq, senderId }) => seq > seenTo && senderId !== userId).length;
-  return { unseen, onShown };
+  const [readBefore] = useState((lastMessage?.seq ?? 0) - unreadCount);
+  const readTo = Math.max(readBefore, seenTo);
+  const later = messages.filter(({ seq }) => seq > readTo);
+  const unread = later.filter(({ senderId }) => senderId !== userId);
+  return {
+    unseen: isFollowing ? 0 : unread.length,
+    /** Where reading goes on. There is none while the messages before it have yet to load. */
+    firstUnread: later[0]?.seq === readTo + 1 ? unread.at(0) : undefined,
+    onShown,
+  };
 }
