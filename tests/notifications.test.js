@@ -4,7 +4,7 @@ import { eventually } from '../server/testing/eventually.js';
 import { LIKE, MATCH, watchQueue } from '../server/testing/notifications.js';
 import { startPushService } from '../server/testing/pushService.js';
 import { deliverPush, shownNotifications, standInForPush } from './support/push.js';
-import { signIn } from './support/steps.js';
+import { gone, seen, signIn } from './support/steps.js';
 import { startSuite } from './support/suite.js';
 
 const push = await startPushService();
@@ -57,8 +57,11 @@ test('the first like asks, a match is then pushed, and a tap opens its chat', as
   await page.press('Later');
   await deliverPush(page, payload);
   assert.deepEqual(await shownNotifications(page), [`Cake: ${MATCH}`]);
+  await page.press('Filters');
+  await seen(page.heading('Filters'));
   assert.equal(await tapNotification(page), 'focused');
   await page.waitForURL(`/app/chats/${matchId}`);
+  await gone(page.getByRole('dialog'));
 
   await page.goto('/health');
   await deliverPush(page, payload);

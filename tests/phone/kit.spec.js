@@ -29,7 +29,12 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
 }));
 
 const isIos = Platform.OS === 'ios';
-const show = (ui) => render(ui, { wrapper: AppFrame });
+const Frame = ({ children }) => (
+  <AppFrame>
+    <NavigationContainer>{children}</NavigationContainer>
+  </AppFrame>
+);
+const show = (ui) => render(ui, { wrapper: Frame });
 const ignore = () => {};
 
 beforeEach(() => {
@@ -116,7 +121,7 @@ test('Reduce Motion stops the animation and keeps swipe-back', async () => {
       </Stack.Navigator>
     </NavigationContainer>
   );
-  show(<Pages />);
+  render(<Pages />, { wrapper: AppFrame });
   await screen.findByText('none');
   // Android goes back by the system's own gesture.
   expect(screen.UNSAFE_getAllByType(PanGestureHandler).at(-1).props.enabled).toBe(isIos);

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
@@ -17,11 +18,13 @@ const GONE = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
  */
 
 /**
- * The modal under a sheet or a full-screen photo. It waits while another is open.
+ * The modal under a sheet or a full-screen photo. It waits while another is open, and while its
+ * page is not in front, as after Back or a tap on a notification.
  * @param {OverlayProps & {label: string, fades?: boolean}} props It slides up unless it `fades`.
  */
 export function Overlay({ label, fades, isOpen, onClose, onClosed, children }) {
-  const { isShown, endTurn } = useTurn(isOpen);
+  const isInFront = useIsFocused();
+  const { isShown, endTurn } = useTurn(isOpen && isInFront);
   const isMeant = useTapGuard(label, isShown);
   // The library takes 0 to mean its default.
   const duration = useTheme().motionMs || 1;

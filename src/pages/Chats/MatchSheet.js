@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { IdentityChips } from '../../components/member/IdentityChips';
@@ -43,7 +43,6 @@ export function MatchSheet() {
   const navigation = useNavigation();
   const match = useAppSelector(selectSheetMatch);
   const isDue = useAppSelector(selectIsSheetDue);
-  const isOnTab = useIsFocused();
   const mine = useMeQuery().data?.profile;
   const writtenTo = useRef(/** @type {string | undefined} */ (undefined));
   if (!match) return null;
@@ -63,7 +62,7 @@ export function MatchSheet() {
   return (
     <Sheet
       title={`You matched with ${nameOf(profile)}`}
-      isOpen={isDue && isOnTab}
+      isOpen={isDue}
       onClose={dismiss}
       onClosed={handleClosed}
       footer={

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
 import { Sheet } from '../../components/ui/Sheet';
@@ -12,12 +11,11 @@ import { WHAT_IT_SHOWS } from './words';
 export function PushQuestion() {
   const dispatch = useAppDispatch();
   const { isAsking } = useAppSelector(selectPush);
-  const isOnTab = useIsFocused();
   const decline = () => dispatch(answerQuestion(false));
   return (
     <Sheet
       title="Know when they answer?"
-      isOpen={isAsking && isOnTab}
+      isOpen={isAsking}
       onClose={decline}
       footer={
         <ButtonRow>
