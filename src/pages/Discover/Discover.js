@@ -8,7 +8,7 @@ import { Banner } from '../../components/ui/Banner';
 import { useOnline } from '../../components/ui/contexts';
 import { Heading } from '../../components/ui/Heading';
 import { IconButton } from '../../components/ui/IconButton';
-import { EyeOff, RefreshCw, SlidersHorizontal } from '../../components/ui/icons';
+import { CircleAlert, EyeOff, RefreshCw, SlidersHorizontal } from '../../components/ui/icons';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { useSheet } from '../../components/ui/useSheet';
@@ -87,6 +87,12 @@ export function Discover({ navigation }) {
     >
       {mine?.incognito && !isUnsure && (
         <Banner tone="ace" icon={EyeOff} text="Incognito: only people you like can see you." />
+      )}
+      {mine?.photos.length === 0 && (
+        <Banner
+          icon={CircleAlert}
+          text="You do not appear here without a photo. Open Profile to see why, and add one."
+        />
       )}
       {filters.data && <ActiveFilters filters={filters.data} />}
       <PagedList {...list} items={rows} columns={columns} renderItem={renderItem} empty={empty} />
