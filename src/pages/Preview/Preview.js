@@ -1,21 +1,18 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { ProfileView } from '../../components/member/ProfileView';
 import { Header } from '../../components/navigation/Header';
 import { Banner } from '../../components/ui/Banner';
 import { Eye } from '../../components/ui/icons';
 import { Screen } from '../../components/ui/Screen';
 import { Pending } from '../../components/ui/StateView';
-import { useProfileQuery } from '../../utils/api/profile';
+import { useMeQuery } from '../../utils/api/profile';
 import { useRecovery } from '../../utils/api/queryHooks';
-import { selectUserId } from '../../utils/state/account';
-import { useAppSelector } from '../../utils/state/hooks';
+import { ageOn } from '../../utils/rules/age';
 
 /** @param {import('../../utils/navigation/routes').PageProps<'Preview'>} props */
 export function Preview({ navigation }) {
-  const query = useProfileQuery(useAppSelector(selectUserId) ?? skipToken, {
-    refetchOnMountOrArgChange: true,
-  });
+  const query = useMeQuery(undefined, { refetchOnMountOrArgChange: true });
   const recovery = useRecovery(query);
+  const { user, profile } = query.data ?? {};
   return (
     <Screen
       scrolls
@@ -26,7 +23,19 @@ export function Preview({ navigation }) {
         </>
       }
     >
-      {query.data ? <ProfileView profile={query.data} /> : <Pending {...recovery} />}
+      {user && profile ? (
+        <ProfileView
+          profile={{
+            ...profile,
+            id: user.id,
+            age: ageOn(profile.birthDate, new Date()),
+            distanceBand: null,
+            relation: 'self',
+          }}
+        />
+      ) : (
+        <Pending {...recovery} />
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { forgetCodeRequest, readCodeRequest } from '../../utils/session/signIn';
-import { EnterCode } from './EnterCode';
 import { AskForCode } from './AskForCode';
+import { EnterCode } from './EnterCode';
 import { Greeting } from './Greeting';
 
 /** @import { CodeRequest } from '../../utils/session/signIn' */
