@@ -6,7 +6,10 @@ const NOBODY = '00000000-0000-0000-0000-000000000000';
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 /** Any other text names nothing, and so gets the same answer as an id that does not exist. */
-export const id = z.string('Send an id.').overwrite((given) => (UUID.test(given) ? given : NOBODY));
+export const id = z
+  .string('Send an id.')
+  .toLowerCase()
+  .overwrite((given) => (UUID.test(given) ? given : NOBODY));
 
 // Some browsers send "münchen.de" and others "xn--mnchen-3ya.de". Both must reach one account.
 export const accountEmail = email

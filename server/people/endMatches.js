@@ -2,6 +2,7 @@
 // same entry among their ended chats.
 import { sql } from 'kysely';
 import { announceMatch, involves } from './matches.js';
+import { isSuspended } from './standing.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Transaction } from '../services/database/transaction.js' */
@@ -31,30 +32,42 @@ async function end({ db, clock, afterCommit }, which, { isPaused }) {
 }
 
 /**
+ * Ends these matches for good, even those that were only paused.
  * @param {Transaction} tx
- * @param {string} userId
- * @param {{matchId?: string}} [only] All of the member's matches by default.
+ * @param {RawBuilder<unknown>} which
  */
-export const endMatches = (tx, userId, { matchId } = {}) =>
-  end(tx, sql`${involves(userId)} and ${matchId ? sql`id = ${matchId}` : sql`true`}`, {
-    isPaused: false,
-  });
+async function endForGood(tx, which) {
+  // The paused come first, so that one which is being resumed is waited for, and then found open.
+  await sql`
+    with ended as (update matches set is_paused = false where ${which} and is_paused returning id)
+    delete from messages where match_id in (select id from ended)`.execute(tx.db);
+  await end(tx, which, { isPaused: false });
+}
 
 /**
- * Ends every match between two sets of accounts for good, even one that was only paused.
  * @param {Transaction} tx
- * @param {string[]} some
+ * @param {string} userId
+ * @param {string} matchId
+ */
+export const unmatch = (tx, userId, matchId) =>
+  end(tx, sql`${involves(userId)} and id = ${matchId}`, { isPaused: false });
+
+/**
+ * @param {Transaction} tx
+ * @param {string} userId
+ */
+export const endMatchesOf = (tx, userId) => endForGood(tx, involves(userId));
+
+/**
+ * @param {Transaction} tx
+ * @param {string[]} some Accounts.
  * @param {string[]} others
  */
-export async function endMatchesBetween(tx, some, others) {
-  const between = sql`(
-    user_a = any(${some}) and user_b = any(${others}) or user_a = any(${others}) and user_b = any(${some})
-  )`;
-  await end(tx, between, { isPaused: false });
-  await sql`
-    with ended as (update matches set is_paused = false where ${between} and is_paused returning id)
-    delete from messages where match_id in (select id from ended)`.execute(tx.db);
-}
+export const endMatchesBetween = (tx, some, others) =>
+  endForGood(
+    tx,
+    sql`(user_a = any(${some}) and user_b = any(${others}) or user_a = any(${others}) and user_b = any(${some}))`,
+  );
 
 /**
  * Ends these members' matches in a way that `resumeMatches` can undo.
@@ -72,9 +85,8 @@ export async function resumeMatches({ db, afterCommit }, userIds) {
   const { rows } = await sql`
     with resumed as (
       update matches set ended_at = null, is_paused = false
-      where ${involvesAny(userIds)} and is_paused and not exists (
-        select from users join suspensions using (mailbox) where users.id in (user_a, user_b)
-      )
+      where ${involvesAny(userIds)} and is_paused
+        and not ${isSuspended(sql.ref('userA'))} and not ${isSuspended(sql.ref('userB'))}
       returning id
     ), unsealed as (delete from ended_chats where match_id in (select id from resumed))
     select id from resumed`.execute(db);

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { ageOn } from '../../src/utils/rules/age.js';
 import { distanceBand, distanceKm } from '../../src/utils/rules/distance.js';
 import { GROUP_NAMES, OWN_WORDS_FIELDS } from '../../src/utils/rules/identities.js';
-import { THEM, isLiking, visibleTo } from './visibility.js';
+import { THEM, haveMatched, isLiking, visibleTo } from './visibility.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { PublicProfile } from '../../src/utils/rules/schemas/replies.js' */
@@ -49,9 +49,9 @@ export function photoGrids(attached) {
  */
 const relationTo = (viewerId) => sql`case
   when ${THEM} = ${viewerId} then 'self'
-  when ${isLiking(viewerId, THEM)} then
-    case when ${isLiking(THEM, viewerId)} then 'matched' else 'liked' end
-  when ${isLiking(THEM, viewerId)} then 'likesMe'
+  when ${isLiking(THEM, viewerId)} then
+    case when ${haveMatched(viewerId, THEM)} then 'matched' else 'likesMe' end
+  when ${isLiking(viewerId, THEM)} then 'liked'
   else 'none'
 end`;
 

@@ -8,6 +8,13 @@ import { sql } from 'kysely';
 export const suspensionReason = sql`(select reason from suspensions where mailbox = users.mailbox)`;
 
 /**
+ * @param {import('./visibility.js').Who} member
+ * @returns {RawBuilder<boolean>}
+ */
+export const isSuspended = (member) =>
+  sql`exists (select from users join suspensions using (mailbox) where users.id = ${member})`;
+
+/**
  * @param {string} id
  * @param {string | null} suspendedFor
  * @returns {import('../../src/utils/rules/schemas/replies.js').Me['user']}

@@ -27,6 +27,15 @@ export const isLiking = (from, to) => sql`exists (
   offset 0
 )`;
 
+/**
+ * Two likes are not always a match: one may have been revived while the two were hidden from each other.
+ * @param {Who} one
+ * @param {Who} other
+ * @returns {RawBuilder<boolean>}
+ */
+export const haveMatched = (one, other) =>
+  sql`exists (select from likes where from_id = ${one} and to_id = ${other} and answered offset 0)`;
+
 /** True if the `mine` profile has an entry of each two-way list that the `theirs` filters fill in. */
 const FITS_THEIR_LISTS = sql.join(
   GROUP_NAMES.filter((name) => GROUPS[name].isTwoWay).map((name) => {
@@ -72,9 +81,7 @@ const isShutOut = (viewerId) => sql`exists (
     )
     or exists (
       select from blocks where from_mailbox = theirs and to_mailbox = mine
-        and not (is_by_address and exists (
-          select from likes where from_id = ${viewerId} and to_id = ${THEM} and answered
-        )) offset 0
+        and not (is_by_address and ${haveMatched(viewerId, THEM)}) offset 0
     )
   offset 0
 )`;

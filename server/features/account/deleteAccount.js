@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { endMatches } from '../../people/endMatches.js';
+import { endMatchesOf } from '../../people/endMatches.js';
 import { forgetCode } from '../auth/spendCode.js';
 import { removeDiscardedFiles } from '../photos/storage.js';
 
@@ -27,7 +27,7 @@ export async function deleteAccount(tx, userId) {
     .forUpdate()
     .executeTakeFirst();
   if (!user) return;
-  await endMatches(tx, userId);
+  await endMatchesOf(tx, userId);
   await forgetCode(tx, user.email);
   await tx.db.deleteFrom('users').where('id', '=', userId).execute();
   tx.afterCommit(({ live }) => live.dropMember(userId));

@@ -156,3 +156,9 @@ test('nobody can try a whole address book', async () => {
   assert.deepEqual([await block(), await block()], [204, 429]);
   await me.block(await server.join());
 });
+
+test('an id in capitals names the same member', async () => {
+  const [me, them] = await server.joinMany(2);
+  await me.block({ id: them.id.toUpperCase() });
+  assert.equal(await sees(them, me), false);
+});

@@ -3,7 +3,7 @@ import { sequenceNumber } from '../../../src/utils/rules/schemas/chat.js';
 import * as replies from '../../../src/utils/rules/schemas/replies.js';
 import { notFound } from '../../errors.js';
 import { id, noContent, pageQuery } from '../../http/schemas.js';
-import { endMatches } from '../../people/endMatches.js';
+import { unmatch } from '../../people/endMatches.js';
 import { readMatch, readMatchPage } from '../../people/matches.js';
 import { inTransaction } from '../../services/database/transaction.js';
 import { readMessages } from './messages.js';
@@ -40,7 +40,7 @@ export function chatRoutes(app, services) {
     { schema: { summary: 'Unmatch, for good', params, response: noContent } },
     async (request, reply) => {
       const ended = await inTransaction(services, (tx) =>
-        endMatches(tx, request.member.userId, { matchId: request.params.id }),
+        unmatch(tx, request.member.userId, request.params.id),
       );
       if (ended.length === 0) throw notFound();
       return reply.code(204).send();

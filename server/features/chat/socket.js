@@ -3,13 +3,16 @@ import { ApiError, suspended } from '../../errors.js';
 import { authenticate } from '../auth/accessTokens.js';
 import { CLIENT_EVENTS } from './events.js';
 import { watchLateCommits } from './lateCommits.js';
-import { closeIfUnread, createPlaces } from './socketLimits.js';
+import {
+  FairWebSocketServer,
+  closeIfFlooding,
+  closeIfUnread,
+  createPlaces,
+  forgive,
+} from './socketLimits.js';
 
 /** @import { Socket } from 'socket.io' */
 /** @import { Member } from '../auth/accessTokens.js' */
-
-/** A client that sends this many in a row past its limit is not waiting as it was told to. */
-const MOST_REFUSALS = 1000;
 
 /** @type {import('../../http/types.js').Routes} */
 export function chatSocket(app, services) {
@@ -41,15 +44,15 @@ export function chatSocket(app, services) {
   function listen(socket, userId) {
     /** @type {Promise<unknown>} */
     let previous = Promise.resolve();
-    let refusals = 0;
 
     /**
      * @param {(typeof CLIENT_EVENTS)[string] | undefined} event
-     * @param {unknown} data Undefined if it was not valid.
+     * @param {unknown} payload
      */
-    async function answer(event, data) {
+    async function answer(event, payload) {
       await limits[event?.limit ?? 'requests'].spend(userId);
-      refusals = 0;
+      forgive(socket.conn);
+      const { data } = event?.schema.safeParse(payload) ?? {};
       if (!event || data === undefined) return undefined;
       const turn = previous.then(() =>
         event.handle(data, { services, socket, userId, lateCommits }),
@@ -63,15 +66,13 @@ export function chatSocket(app, services) {
     socket.onAny((name, ...args) => {
       const event = Object.hasOwn(CLIENT_EVENTS, name) ? CLIENT_EVENTS[name] : undefined;
       const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
-      const { data } = event?.schema.safeParse(args[0]) ?? {};
-      const id = data ? data.id : messageId.safeParse(args[0]?.id).data;
+      const id = messageId.safeParse(args[0]?.id).data;
 
-      answer(event, data).then(
+      answer(event, args[0]).then(
         (ack) => acknowledge?.(ack ?? { id, error: 'invalid' }),
         (error) => {
           const ack = { id, error: refusal(error) };
           acknowledge?.(ack);
-          if (++refusals > MOST_REFUSALS) socket.disconnect(true);
         },
       );
     });
@@ -106,8 +107,8 @@ export function chatSocket(app, services) {
     listen(socket, member.userId);
   });
 
-  live.io.attach(app.server);
-  live.io.engine.on('connection', closeIfUnread);
+  live.io.attach(app.server, { wsEngine: FairWebSocketServer });
+  live.io.engine.on('connection', closeIfUnread).on('connection', closeIfFlooding);
   app.addHook('preClose', async () => {
     await Promise.all([...inFlight, lateCommits.stop()]);
     live.io.engine.close();

@@ -1,9 +1,21 @@
 // What one member's sockets may cost the server.
+import { WebSocketServer } from 'ws';
 
 /** @import { Socket } from 'socket.io' */
 
 const SOCKETS_PER_MEMBER = 20;
 const UNREAD_CHARACTERS = 256 * 1024;
+const MOST_STRIKES = 1000;
+/** How Socket.IO begins an event. A client needs any other kind of packet once or twice. */
+const EVENT = '2';
+
+/** Reads one packet of a connection in each turn of the event loop, so that a flood holds up nobody else. */
+export class FairWebSocketServer extends WebSocketServer {
+  /** @param {import('ws').ServerOptions} options */
+  constructor(options) {
+    super({ ...options, allowSynchronousEvents: false });
+  }
+}
 
 /** Makes a function that gives a socket one of its member's places, if any is left. */
 export function createPlaces() {
@@ -43,3 +55,24 @@ export function closeIfUnread(connection) {
     if (waiting > UNREAD_CHARACTERS) connection.close(true);
   });
 }
+
+/** @type {WeakMap<Socket['conn'], number>} */
+const strikes = new WeakMap();
+
+/**
+ * Closes a connection that goes on sending although nothing is accepted, signed in or not.
+ * @param {Socket['conn']} connection
+ */
+export function closeIfFlooding(connection) {
+  connection.on('data', (packet) => {
+    const count = (strikes.get(connection) ?? 0) + (packet?.[0] === EVENT ? 1 : MOST_STRIKES / 10);
+    strikes.set(connection, count);
+    if (count > MOST_STRIKES) connection.close(true);
+  });
+}
+
+/**
+ * For when an event was within its member's limits.
+ * @param {Socket['conn']} connection
+ */
+export const forgive = (connection) => strikes.delete(connection);

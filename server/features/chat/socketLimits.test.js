@@ -53,6 +53,28 @@ test('a socket that ignores its rate limit is closed', async () => {
   await socket.closed();
 });
 
+test('a socket that keeps asking to connect, or sends empty packets, is closed', async () => {
+  const member = await server.join();
+  for (const packet of ['0/elsewhere,', '']) {
+    const socket = await member.connect();
+    for (let sent = 0; sent < 20; sent++) socket.io.engine.write(packet);
+    await socket.closed();
+  }
+});
+
+test('a burst of packets is read one in each turn of the event loop', async () => {
+  const socket = await (await server.join()).connect();
+  const { conn } = server.services.live.io.sockets.sockets.get(socket.id);
+  let [inThisTurn, most] = [0, 0];
+  conn.on('data', () => {
+    most = Math.max(most, ++inThisTurn);
+    setImmediate(() => (inThisTurn = 0));
+  });
+  for (let sent = 0; sent < 50; sent++) socket.emit('anything');
+  await socket.settle();
+  assert.equal(most, 1);
+});
+
 test('a suspended member cannot connect', async () => {
   const member = await server.join();
   await suspend(server, member);

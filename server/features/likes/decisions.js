@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { aimedAtSelf, notFound } from '../../errors.js';
 import { announceMatch } from '../../people/matches.js';
 import { lockPair } from '../../people/pairLock.js';
+import { isSuspended } from '../../people/standing.js';
 import { THEM, isLiking, visibleTo } from '../../people/visibility.js';
 import { queueLike, queueMatch } from '../notifications/queue.js';
 import { countReceived, isWaitingOn } from './lists.js';
@@ -11,6 +12,7 @@ import { countReceived, isWaitingOn } from './lists.js';
 /** @typedef {{fromId: string, toId: string}} Pair */
 
 /**
+ * A request may have waited for the pair's lock while its own member was being suspended.
  * @param {Transaction} tx
  * @param {Pair} pair
  */
@@ -19,7 +21,8 @@ const selectVisible = ({ db, clock }, { fromId, toId }) =>
     .selectFrom('profiles')
     .select('userId')
     .where('userId', '=', toId)
-    .where(visibleTo(fromId, clock()));
+    .where(visibleTo(fromId, clock()))
+    .where((eb) => eb.not(isSuspended(fromId)));
 
 /**
  * @param {Transaction} tx

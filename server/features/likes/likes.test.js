@@ -108,6 +108,18 @@ test('a suspended like makes no match until the pass is undone', async () => {
   assert.equal((await b.all('/matches'))[0].profile.id, a.id);
 });
 
+test('a pass undone across a block leaves a like to answer, and no match is claimed', async () => {
+  const [a, b] = await server.joinMany(2);
+  await a.like(b);
+  await a.pass(b);
+  await b.like(a);
+  await b.block(a);
+  await a.ok('DELETE', `/passes/${b.id}`);
+  await b.ok('DELETE', `/blocks/${(await b.ids('/blocks'))[0]}`);
+  assert.deepEqual([await relation(a, b), await a.ids('/matches')], ['likesMe', []]);
+  assert.ok((await a.like(b)).match);
+});
+
 test('a match still sees me after I go incognito, even past a stray "Not for me"', async () => {
   const { a, b } = await server.matchedPair();
   await a.edit({ incognito: true });
