@@ -3,6 +3,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { notFound } from './errors.js';
 import { loadFeatures } from './features/features.js';
 import { replyWithError } from './http/errorReplies.js';
+import { limitPipelining } from './http/pipelining.js';
 import { addScopes } from './http/scopes.js';
 import { securityHeaders } from './http/securityHeaders.js';
 import { drainOnClose } from './http/shutdown.js';
@@ -41,7 +42,7 @@ export async function buildApp(services, extend) {
   );
 
   await extend?.(app);
-  for (const part of [drainOnClose, securityHeaders]) await part(app, services);
+  for (const part of [limitPipelining, drainOnClose, securityHeaders]) await part(app, services);
   const routeSets = (await loadFeatures()).flatMap(({ routes }) => routes ?? []);
   await addScopes(app, services, [...routeSets, { public: webApp }]);
   return app;

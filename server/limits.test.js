@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { after, test } from 'node:test';
 import * as fc from 'fast-check';
 import { assertRefused } from './testing/client.js';
+import { eventually } from './testing/eventually.js';
 import { makeProfile } from './testing/moderation.js';
 import { plainPicture, smallJpeg } from './testing/pictures.js';
 import { startTestServer } from './testing/testServer.js';
@@ -94,6 +97,26 @@ test('300 messages a minute for a member', async () => {
     id: 'extra',
     error: 'rate_limited',
   });
+});
+
+test("four of a member's requests run at a time, and hold up nobody else's", async (t) => {
+  const [member, other] = await server.joinMany(2);
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  const spend = t.mock.method(server.services.limits.discoverPages, 'spend', () => held);
+  const inTurn = t.mock.method(server.services.limits, 'inTurn');
+  const pages = Array.from({ length: 10 }, () => member.get('/discover'));
+  await eventually(() => assert.equal(inTurn.mock.callCount(), 10));
+  await other.get('/me');
+  assert.equal(spend.mock.callCount(), 4);
+  release();
+  await Promise.all(pages);
+});
+
+test('a connection that sends requests without waiting for replies is closed', async () => {
+  const connection = connect(new URL(server.url).port, '127.0.0.1').resume();
+  connection.write('GET /about HTTP/1.1\r\nHost: a\r\n\r\n'.repeat(500));
+  await once(connection, 'close', { signal: AbortSignal.timeout(20_000) });
 });
 
 const KEYS = [

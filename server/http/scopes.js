@@ -3,7 +3,7 @@ import { notFound, suspended } from '../errors.js';
 import { authenticate, bearerToken } from '../features/auth/accessTokens.js';
 import { isModerator } from '../people/standing.js';
 
-/** @import { FastifyRequest } from 'fastify' */
+/** @import { FastifyRequest, RouteHandlerMethod } from 'fastify' */
 /** @import { Services } from '../services/services.js' */
 /** @import { App, Routes } from './types.js' */
 
@@ -36,6 +36,12 @@ const CHECKS = {
 
 /** @typedef {keyof typeof CHECKS} Scope */
 
+/** @type {(services: Services, handler: RouteHandlerMethod) => RouteHandlerMethod} */
+const inMembersTurn = ({ limits }, handler) =>
+  function (request, reply) {
+    return limits.inTurn(request.member.userId, async () => handler.call(this, request, reply));
+  };
+
 /**
  * @param {App} app
  * @param {Services} services
@@ -45,10 +51,12 @@ export async function addScopes(app, services, routeSets) {
   app.decorateRequest('member');
   for (const name of /** @type {Scope[]} */ (Object.keys(CHECKS))) {
     await app.register(async (scope) => {
-      scope.addHook(
-        'onRoute',
-        (route) => void (route.config = Object.assign(route.config ?? {}, { scope: name })),
-      );
+      scope.addHook('onRoute', (route) => {
+        route.config = Object.assign(route.config ?? {}, { scope: name });
+        // Photos come and go slowly, and have turns of their own.
+        if (name !== 'public' && !route.url.startsWith('/photos'))
+          route.handler = inMembersTurn(services, route.handler);
+      });
       scope.addHook('onRequest', async (request) => {
         for (const check of CHECKS[name]) await check(request, services);
       });

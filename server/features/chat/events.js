@@ -56,7 +56,9 @@ const read = {
   schema: readSchema,
   limit: 'requests',
   async handle(mark, { services, socket, userId }) {
-    const unreadCount = await inTransaction(services, (tx) => markRead(tx, userId, mark));
+    const unreadCount = await services.limits.inTurn(userId, () =>
+      inTransaction(services, (tx) => markRead(tx, userId, mark)),
+    );
     const unreadTotal = await countUnread(services.db, userId);
     if (unreadCount !== undefined)
       services.live.chatRead(socket, userId, { matchId: mark.matchId, unreadCount, unreadTotal });

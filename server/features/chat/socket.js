@@ -7,6 +7,7 @@ import {
   FairWebSocketServer,
   closeIfFlooding,
   closeIfUnread,
+  createLobby,
   createPlaces,
   forgive,
 } from './socketLimits.js';
@@ -18,6 +19,7 @@ import {
 export function chatSocket(app, services) {
   const { live, limits, clock } = services;
   const lateCommits = watchLateCommits(services);
+  const lobby = createLobby();
   const takePlace = createPlaces();
   /** @type {Set<Promise<unknown>>} */
   const inFlight = new Set();
@@ -98,6 +100,7 @@ export function chatSocket(app, services) {
   live.io.on('connection', (socket) => {
     const member = /** @type {Member} */ (socket.data);
     const drop = () => socket.disconnect(true);
+    lobby.leave(socket.conn);
     live.enrol(socket, member);
     // A sign-out between the check above and joining its room would have missed this socket.
     admit(socket).catch(drop);
@@ -108,7 +111,8 @@ export function chatSocket(app, services) {
   });
 
   live.io.attach(app.server, { wsEngine: FairWebSocketServer });
-  live.io.engine.on('connection', closeIfUnread).on('connection', closeIfFlooding);
+  for (const guard of [lobby.enter, closeIfUnread, closeIfFlooding])
+    live.io.engine.on('connection', guard);
   app.addHook('preClose', async () => {
     await Promise.all([...inFlight, lateCommits.stop()]);
     live.io.engine.close();

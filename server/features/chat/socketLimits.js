@@ -1,4 +1,4 @@
-// What one member's sockets may cost the server.
+// What a member's sockets, or a stranger's, may cost the server.
 import { WebSocketServer } from 'ws';
 
 /** @import { Socket } from 'socket.io' */
@@ -6,8 +6,9 @@ import { WebSocketServer } from 'ws';
 const SOCKETS_PER_MEMBER = 20;
 const UNREAD_CHARACTERS = 256 * 1024;
 const MOST_STRIKES = 1000;
-/** How Socket.IO begins an event. A client needs any other kind of packet once or twice. */
-const EVENT = '2';
+const LOBBY_PLACES = 10_000;
+/** How Socket.IO begins these packets. */
+const [CONNECT, EVENT] = ['0', '2'];
 
 /** Reads one packet of a connection in each turn of the event loop, so that a flood holds up nobody else. */
 export class FairWebSocketServer extends WebSocketServer {
@@ -15,6 +16,28 @@ export class FairWebSocketServer extends WebSocketServer {
   constructor(options) {
     super({ ...options, allowSynchronousEvents: false });
   }
+}
+
+/**
+ * Where connections wait to be signed in. Anyone can open one by polling, at no cost of their own, so
+ * they may only ask to connect, and the oldest gives way when there are too many.
+ */
+export function createLobby() {
+  /** @type {Set<Socket['conn']>} */
+  const waiting = new Set();
+  /** @param {Socket['conn']} connection */
+  const leave = (connection) => waiting.delete(connection);
+
+  /** @param {Socket['conn']} connection */
+  function enter(connection) {
+    waiting.add(connection);
+    connection.once('close', () => leave(connection));
+    connection.on('data', (packet) => {
+      if (waiting.has(connection) && packet?.[0] !== CONNECT) connection.close(true);
+    });
+    if (waiting.size > LOBBY_PLACES) waiting.values().next().value?.close(true);
+  }
+  return { enter, leave };
 }
 
 /** Makes a function that gives a socket one of its member's places, if any is left. */
@@ -31,13 +54,11 @@ export function createPlaces() {
     if (places.size >= SOCKETS_PER_MEMBER || socket.conn.readyState !== 'open') return false;
     taken.set(userId, places.add(socket));
 
-    function leave() {
-      socket.conn.off('close', leave);
+    socket.conn.once('close', () => {
       if (places.delete(socket) && places.size === 0) taken.delete(userId);
-    }
-    // A connection can close before its socket is connected, and then there is no "disconnect".
-    socket.conn.on('close', leave);
-    socket.on('disconnect', leave);
+    });
+    // Left open, the connection would cost as much as the socket did.
+    socket.once('disconnect', () => socket.conn.close());
     return true;
   };
 }
@@ -65,6 +86,7 @@ const strikes = new WeakMap();
  */
 export function closeIfFlooding(connection) {
   connection.on('data', (packet) => {
+    // A client needs any other kind of packet once or twice.
     const count = (strikes.get(connection) ?? 0) + (packet?.[0] === EVENT ? 1 : MOST_STRIKES / 10);
     strikes.set(connection, count);
     if (count > MOST_STRIKES) connection.close(true);

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
+import { EventEmitter } from 'node:events';
 import { after, test } from 'node:test';
 import { eventually } from '../../testing/eventually.js';
 import { suspend } from '../../testing/moderation.js';
 import { startTestServer } from '../../testing/testServer.js';
+import { createLobby } from './socketLimits.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -23,6 +25,12 @@ test('a member may have 20 sockets, and closing one frees its place', async () =
   await other.connect();
   sockets[0].close();
   await eventually(() => member.connect());
+});
+
+test('a connection ends with its socket', async () => {
+  const socket = await (await server.join()).connect();
+  socket.io.engine.write('1');
+  await socket.closed();
 });
 
 test('a refusal does not repeat an id that is not one', async () => {
@@ -79,4 +87,30 @@ test('a suspended member cannot connect', async () => {
   const member = await server.join();
   await suspend(server, member);
   await assert.rejects(member.connect(), { message: 'suspended' });
+});
+
+const POLL = `${server.url}/socket.io/?EIO=4&transport=polling`;
+const openByPolling = async () => JSON.parse((await (await fetch(POLL)).text()).slice(1)).sid;
+
+test('a stranger may only ask to connect', async () => {
+  const sid = await openByPolling();
+  await (await fetch(`${POLL}&sid=${sid}`, { method: 'POST', body: '451-["attached"]' })).text();
+  assert.equal(sid in engine.clients, false);
+});
+
+test('the oldest of 10,000 connections that never sign in gives way, and no member does', () => {
+  const lobby = createLobby();
+  const connections = Array.from({ length: 10_002 }, () => {
+    const connection = new EventEmitter();
+    return Object.assign(connection, {
+      close: () => connection.emit('close', (connection.isClosed = true)),
+    });
+  });
+  lobby.enter(connections[0]);
+  lobby.leave(connections[0]);
+  connections.slice(1).forEach(lobby.enter);
+  assert.deepEqual(
+    connections.filter(({ isClosed }) => isClosed),
+    [connections[1]],
+  );
 });
