@@ -133,4 +133,6 @@ export const announceMatch = (services, matchId) =>
       const match = await readMatch(tx, userId, matchId);
       if (match) tx.live.matchMade(userId, match);
     }
+    // The ending may be on another server.
+    await tx.cluster.flush();
   });
