@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/rules/durations.js';
 import { ApiError } from '../errors.js';
-import { createTurns } from '../features/photos/turns.js';
+import { createTurns } from './turns.js';
 
 /** @param {number} ms */
 function describeWait(ms) {
