@@ -18,6 +18,7 @@ import { answerGreetings, greet } from './greeting.js';
 /** `present` is shared by all; `door` is held while one joins; `lead` by the one that does the chores. */
 const LOCKS = { present: 0xace001, door: 0xace002, lead: 0xace003 };
 const LOOK_EVERY_MS = 1000;
+const RETURN_WITHIN_MS = 8000;
 
 /** The process ids of the other servers' sessions. */
 export const OTHER_SERVERS = `select pid from pg_locks
@@ -46,6 +47,11 @@ export async function joinCluster(url, parts) {
   const leaving = new Set();
   /** @type {{session: Session, pid: number}} */
   let place;
+  /**
+   * After an outage a server may take writes before it is back among us, and could die unnoticed.
+   * @type {{count: number, by: number} | undefined}
+   */
+  let expected;
 
   live.io.on('server', (/** @type {string} */ news, /** @type {number} */ pid) => {
     (news === 'leaving' ? leaving : peers).add(pid);
@@ -69,7 +75,11 @@ export async function joinCluster(url, parts) {
     const session = channel.session();
     if (!session) return;
     const hasReturned = session !== place.session;
-    if (hasReturned) await takePlace(session, 'returned');
+    if (hasReturned) {
+      const count = Math.max(peers.size, expected?.count ?? 0);
+      expected = { count, by: Date.now() + RETURN_WITHIN_MS };
+      await takePlace(session, 'returned');
+    }
 
     const known = [...peers];
     const present = await others(session);
@@ -78,6 +88,11 @@ export async function joinCluster(url, parts) {
     for (const pid of present) peers.add(pid);
     const died = gone.filter((pid) => !leaving.delete(pid));
     if (died.length > 0 || (hasReturned && known.length > 0)) live.makeAllReconnect();
+
+    if (expected && Date.now() > expected.by) {
+      if (peers.size < expected.count) live.makeAllReconnect();
+      expected = undefined;
+    }
   }
 
   try {
