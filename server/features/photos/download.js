@@ -3,7 +3,8 @@ import { notFound } from '../../errors.js';
 import { id } from '../../http/schemas.js';
 import { visibleTo } from '../../people/visibility.js';
 import { RENDITIONS } from '../../services/photoFiles.js';
-import { STALLED_MS, createTurns } from './turns.js';
+import { createTurns } from '../../services/turns.js';
+import { STALLED_MS } from './stalled.js';
 
 /**
  * @param {import('../../services/services.js').Services} services
