@@ -88,6 +88,10 @@ test('while incognito, Like first asks whether to let that person see me', async
   await page.press('Like and show me');
   await becomes(() => cardNames(page), ['Member 2']);
   await becomes(() => me.ids('/likes/sent'), [first.id]);
+
+  await page.tab('Profile').click();
+  await page.getByRole('switch', { name: /^Incognito/ }).click();
+  await becomes(async () => (await me.get('/me')).profile.incognito, false);
 });
 
 test('a pass can be taken back and a like withdrawn, and an empty Discover says which', async () => {

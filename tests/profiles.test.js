@@ -42,14 +42,20 @@ async function joinWren() {
 }
 
 test('a card shows words, pronouns, a count of photos and what we share, in miles in the US', async () => {
-  await Promise.all([joinWren(), server.join({ displayName: 'Ash', bio: 'Only a bio.' })]);
+  await Promise.all([
+    joinWren(),
+    server.join({ displayName: 'Ash', bio: 'Only a bio.\n\nNo more.' }),
+  ]);
   const page = await open({ member: await server.join(), locale: 'en-US' });
   const card = page.card('Wren');
   await seen(card.getByRole('button', { name: /they\/them\. Under 3 miles.*\. 4 photos$/ }));
   await seen(card.getByText('Lemon drizzle.'));
   await seen(card.getByLabel('Ace identity: Asexual, like you', { exact: true }));
   await seen(card.getByLabel('Ace identity: Aegosexual', { exact: true }));
-  await seen(page.card('Ash').getByText('Only a bio.'));
+  const bio = page.card('Ash').getByText('Only a bio.');
+  assert.equal(await bio.textContent(), 'Only a bio.\nNo more.');
+  await bio.click();
+  await seen(page.words('About me'));
 });
 
 test('a profile alternates photos and words, defines a chip, and opens photos at full screen', async () => {
@@ -160,6 +166,7 @@ test('no photo, and codes from a newer server, break no screen', async () => {
   const page = await open({ member: me, prepare });
 
   await seen(page.card('Ash').getByText('An answer.'));
+  await seen(page.words('You do not appear here without a photo'));
   await page.tab('Likes').click();
   await page.row('Ash').click();
   await seen(page.button('Ace identity: Asexual, like you'));

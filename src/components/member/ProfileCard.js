@@ -1,5 +1,5 @@
 import { memo, useRef, useState } from 'react';
-import { Animated, Platform, View } from 'react-native';
+import { Animated, Platform, Pressable, View } from 'react-native';
 import { answersOf, distanceAndIntent, nameAndAge, pronounsOf } from '../../utils/format/profile';
 import { radius, space } from '../../utils/theme/tokens';
 import { themedStyles, useTheme } from '../../utils/theme/useTheme';
@@ -7,7 +7,7 @@ import { Icon } from '../ui/Icon';
 import { Images } from '../ui/icons';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { noteUncovered } from '../ui/useTapGuard';
+import { noteUncovered, useTapGuard } from '../ui/useTapGuard';
 import { DecisionButtons } from './DecisionButtons';
 import { IdentityChips } from './IdentityChips';
 import { NameLines } from './NameLines';
@@ -33,6 +33,7 @@ function Card({ profile, index, mine, asksFirst, onOpen, onLike, onPass }) {
   const { motionMs } = useTheme();
   const [opacity] = useState(() => new Animated.Value(1));
   const isLeaving = useRef(false);
+  const isMeant = useTapGuard(profile.id);
 
   /** @param {Handler} decide */
   function leave(decide) {
@@ -53,7 +54,9 @@ function Card({ profile, index, mine, asksFirst, onOpen, onLike, onPass }) {
   }
 
   const photoCount = profile.photos.length + profile.gallery.length;
-  const words = answersOf(profile)[0] ?? (profile.bio && { answer: profile.bio, isProse: true });
+  // A card has only a few lines, so none is left blank.
+  const bio = profile.bio.replace(/\n\s*\n/g, '\n');
+  const words = answersOf(profile)[0] ?? (bio && { answer: bio, isProse: true });
   const label = [
     nameAndAge(profile),
     pronounsOf(profile),
@@ -81,10 +84,16 @@ function Card({ profile, index, mine, asksFirst, onOpen, onLike, onPass }) {
           </View>
         )}
       </Touchable>
-      <View style={styles.rest}>
+      {/* It opens the profile too, but is no button, so that a screen reader reads what it holds. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={(event) => isMeant(event) && onOpen(profile)}
+        style={styles.rest}
+      >
         {words ? <Words isBrief {...words} /> : null}
         <IdentityChips profile={profile} mine={mine} />
-      </View>
+      </Pressable>
       <View style={styles.buttons}>
         <DecisionButtons
           key={profile.id}
