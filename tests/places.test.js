@@ -79,6 +79,11 @@ test('Discover opens at the same card with no server, and stays there as it refr
   );
   await page.reload();
   await seen(page.words('You are offline.'));
+  await page.row('Member 22').click();
+  await page.waitForURL(/people/);
+  await page.reload();
+  await seen(page.button('Open photo 1 of 1'));
+  await page.press('Back');
   await seen(page.card('Member 22'));
 
   await server.joinMany(2, { displayName: 'Newcomer' });

@@ -11,8 +11,9 @@ import { useRecovery } from '../../utils/api/queryHooks';
 import { nameOf } from '../../utils/format/profile';
 import { asFailure } from '../../utils/session/http';
 import { memberHidden } from '../../utils/state/events';
-import { useAppDispatch } from '../../utils/state/hooks';
+import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
 import { Decision } from './Decision';
+import { selectListed } from './listed';
 
 /** @param {import('../../utils/navigation/routes').PageProps<'ProfileDetail'>} props */
 export function ProfileDetail({ route, navigation }) {
@@ -21,7 +22,7 @@ export function ProfileDetail({ route, navigation }) {
   const query = useProfileQuery(userId, { refetchOnMountOrArgChange: true });
   const recovery = useRecovery(query);
   const mine = useMeQuery().data?.profile;
-  const profile = query.currentData;
+  const profile = useAppSelector((state) => query.currentData ?? selectListed(state, userId));
   const isGone = asFailure(query.error)?.status === 404;
   const goBack = () => navigation.goBack();
 

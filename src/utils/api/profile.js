@@ -89,10 +89,3 @@ export const cacheMe = (value) =>
   profileApi.util.upsertQueryEntries([{ endpointName: 'me', arg: undefined, value }], {
     ignoreEarlierFetches: true,
   });
-
-/**
- * Lets a profile's page open at once on what a list already has.
- * @param {PublicProfile} value
- */
-export const cacheProfile = (value) =>
-  profileApi.util.upsertQueryEntries([{ endpointName: 'profile', arg: value.id, value }]);

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { pass } from '../api/likes';
-import { cacheProfile } from '../api/profile';
 import { useAppDispatch } from '../state/hooks';
 
 /** @import { PublicProfile } from '../rules/schemas/replies' */
@@ -19,7 +18,6 @@ export function useMemberActions() {
        * @param {string} [matchId]
        */
       onOpen(profile, matchId) {
-        dispatch(cacheProfile(profile));
         navigation.navigate('ProfileDetail', { userId: profile.id, ...(matchId && { matchId }) });
       },
       /** @param {PublicProfile} profile */
