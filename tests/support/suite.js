@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach } from 'node:test';
+import { eventually } from '../../server/testing/eventually.js';
 import { startTestServer } from '../../server/testing/testServer.js';
 import { launchBrowser, openPhone } from './browser.js';
 
@@ -11,7 +12,8 @@ export async function startSuite(options) {
   afterEach(async () => {
     const opened = pages.splice(0);
     await Promise.all(opened.map((page) => page.context().close()));
-    await server.query('truncate users cascade');
+    // On PostgreSQL this can deadlock with a closed page's last request.
+    await eventually(() => server.query('truncate users cascade'));
     assert.deepEqual(
       opened.flatMap(({ faults }) => faults),
       [],
