@@ -7,7 +7,7 @@ import { StateView } from './components/ui/StateView';
 import { Navigator } from './pages/Navigator';
 import { setupProblem } from './utils/device/server';
 import { startApp } from './utils/start';
-import { selectAccessToken, selectIsRestored } from './utils/state/account';
+import { selectAccessToken } from './utils/state/account';
 import { useAppSelector } from './utils/state/hooks';
 import { selectIsOnline } from './utils/state/network';
 import { createStore } from './utils/store';
@@ -16,13 +16,13 @@ import './utils/device/invitation';
 
 /** @param {{store: import('./utils/store').Store}} props */
 function Running({ store }) {
-  const isRestored = useAppSelector(selectIsRestored);
-  useEffect(() => startApp(store), [store]);
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => startApp(store, () => setIsReady(true)), [store]);
 
   return (
     <OnlineContext value={useAppSelector(selectIsOnline)}>
       <PhotoTokenContext value={useAppSelector(selectAccessToken)}>
-        {isRestored && <Navigator />}
+        {isReady && <Navigator />}
       </PhotoTokenContext>
     </OnlineContext>
   );

@@ -40,6 +40,12 @@ export const STATEMENTS = [
   // An id counts within its chat, so that sending an old one elsewhere says nothing of the old chat.
   `alter table messages drop constraint messages_sender_id_id_key, add unique (match_id, sender_id, id)`,
 
+  // A message changes no indexed column of its match, so PostgreSQL rewrites the row in place.
+  `drop index matches_user_a_active_at_id_idx, matches_user_b_active_at_id_idx,
+    matches_user_a_idx1, matches_user_b_idx1`,
+  `create index on matches (user_b)`,
+  `alter table matches set (fillfactor = 80)`,
+
   `create index passes_by_time on passes (from_id, created_at, to_id)`,
 
   // Activity that has yet to take effect.

@@ -20,16 +20,20 @@ export const activeMatchesOf = (db, userId) =>
     .where('matchSides.endedAt', 'is', null);
 
 /**
+ * Adds the last message of each, once the matches have been chosen.
  * @param {Database} db
- * @param {string} userId
+ * @param {ReturnType<typeof activeMatchesOf>} matches
  */
-const selectMatches = (db, userId) =>
-  activeMatchesOf(db, userId)
+const selectMatches = (db, matches) =>
+  db
+    .selectFrom(matches.selectAll().as('side'))
     .leftJoin('messages as last', (join) =>
-      join.onRef('last.matchId', '=', 'matchSides.id').onRef('last.seq', '=', 'matchSides.lastSeq'),
+      join.onRef('last.matchId', '=', 'side.id').onRef('last.seq', '=', 'side.lastSeq'),
     )
-    .select(['matchSides.id', 'activeAt as at', 'otherId', 'createdAt', 'unread'])
-    .select(['last.id as messageId', 'last.senderId', 'last.text', 'last.sentAt', 'lastSeq']);
+    .select(['side.id', 'activeAt as at', 'otherId', 'createdAt', 'unread'])
+    .select(['last.id as messageId', 'last.senderId', 'last.text', 'last.sentAt', 'lastSeq'])
+    .orderBy('at', 'desc')
+    .orderBy('side.id', 'desc');
 
 /**
  * @param {Services} services
@@ -70,9 +74,8 @@ async function withProfiles(services, userId, rows) {
  * @returns {Promise<Match | undefined>}
  */
 export async function readMatch(services, userId, matchId) {
-  const rows = await selectMatches(services.db, userId)
-    .where('matchSides.id', '=', matchId)
-    .execute();
+  const match = activeMatchesOf(services.db, userId).where('id', '=', matchId);
+  const rows = await selectMatches(services.db, match).execute();
   return (await withProfiles(services, userId, rows))[0];
 }
 
@@ -82,7 +85,6 @@ export async function readMatch(services, userId, matchId) {
  */
 export async function countUnread(db, userId) {
   const { total } = await activeMatchesOf(db, userId)
-    .where('unread', '>', sql.lit(0))
     .select(sql`coalesce(sum(unread), 0)::int`.as('total'))
     .executeTakeFirstOrThrow();
   return Number(total);
@@ -97,11 +99,11 @@ export async function readMatchPage(services, userId, cursor) {
   const [{ rows, nextCursor }, unreadTotal] = await Promise.all([
     services.readPage({ list: 'matches', viewerId: userId, cursor }, (after, limit) => {
       const { remaining, order } = newestFirst('matchSides.activeAt', 'matchSides.id', after);
-      return selectMatches(services.db, userId)
+      const page = activeMatchesOf(services.db, userId)
         .where(remaining)
         .orderBy(order)
-        .limit(limit)
-        .execute();
+        .limit(limit);
+      return selectMatches(services.db, page).execute();
     }),
     countUnread(services.db, userId),
   ]);

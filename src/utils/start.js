@@ -8,9 +8,10 @@ import { accountOpened } from './state/events';
 /**
  * Runs everything that needs no screen.
  * @param {import('./store').Store} store
+ * @param {() => void} onReady The account is restored, and its first requests are on their way.
  * @returns {() => void} Stops.
  */
-export function startApp(store) {
+export function startApp(store, onReady) {
   let isStopped = false;
   /** @type {(() => void)[]} */
   const stops = [];
@@ -31,6 +32,8 @@ export function startApp(store) {
     const unsubscribe = store.subscribe(() => queueMicrotask(follow));
     stops.push(unsubscribe, startUpkeep(store), startStoring(store), startRechecking(store));
     follow();
+    // In a later task, so that the requests travel while the first screen is drawn.
+    setTimeout(onReady);
   });
 
   return () => {

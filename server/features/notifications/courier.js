@@ -3,6 +3,7 @@
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import { MINUTE_MS } from '../../../src/utils/rules/durations.js';
 import { isStillNews, takeDue } from './due.js';
 import { createEmail } from './email.js';
@@ -30,6 +31,8 @@ export function createCourier(services) {
   };
   /** @type {Set<Promise<unknown>>} */
   const inFlight = new Set();
+  // An outage fails hundreds together, and they must not take every connection from the chat.
+  const oneAtATime = pLimit(1);
 
   /**
    * @param {Due} due
@@ -67,7 +70,7 @@ export function createCourier(services) {
       (cause) => /** @type {Outcome} */ ({ result: 'later', cause }),
     );
     if (outcome.cause) report(outcome.cause);
-    await record(due, outcome);
+    await oneAtATime(record, due, outcome);
   }
 
   /** Starts sending what is due, and says whether more may be. It waits for no push service. */

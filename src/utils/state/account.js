@@ -13,7 +13,6 @@ import { addSlice } from './slices';
  */
 
 const initialState = {
-  isRestored: false,
   current: /** @type {Account | null} */ (null),
   /** Whether storage may hold a sign-out that the server has yet to hear of. */
   isRevokeDue: false,
@@ -30,7 +29,6 @@ const accountSlice = createSlice({
   reducers: {
     /** @type {Reducer<Account | null>} */
     accountChanged: (_state, { payload }) => ({
-      isRestored: true,
       current: payload,
       isRevokeDue: true,
     }),
@@ -52,7 +50,6 @@ const accountSlice = createSlice({
     /** Of a member who has joined, and is not suspended. */
     selectActiveUserId: ({ current }) =>
       current?.hasProfile && !current.suspension ? current.userId : undefined,
-    selectIsRestored: (state) => state.isRestored,
     selectIsRevokeDue: (state) => state.isRevokeDue,
     selectAccount: (state) => state.current,
     selectUserId: (state) => state.current?.userId,
@@ -63,7 +60,6 @@ const accountSlice = createSlice({
 
 export const { accountChanged, revokeDueChanged } = accountSlice.actions;
 export const {
-  selectIsRestored,
   selectIsRevokeDue,
   selectAccount,
   selectUserId,

@@ -68,18 +68,15 @@ export async function startStoreSuite(options) {
           paths.map((path) => import(`../../../src/utils/${path}.js?device=${device}`)),
         )),
       );
-    const { api, createStore, startApp, selectIsRestored, selectNotices } = await load(
+    const { api, createStore, startApp, selectNotices } = await load(
       'store',
       'start',
       'api/api',
-      'state/account',
       'state/notices',
     );
     const store = createStore();
-    const stop = startApp(store);
-    await new Promise((resolve) =>
-      store.subscribe(() => selectIsRestored(store.getState()) && resolve()),
-    );
+    let stop;
+    await new Promise((resolve) => (stop = startApp(store, resolve)));
 
     const app = {
       ...store,
