@@ -23,18 +23,59 @@ export const shown = (value, type) =>
 export const hidden = (value, type) => sql`(select ${value}::${sql.raw(type)})`;
 
 /**
- * A rough test of distance, which the place index can answer.
+ * The whole steps of this size from one angle to another.
+ * @param {number} from
+ * @param {number} to
+ * @param {number} size
+ */
+function steps(from, to, size) {
+  const [first, last] = [from, to].map((angle) => Math.floor(angle / size));
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+}
+
+/**
+ * A rough test of distance, and a cheap one.
  * @param {Position} centre
  * @param {number | null} km
  * @param {Bind} bind
  */
-export function isRoughlyWithin(centre, km, bind) {
+export function isInBox(centre, km, bind) {
   if (km === null) return sql`true`;
-  const boxes = boundingBoxes(centre, km).map(
-    ({ west, south, east, north }) =>
-      sql`point(lng, lat) <@ ${bind(`(${west},${south}),(${east},${north})`, 'box')}`,
+  const boxes = boundingBoxes(centre, km);
+  const [{ south, north }] = boxes;
+  const spans = boxes.map(
+    ({ west, east }) => sql`lng between ${bind(west, 'float8')} and ${bind(east, 'float8')}`,
   );
-  return sql`(${sql.join(boxes, sql` or `)})`;
+  return sql`(${sql.join(spans, sql` or `)}) and lat between ${bind(south, 'float8')} and ${bind(north, 'float8')}`;
+}
+
+/**
+ * The same, in a form that the place index can answer: it holds bands of latitude, each from west to east.
+ * @param {Position} centre
+ * @param {number | null} km
+ * @param {Bind} bind
+ */
+export function isInNearbyBands(centre, km, bind) {
+  if (km === null) return sql`true`;
+  const [{ south, north }] = boundingBoxes(centre, km);
+  const bands = bind(steps(south, north, 1 / 4), 'int[]');
+  return sql`floor(lat * 4)::int = any(${bands}::int[]) and ${isInBox(centre, km, bind)}`;
+}
+
+/**
+ * A rougher test still, which the identity index can answer together with its own.
+ * @param {Position} centre
+ * @param {number | null} km
+ * @param {Bind} bind
+ */
+export function isInNearbyTile(centre, km, bind) {
+  if (km === null) return sql`true`;
+  const tiles = boundingBoxes(centre, km).flatMap(({ west, south, east, north }) =>
+    steps(south, north, 5).flatMap((row) =>
+      steps(west, east, 5).map((column) => row * 100 + column),
+    ),
+  );
+  return sql`array[(floor(lat / 5) * 100 + floor(lng / 5))::int] && ${bind(tiles, 'int[]')}`;
 }
 
 /**

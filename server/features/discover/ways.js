@@ -1,0 +1,143 @@
+// The ways to find who fits in one area. They differ in cost, and never in whom they find.
+import { sql } from 'kysely';
+import { GROUP_NAMES } from '../../../src/utils/rules/identities.js';
+import { IS_LISTED, THEM, visibleTo } from '../../people/visibility.js';
+import {
+  hidden,
+  isInArea,
+  isInBox,
+  isInNearbyTile,
+  isInNearbyBands,
+  isStillToCome,
+  isWanted,
+  shown,
+} from './criteria.js';
+
+/** @import { RawBuilder } from 'kysely' */
+/** @import { Place } from '../../services/cursors.js' */
+/** @import { Database } from '../../services/database/database.js' */
+/** @import { Area, Searcher } from './criteria.js' */
+
+/** The activity and place indexes hold all of these, so reading either never touches the table. */
+const COLUMNS = sql.join(
+  ['userId', 'lastActiveAt', 'joinNumber', 'lat', 'lng', 'birthDate', 'intent', ...GROUP_NAMES].map(
+    (column) => sql.ref(column),
+  ),
+);
+
+const ORDER = sql`last_active_at desc, join_number desc`;
+const PLACE = sql`user_id as id, last_active_at as at, join_number as tie`;
+
+/** @typedef {{area: Area, after?: Place, limit: number, budgets: Record<'nearby' | 'recent' | 'wider' | 'gathered', number>}} Page */
+
+/**
+ * @param {Database} db
+ * @param {RawBuilder<unknown>} query
+ */
+const rowsOf = async (db, query) => /** @type {Place[]} */ ((await query.execute(db)).rows);
+
+/**
+ * The first of these that Discover may show. Each "offset 0" holds the planner to testing them in
+ * order, so that it stops at a full page.
+ * @param {Searcher} searcher
+ * @param {RawBuilder<unknown>} places Already in order.
+ * @param {number} limit
+ */
+const firstVisible = ({ userId, now }, places, limit) => sql`
+  select * from (${places} offset 0) as fit
+  where exists (
+    select from profiles where ${THEM} = fit.id and ${visibleTo(userId, now)} and ${IS_LISTED} offset 0
+  )
+  order by at desc, tie desc limit ${hidden(limit, 'int')}`;
+
+/**
+ * Reads everyone in the area, unless there are too many.
+ * @param {Database} db
+ * @param {Searcher} searcher
+ * @param {Page} page
+ */
+export async function amongNearby(db, searcher, { area, after, limit, budgets }) {
+  const isNear = isInNearbyBands(searcher, area.withinKm, hidden);
+  const most = sql.lit(budgets.nearby);
+  const fits = sql`
+    select ${PLACE} from (select ${COLUMNS} from profiles where is_few and ${isNear} offset 0) as near
+    where ${isWanted(searcher, hidden)} and ${isInArea(searcher, area, hidden)} and ${isStillToCome(searcher, after, hidden)} order by ${ORDER}`;
+  const rows = await rowsOf(
+    db,
+    sql`
+    select page.* from (
+      select count(*) < ${most} as is_few from (select from profiles where ${isNear} limit ${most}) as near
+    ) as census
+    left join lateral (${firstVisible(searcher, fits, limit)}) as page on true
+    where is_few order by at desc, tie desc`,
+  );
+  return rows.length > 0 ? rows.filter(({ id }) => id) : undefined;
+}
+
+/**
+ * Reads down the list of the most recently active, and stops at a full page.
+ * @param {Database} db
+ * @param {Searcher} searcher
+ * @param {Page} page
+ * @param {number} most
+ */
+export function amongRecent(db, searcher, { area, after, limit }, most) {
+  const fits = sql`
+    select ${PLACE} from (
+      select ${COLUMNS} from profiles where ${isStillToCome(searcher, after, hidden)}
+      order by ${ORDER} limit ${hidden(most, 'int')}
+    ) as recent
+    where ${isInBox(searcher, area.withinKm, hidden)}
+      and ${isWanted(searcher, hidden)} and ${isInArea(searcher, area, hidden)}
+    order by ${ORDER}`;
+  return rowsOf(db, firstVisible(searcher, fits, limit));
+}
+
+/**
+ * Has the planner gather all who fit, through whichever indexes suit these filters. Only that short
+ * query is planned for each search: the rule of who is visible would take longer to plan than to run.
+ * @param {Database} db
+ * @param {Searcher} searcher
+ * @param {Page} page
+ * @param {'place' | 'identity'} by
+ */
+export async function amongAll(db, searcher, { area, after, limit, budgets }, by) {
+  const isNear = by === 'place' ? isInNearbyBands : isInNearbyTile;
+  for (let count = budgets.gathered; ; count *= 10) {
+    const fits = await rowsOf(
+      db,
+      sql`
+      select ${PLACE} from (
+        select user_id, last_active_at, join_number from profiles
+        where ${isNear(searcher, area.withinKm, shown)}
+          and ${isWanted(searcher, shown)} and ${isInArea(searcher, area, shown)}
+        offset 0
+      ) as fits
+      where ${isStillToCome(searcher, after, shown)} order by ${ORDER} limit ${sql.lit(count)}`,
+    );
+    if (fits.length === 0) return fits;
+
+    const given = sql`
+      select * from json_to_recordset(${hidden(JSON.stringify(fits), 'text')}::json)
+        as given (id uuid, at timestamptz, tie int) order by at desc, tie desc`;
+    const rows = await rowsOf(db, firstVisible(searcher, given, limit));
+    if (rows.length === limit || fits.length < count) return rows;
+  }
+}
+
+/**
+ * How many of the most recent members are near, how many pass the other filters, and how many do both.
+ * @param {Database} db
+ * @param {Searcher} searcher
+ * @param {Page} page
+ */
+export async function sample(db, searcher, { area, budgets }) {
+  const { rows } = await sql`
+    select count(*) filter (where is_near)::int as near, count(*) filter (where is_wanted)::int as wanted,
+      count(*) filter (where is_near and is_wanted)::int as fitting
+    from (
+      select ${isInBox(searcher, area.withinKm, hidden)} as is_near, ${isWanted(searcher, hidden)} as is_wanted
+      from profiles order by ${ORDER} limit ${hidden(budgets.recent, 'int')}
+    ) as recent`.execute(db);
+  return /** @type {{near: number, wanted: number, fitting: number}} */ (rows[0]);
+}
