@@ -52,7 +52,10 @@ export async function createEmptyDatabase(folder) {
     const isFolder = entry.fileName.endsWith('/');
     await mkdir(isFolder ? path : dirname(path), { recursive: true, mode: 0o700 });
     if (isFolder) continue;
-    await pipeline(await zip.openReadStreamPromise(entry), createWriteStream(path, { mode: 0o600 }));
+    await pipeline(
+      await zip.openReadStreamPromise(entry),
+      createWriteStream(path, { mode: 0o600 }),
+    );
   }
   await rename(draft, folder);
 }
