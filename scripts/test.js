@@ -21,8 +21,10 @@ await runTogether({
   'docs/openapi.json matches the routes': ['scripts/openapi.js', '--check'],
 });
 
+const flags = [`--test-concurrency=${availableParallelism()}`];
+
 announce('Testing the rules and the server');
-runTests(['src', 'server'], { flags: [`--test-concurrency=${availableParallelism()}`] });
+runTests(['src', 'server'], { flags });
 
 announce("Testing the app's store, and the app in Chromium");
-runTests(['tests'], { flags: [`--test-concurrency=${Math.ceil(availableParallelism() * 0.75)}`] });
+runTests(['tests'], { flags });

@@ -50,7 +50,8 @@ test('three reports hide a member, a dismissal returns them, and a suspension ca
   const { a: rex, b: friend, matchId } = await server.matchedPair({ displayName: 'Rex' });
   await (await rex.connect()).say(matchId, 'Hello friend');
   const [viewer, ...reporters] = await server.joinMany(4);
-  const discover = await open({ member: viewer });
+  // Tall enough to draw every card.
+  const discover = await open({ member: viewer, viewport: { width: 390, height: 4000 } });
   async function isInDiscover() {
     await discover.press('Refresh');
     return (await cardNames(discover)).includes('Rex');
