@@ -117,6 +117,8 @@ const fresh = temporarily(generateProjects(FIREBASE_FILES));
 const withoutIds = (text) => text.replace(/\b[0-9A-F]{24}\b/g, '');
 for (const file of PLATFORMS.flatMap((platform) => filesUnder(join(fresh, platform)))) {
   const path = relative(fresh, file);
+  // Xcode makes it again, so git ignores it.
+  if (path.includes('project.xcworkspace')) continue;
   assert.ok(
     withoutIds(read(ROOT, path)) === withoutIds(read(file)),
     `${path} is out of date. Run "npm run phones".`,

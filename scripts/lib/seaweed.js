@@ -75,8 +75,15 @@ export async function startSeaweed(program) {
     pid: Number(child.pid),
     /** @param {string} name */
     async newBucket(name) {
-      const { ok, status } = await s3.fetch(`${url}/${name}`, { method: 'PUT' });
-      if (!ok) throw new Error(`SeaweedFS answered ${status}.`);
+      // A bucket's first object waits for its volumes to be made, which can outlast a server's patience.
+      for (const [method, path, body] of [
+        ['PUT', name],
+        ['PUT', `${name}/first`, 'bytes'],
+        ['DELETE', `${name}/first`],
+      ]) {
+        const { ok, status } = await s3.fetch(`${url}/${path}`, { method, body });
+        if (!ok) throw new Error(`SeaweedFS answered ${status}.`);
+      }
       return {
         S3_URL: `${url}/${name}`,
         S3_ACCESS_KEY: KEYS.accessKey,
