@@ -75,10 +75,10 @@ export async function startSeaweed(program) {
     pid: Number(child.pid),
     /** @param {string} name */
     async newBucket(name) {
-      // A bucket's first object waits for its volumes to be made, which can outlast a server's patience.
+      // The first object too large to keep inline waits some 20 seconds for a volume, which outlasts a server's patience.
       for (const [method, path, body] of [
         ['PUT', name],
-        ['PUT', `${name}/first`, 'bytes'],
+        ['PUT', `${name}/first`, 'x'.repeat(65_536)],
         ['DELETE', `${name}/first`],
       ]) {
         const { ok, status } = await s3.fetch(`${url}/${path}`, { method, body });
