@@ -75,12 +75,12 @@ export async function startSeaweed(program) {
     pid: Number(child.pid),
     /** @param {string} name */
     async newBucket(name) {
-      // The first object too large to keep inline waits some 20 seconds for a volume, which outlasts a server's patience.
-      for (const [method, path, body] of [
-        ['PUT', name],
-        ['PUT', `${name}/first`, 'x'.repeat(65_536)],
-        ['DELETE', `${name}/first`],
-      ]) {
+      // A new SeaweedFS holds one early write for some 20 seconds, which outlasts a server's patience.
+      const trial = [
+        ['PUT', `${name}/trial`, 'bytes'],
+        ['DELETE', `${name}/trial`],
+      ];
+      for (const [method, path, body] of [['PUT', name], ...trial, ...trial]) {
         const { ok, status } = await s3.fetch(`${url}/${path}`, { method, body });
         if (!ok) throw new Error(`SeaweedFS answered ${status}.`);
       }

@@ -9,8 +9,16 @@ import { amongAll, amongNearby, amongRecent, sample } from './ways.js';
 
 /** @typedef {(db: Database, searcher: Searcher, page: Page) => Promise<Place[]>} Search */
 
-/** How many members each way may read. */
-export const BUDGETS = { nearby: 500, recent: 1000, wider: 30_000, gathered: 80 };
+/**
+ * How many members each way may read. Past a thirtieth of them, gathering beats reading down the list.
+ * @param {number} members
+ */
+export const budgetsFor = (members) => ({
+  nearby: 500,
+  recent: 1000,
+  wider: Math.max(2000, Math.round(members / 30)),
+  gathered: 80,
+});
 
 /** Gathering by identity merges long lists and reads the table, so each fit costs this many by place. */
 const IDENTITY_COST = 3;

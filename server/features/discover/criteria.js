@@ -11,7 +11,7 @@ import { LIMITS } from '../../../src/utils/rules/limits.js';
 /** @import { Intent } from '../../../src/utils/rules/intent.js' */
 /** @import { Filters } from '../../../src/utils/rules/schemas/filters.js' */
 
-/** @typedef {Position & {userId: string, intent: Intent, filters: Filters, now: Date}} Searcher */
+/** @typedef {Position & {userId: string, intent: Intent, filters: Filters, now: Date, members: number}} Searcher */
 /** @typedef {{beyondKm: number | null, withinKm: number | null}} Area Null leaves that side open. */
 /** @typedef {(value: unknown, type: string) => RawBuilder<unknown>} Bind How a value enters a query. */
 

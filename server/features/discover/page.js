@@ -8,6 +8,9 @@ import { searchMembers } from './search.js';
 /** @import { Filters } from '../../../src/utils/rules/schemas/filters.js' */
 /** @import { Services } from '../../services/services.js' */
 
+/** @type {import('kysely').RawBuilder<number>} PostgreSQL's own estimate, which costs nothing to read. */
+const MEMBER_COUNT = sql`(select reltuples from pg_class where oid = 'profiles'::regclass)`;
+
 /**
  * @param {Services} services
  * @param {string} userId
@@ -18,7 +21,7 @@ export async function readSearcher({ db, clock }, userId) {
   const saved = sql`(select to_json(filters) from filters where user_id = profiles.user_id)`;
   const row = await db
     .selectFrom('profiles')
-    .select(['userId', 'intent', 'lat', 'lng', saved.as('filters')])
+    .select(['userId', 'intent', 'lat', 'lng', saved.as('filters'), MEMBER_COUNT.as('members')])
     .where('userId', '=', userId)
     .executeTakeFirst();
   if (!row) throw profileRequired();

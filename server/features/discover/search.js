@@ -1,5 +1,5 @@
 import { RINGS_KM } from '../../../src/utils/rules/distance.js';
-import { BUDGETS, searchArea } from './areaSearch.js';
+import { budgetsFor, searchArea } from './areaSearch.js';
 
 /** @import { Filters } from '../../../src/utils/rules/schemas/filters.js' */
 /** @import { Place } from '../../services/cursors.js' */
@@ -23,9 +23,13 @@ function areasOf({ order, maxDistanceKm }) {
  * The members that Discover shows next.
  * @param {Database} db
  * @param {Searcher} searcher
- * @param {{after?: Place, limit: number, budgets?: typeof BUDGETS}} page
+ * @param {{after?: Place, limit: number, budgets?: ReturnType<typeof budgetsFor>}} page
  */
-export async function searchMembers(db, searcher, { after, limit, budgets = BUDGETS }) {
+export async function searchMembers(
+  db,
+  searcher,
+  { after, limit, budgets = budgetsFor(searcher.members) },
+) {
   const areas = areasOf(searcher.filters);
   /** @type {(Place & {ring: number})[]} */
   const found = [];

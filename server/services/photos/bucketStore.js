@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { Readable } from 'node:stream';
 import { AwsClient } from 'aws4fetch';
 
@@ -31,7 +32,11 @@ export function bucketStore({ url, ...credentials }) {
     const timer = setTimeout(() => patience.abort(late), REPLY_MS);
     try {
       const { signal } = patience;
-      const response = await s3.fetch(url + path, { method, body, signal, redirect: 'manual' });
+      // Raced as well, since Node can lose the signal of a signed request to garbage collection.
+      const response = await Promise.race([
+        s3.fetch(url + path, { method, body, signal, redirect: 'manual' }),
+        once(signal, 'abort').then(() => Promise.reject(late)),
+      ]);
       if (response.ok) return response;
       const [code = `HTTP ${response.status}`] = textsOf(await response.text(), 'Code');
       if (code === 'NoSuchKey' && method !== 'PUT') return undefined;
