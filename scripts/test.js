@@ -21,10 +21,13 @@ await runTogether({
   'docs/openapi.json matches the routes': ['scripts/openapi.js', '--check'],
 });
 
-const flags = [`--test-concurrency=${availableParallelism()}`];
+/** @param {number} share Of the cores. */
+const using = (share) => ({
+  flags: [`--test-concurrency=${Math.ceil(availableParallelism() * share)}`],
+});
 
 announce('Testing the rules and the server');
-runTests(['src', 'server'], { flags });
+runTests(['src', 'server'], using(1));
 
 announce("Testing the app's store, and the app in Chromium");
-runTests(['tests'], { flags });
+runTests(['tests'], using(0.75));
