@@ -44,8 +44,7 @@ export async function dragPhoto(page, from, to, by = 'touch') {
   };
   await becomes(() => tile(from).evaluate(isPlaced), true);
   await tile(from).scrollIntoViewIfNeeded();
-  const start = await tile(from).boundingBox();
-  const end = await tile(to).boundingBox();
+  let start, end;
   const at = (part) => ({
     x: start.x + (end.x - start.x) * part + start.width / 2,
     y: start.y + (end.y - start.y) * part + start.height / 2,
@@ -67,8 +66,16 @@ export async function dragPhoto(page, from, to, by = 'touch') {
     },
   }[by];
 
-  await pointer.down(at(0));
-  await becomes(async () => (await tile(from).boundingBox()).width > start.width + 4, true);
+  // A press that lands while the page is still sliding in misses, and is made again.
+  await eventually(async () => {
+    [start, end] = [await tile(from).boundingBox(), await tile(to).boundingBox()];
+    await pointer.down(at(0));
+    const isLifted = async () => (await tile(from).boundingBox()).width > start.width + 4;
+    await becomes(isLifted, true, 4000).catch(async (error) => {
+      await pointer.up();
+      throw error;
+    });
+  });
   for (let step = 1; step <= 10; step++) await pointer.move(at(step / 10));
   const hasMadeRoom = async () => {
     const { x, y } = await tile(to).boundingBox();
