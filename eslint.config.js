@@ -28,8 +28,8 @@ const STORELESS = [
   ...LAYERS.slice(0, LAYERS.indexOf('state')),
   ...['useAction', 'useForm', 'toggled', 'profileDraft'].map((name) => `forms/${name}.js`),
 ];
-/** On a wide window, Chats shows the open chat beside its list. */
-const SHOWS = { Chats: ['./Chat'] };
+/** Pages that hold others. On a wide window, Chats shows the open chat beside its list. */
+const SHOWS = { Chats: ['./Chat'], Tabs: ['./Discover', './Later'], Later: ['.'] };
 
 const IMPORT_RULES = [
   forbid('src', 'server'),

@@ -1,4 +1,3 @@
-import { startRechecking } from './api/recheck';
 import { startChat } from './chat/connection';
 import { restoreDevice, startStoring } from './session/storing';
 import { startUpkeep } from './session/upkeep';
@@ -30,7 +29,7 @@ export function startApp(store, onReady) {
     if (isStopped) return;
     // Not at once: a change of account is still emptying the store when subscribers hear of it.
     const unsubscribe = store.subscribe(() => queueMicrotask(follow));
-    stops.push(unsubscribe, startUpkeep(store), startStoring(store), startRechecking(store));
+    stops.push(unsubscribe, startUpkeep(store), startStoring(store));
     follow();
     // In a later task, so that the requests travel while the first screen is drawn.
     setTimeout(onReady);

@@ -15,7 +15,7 @@ async function open(member, native) {
   const app = await launch({ member, native });
   const code = await app.load(
     'api/profileWrites',
-    'api/locationRefresh',
+    '../pages/Tabs/locationRefresh',
     'forms/profileDraft',
     'forms/profileEdits',
   );

@@ -4,7 +4,7 @@ import { useOnline } from '../ui/contexts';
 
 /**
  * Asked before a Like while incognito. Its props come from `useLike`.
- * @param {ReturnType<typeof import('../../utils/navigation/useLike').useLike>['question']} props
+ * @param {ReturnType<typeof import('../../utils/forms/useLike').useLike>['question']} props
  */
 export function LikeQuestion({ profile, ...sheet }) {
   const name = profile ? nameOf(profile) : '';

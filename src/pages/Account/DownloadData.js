@@ -2,14 +2,22 @@ import { Button } from '../../components/ui/Button';
 import { useOnline } from '../../components/ui/contexts';
 import { FieldGroup } from '../../components/ui/FieldGroup';
 import { Download } from '../../components/ui/icons';
-import { downloadMyData } from '../../utils/api/account';
+import { fetchMyData } from '../../utils/api/account';
+import { saveFile } from '../../utils/device/savedFile';
 import { useAction } from '../../utils/forms/useAction';
 import { useAppDispatch } from '../../utils/state/hooks';
+
+const NOT_SAVED = { status: 422, message: 'The file could not be saved on this device.' };
 
 export function DownloadData() {
   const dispatch = useAppDispatch();
   const isOnline = useOnline();
-  const { run, isBusy, failure } = useAction(() => dispatch(downloadMyData()));
+  const { run, isBusy, failure } = useAction(async () => {
+    const bytes = await dispatch(fetchMyData());
+    await saveFile({ name: 'my-data.zip', mimeType: 'application/zip', bytes }).catch(() =>
+      Promise.reject(NOT_SAVED),
+    );
+  });
 
   return (
     <FieldGroup

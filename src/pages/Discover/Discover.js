@@ -15,7 +15,7 @@ import { useSheet } from '../../components/ui/useSheet';
 import { useFiltersQuery } from '../../utils/api/filters';
 import { useMeQuery } from '../../utils/api/profile';
 import { useRecovery } from '../../utils/api/queryHooks';
-import { useLike } from '../../utils/navigation/useLike';
+import { useLike } from '../../utils/forms/useLike';
 import { useMemberActions } from '../../utils/navigation/useMemberActions';
 import { countActiveFilters } from '../../utils/rules/filters';
 import { useAppSelector } from '../../utils/state/hooks';

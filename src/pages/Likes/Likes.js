@@ -10,7 +10,7 @@ import { Screen } from '../../components/ui/Screen';
 import { useList } from '../../utils/api/likeLists';
 import { withdrawLike } from '../../utils/api/likes';
 import { useMeQuery } from '../../utils/api/profile';
-import { useLike } from '../../utils/navigation/useLike';
+import { useLike } from '../../utils/forms/useLike';
 import { useMemberActions } from '../../utils/navigation/useMemberActions';
 import { useAppDispatch } from '../../utils/state/hooks';
 import { COLUMN_WIDTH } from '../../utils/theme/tokens';

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { IconButton } from '../../components/ui/IconButton';
 import { EllipsisVertical, LogOut, Trash } from '../../components/ui/icons';
 import { Row } from '../../components/ui/Row';
@@ -6,13 +7,13 @@ import { Sheet } from '../../components/ui/Sheet';
 import { useSheet } from '../../components/ui/useSheet';
 import { signOut } from '../../utils/session/auth';
 import { useAppDispatch } from '../../utils/state/hooks';
-import { useOpenAccount } from './links';
 
 /** The ways out for someone who will not finish joining. */
 export function LeaveMenu() {
   const dispatch = useAppDispatch();
   const sheet = useSheet();
-  const openAccount = useOpenAccount();
+  /** @type {import('../../utils/navigation/routes').Navigation} */
+  const navigation = useNavigation();
 
   return (
     <>
@@ -28,7 +29,7 @@ export function LeaveMenu() {
             icon={Trash}
             title="Delete account"
             isDanger
-            onPress={() => sheet.close(openAccount)}
+            onPress={() => sheet.close(() => navigation.navigate('Account'))}
           />
         </RowGroup>
       </Sheet>

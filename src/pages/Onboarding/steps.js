@@ -11,7 +11,8 @@ import { PhotosField } from '../../components/forms/photos/PhotosField';
 import { PromptsField } from '../../components/forms/PromptsField';
 import { GROUPS, GROUP_NAMES } from '../../utils/rules/identities';
 import { TOO_YOUNG } from '../../utils/rules/schemas/profile';
-import { DeleteLink, Terms } from './links';
+import { DeleteLink } from './DeleteLink';
+import { Terms } from './Terms';
 
 /** @import { Field } from '../../utils/forms/profileDraft' */
 /** @import { ProfileForm } from '../../utils/forms/useProfileForm' */

@@ -6,7 +6,7 @@ import { Undo } from '../../components/ui/icons';
 import { selectList } from '../../utils/api/likeLists';
 import { pass, takeBackPass, withdrawLike } from '../../utils/api/likes';
 import { nameOf } from '../../utils/format/profile';
-import { useLike } from '../../utils/navigation/useLike';
+import { useLike } from '../../utils/forms/useLike';
 import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
 
 /**

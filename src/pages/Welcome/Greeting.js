@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/ui/Button';
+import { ReadingLinks } from '../../components/navigation/ReadingLinks';
 import { Heading } from '../../components/ui/Heading';
 import { Icon } from '../../components/ui/Icon';
 import { EyeOff, MapPin } from '../../components/ui/icons';
@@ -24,10 +23,6 @@ const PROMISES = [
  */
 export function Greeting({ children }) {
   const isWide = useIsWide();
-  /** @type {import('../../utils/navigation/routes').Navigation} */
-  const navigation = useNavigation();
-  /** @param {'rules' | 'privacy'} topic */
-  const read = (topic) => () => navigation.navigate('Reading', { topic });
   useEffect(noteFirstScreen, []);
 
   return (
@@ -61,10 +56,7 @@ export function Greeting({ children }) {
             ))}
           </View>
           {children}
-          <View style={styles.links}>
-            <Button kind="quiet" title="Community rules" onPress={read('rules')} />
-            <Button kind="quiet" title="Privacy notice" onPress={read('privacy')} />
-          </View>
+          <ReadingLinks style={styles.links} />
         </View>
       </View>
     </Screen>
@@ -87,5 +79,5 @@ const styles = StyleSheet.create({
   tight: { gap: space.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   fill: { flex: 1 },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginTop: -space.sm },
+  links: { marginTop: -space.sm },
 });

@@ -1,1 +1,33 @@
-export { SignIn as Welcome } from './SignIn';
+import { useEffect, useState } from 'react';
+import { forgetCodeRequest, readCodeRequest } from '../../utils/session/signIn';
+import { AskForCode } from './AskForCode';
+import { EnterCode } from './EnterCode';
+import { Greeting } from './Greeting';
+
+/** @import { CodeRequest } from '../../utils/session/signIn' */
+
+export function Welcome() {
+  // Undefined until storage has been read.
+  const [request, setRequest] = useState(/** @type {CodeRequest | null | undefined} */ (undefined));
+  const [lastEmail, setLastEmail] = useState('');
+
+  useEffect(() => {
+    readCodeRequest().then(setRequest, () => setRequest(null));
+  }, []);
+
+  if (request === undefined) return null;
+  if (request === null) {
+    return (
+      <Greeting>
+        <AskForCode email={lastEmail} onSent={setRequest} />
+      </Greeting>
+    );
+  }
+
+  const goBack = () => {
+    setLastEmail(request.email);
+    setRequest(null);
+    forgetCodeRequest();
+  };
+  return <EnterCode request={request} onBack={goBack} />;
+}

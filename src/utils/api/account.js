@@ -1,4 +1,3 @@
-import { saveFile } from '../device/savedFile';
 import { MINUTE_MS } from '../rules/durations';
 import { request } from '../session/request';
 import { insist } from '../session/write';
@@ -6,7 +5,6 @@ import { insist } from '../session/write';
 /** @import { Thunk } from '../store' */
 
 const DOWNLOAD_TIMEOUT_MS = 15 * MINUTE_MS;
-const NOT_SAVED = { status: 422, message: 'The file could not be saved on this device.' };
 
 /** @type {import('axios').AxiosResponseTransformer} A refusal is JSON, though we asked for bytes. */
 const readRefusal = (bytes, headers) =>
@@ -14,19 +12,13 @@ const readRefusal = (bytes, headers) =>
     ? JSON.parse(new TextDecoder().decode(bytes))
     : bytes;
 
-/** @returns {Thunk<Promise<void>>} */
-export const downloadMyData = () => async (dispatch) => {
-  const bytes = await dispatch(
-    request({
-      url: '/me/export',
-      responseType: 'arraybuffer',
-      transformResponse: readRefusal,
-      timeout: DOWNLOAD_TIMEOUT_MS,
-    }),
-  );
-  await saveFile({ name: 'my-data.zip', mimeType: 'application/zip', bytes }).catch(() =>
-    Promise.reject(NOT_SAVED),
-  );
-};
+/** @returns {Thunk<Promise<ArrayBuffer>>} A ZIP file. */
+export const fetchMyData = () =>
+  request({
+    url: '/me/export',
+    responseType: 'arraybuffer',
+    transformResponse: readRefusal,
+    timeout: DOWNLOAD_TIMEOUT_MS,
+  });
 
 export const signOutOtherDevices = () => insist({ method: 'DELETE', url: '/me/sessions' });

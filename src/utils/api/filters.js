@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { areSameFilters, withChanges } from '../rules/filterChanges';
+import { areSameFilters, withChanges } from '../state/filterEdits';
 import { request } from '../session/request';
 import { write } from '../session/write';
 import { searchChanged } from '../state/events';

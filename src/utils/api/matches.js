@@ -1,14 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { nameOf } from '../format/profile';
 import { asFailure, reportFailure } from '../session/http';
-import { find, request } from '../session/request';
+import { find } from '../session/request';
 import { write } from '../session/write';
-import { matchEnded, memberHidden } from '../state/events';
+import { matchEnded } from '../state/events';
 import { noticeShown } from '../state/notices';
 import { BY_CURSOR, api, pageRequest } from './api';
 import { firstPages, keepQuery } from './storedQueries';
 
-/** @import { Match, MatchPage, PublicProfile } from '../rules/schemas/replies' */
+/** @import { Match, MatchPage } from '../rules/schemas/replies' */
 /** @import { State, Thunk } from '../store' */
 
 /** @param {string} matchId */
@@ -80,7 +80,7 @@ export const endMatch = (matchId) => (dispatch, getState) =>
  * @param {{reread: () => Promise<unknown>, onDone: () => void, done: string, failed: string}} how
  * @returns {Thunk<Promise<boolean>>} False as soon as it has failed or is in doubt.
  */
-const partWith =
+export const partWith =
   (config, { reread, onDone, done, failed }) =>
   (dispatch) =>
     new Promise((resolve) => {
@@ -118,25 +118,3 @@ export const unmatch =
         },
       ),
     );
-
-/**
- * @param {PublicProfile} profile
- * @returns {Thunk<Promise<boolean>>}
- */
-export const block = (profile) => (dispatch, getState) => {
-  const userId = profile.id;
-  const config = { method: 'POST', url: '/blocks', data: { userId } };
-  return dispatch(
-    partWith(config, {
-      // No read can tell my block from their hiding, which they can undo. Blocking again is harmless.
-      reread: () => dispatch(request(config)).then(() => true),
-      onDone() {
-        const match = selectChats(getState()).matches.find((one) => one.profile.id === userId);
-        if (match) dispatch(matchEnded({ matchId: match.id, userId }));
-        dispatch(memberHidden({ userId }));
-      },
-      done: `You blocked ${nameOf(profile)}.`,
-      failed: `${nameOf(profile)} was not blocked.`,
-    }),
-  );
-};

@@ -3,9 +3,8 @@ import { isSame } from '../rules/isSame';
 import { LIMITS } from '../rules/limits';
 import { request } from '../session/request';
 import { selectDecisions, verdictOf, verdictsLearned } from '../state/decisions';
-import { reconnected } from '../state/events';
+import { recheckDue, reconnected } from '../state/events';
 import { on } from '../state/listeners';
-import { selectIsForeground, selectIsOnline } from '../state/network';
 import { stamp } from '../state/stamp';
 import { api } from './api';
 import { patchDiscover, selectDiscoverPages } from './discover';
@@ -13,9 +12,7 @@ import { LIST_NAMES, patchList, rereadLists, selectListPages } from './likeLists
 
 /** @import { PublicProfile } from '../rules/schemas/replies' */
 /** @import { Verdict } from '../state/decisions' */
-/** @import { Store, Thunk } from '../store' */
-
-const EVERY_MS = 30_000;
+/** @import { Thunk } from '../store' */
 
 /**
  * @param {PublicProfile | undefined} member
@@ -85,17 +82,6 @@ const recheckLists = () => (dispatch, getState) => {
 };
 
 on(reconnected, recheckLists);
-
-/**
- * @param {Store} store
- * @returns {() => void} Stops.
- */
-export function startRechecking({ dispatch, getState }) {
-  const timer = setInterval(() => {
-    if (!selectIsOnline(getState()) || !selectIsForeground(getState())) return;
-    dispatch(recheckLists());
-    // Another device, or a write that arrived very late, may have changed who can see me.
-    dispatch(api.util.invalidateTags(['Me', 'Filters']));
-  }, EVERY_MS);
-  return () => clearInterval(timer);
-}
+on(recheckDue, recheckLists);
+// Another device, or a write that arrived very late, may have changed who can see me.
+on(recheckDue, () => api.util.invalidateTags(['Me', 'Filters']));

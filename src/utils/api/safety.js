@@ -1,10 +1,13 @@
+import { nameOf } from '../format/profile';
+import { request } from '../session/request';
 import { insist } from '../session/write';
 import { matchEnded, matchMade, memberHidden, reconnected } from '../state/events';
 import { on } from '../state/listeners';
 import { BY_CURSOR, api, pageRequest } from './api';
-import { selectChats, selectMatch } from './matches';
+import { partWith, selectChats, selectMatch } from './matches';
 
 /** @import { AxiosRequestConfig } from 'axios' */
+/** @import { PublicProfile } from '../rules/schemas/replies' */
 /** @import { BlockPage, Complaint, EndedChatPage } from '../rules/schemas/safety' */
 /** @import { Thunk } from '../store' */
 
@@ -55,6 +58,28 @@ export const report =
     if (endedId) dispatch(matchEnded({ matchId: endedId, userId }));
     dispatch(userId ? memberHidden({ userId }) : rereadBlocks());
   };
+
+/**
+ * @param {PublicProfile} profile
+ * @returns {Thunk<Promise<boolean>>}
+ */
+export const block = (profile) => (dispatch, getState) => {
+  const userId = profile.id;
+  const config = { method: 'POST', url: '/blocks', data: { userId } };
+  return dispatch(
+    partWith(config, {
+      // No read can tell my block from their hiding, which they can undo. Blocking again is harmless.
+      reread: () => dispatch(request(config)).then(() => true),
+      onDone() {
+        const match = selectChats(getState()).matches.find((one) => one.profile.id === userId);
+        if (match) dispatch(matchEnded({ matchId: match.id, userId }));
+        dispatch(memberHidden({ userId }));
+      },
+      done: `You blocked ${nameOf(profile)}.`,
+      failed: `${nameOf(profile)} was not blocked.`,
+    }),
+  );
+};
 
 /**
  * The reply does not say whom this hides or shows, so everything is read again.

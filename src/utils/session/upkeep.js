@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 import { watchConnectivity } from '../device/connectivity';
 import { watchOtherTabs } from '../device/tabs';
 import { selectAccount } from '../state/account';
-import { reconnected } from '../state/events';
+import { recheckDue, reconnected } from '../state/events';
 import {
   foregroundChanged,
   onlineChanged,
@@ -16,6 +16,7 @@ import { checkSuspension } from './suspension';
 import { renewTokens, restoreAccount } from './tokens';
 
 const EVERY_MS = 2_000;
+const RECHECK_EVERY_MS = 30_000;
 const SUSPENSION_EVERY_MS = 15_000;
 
 /**
@@ -69,6 +70,9 @@ export function startUpkeep({ dispatch, getState, subscribe }) {
   tend();
   const unsubscribe = subscribe(() => (hasBeenOffline ||= !selectIsOnline(getState())));
   const timer = setInterval(tend, EVERY_MS);
+  const rechecks = setInterval(() => {
+    if (selectIsOnline(getState()) && selectIsForeground(getState())) dispatch(recheckDue());
+  }, RECHECK_EVERY_MS);
   const stopTabs = watchOtherTabs(ACCOUNT_KEY, () => dispatch(restoreAccount()));
   const stopConnectivity = watchConnectivity((isConnected) =>
     isConnected ? tend() : dispatch(onlineChanged(false)),
@@ -83,6 +87,7 @@ export function startUpkeep({ dispatch, getState, subscribe }) {
   return () => {
     unsubscribe();
     clearInterval(timer);
+    clearInterval(rechecks);
     stopTabs();
     stopConnectivity();
     appState.remove();

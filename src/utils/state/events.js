@@ -12,6 +12,9 @@ import { createAction } from '@reduxjs/toolkit';
 /** We may have missed something: we are back online, or back on screen. */
 export const reconnected = createAction('reconnected');
 
+/** We have been online and on screen for a while, and some changes are announced to nobody. */
+export const recheckDue = createAction('recheckDue');
+
 /** @type {Event<Match>} */
 export const matchMade = createAction('matchMade');
 
@@ -33,7 +36,7 @@ export const likeReceived = createAction('likeReceived');
 /** The server has taken a like of mine. */
 export const likeSent = createAction('likeSent');
 
-/** My profile now holds an intent or a place that may change whom Discover shows. */
+/** My filters, intent or place may now change whom Discover shows. */
 export const searchChanged = createAction('searchChanged');
 
 /** @type {Event<{reason: string}>} */

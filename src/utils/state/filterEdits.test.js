@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { areSameFilters, withChanges } from './filterChanges.js';
+import { areSameFilters, withChanges } from './filterEdits.js';
 
 // `pets` and its codes stand for what a newer server may add.
 const filters = fc.record({

@@ -1,11 +1,11 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { TabBar } from '../components/navigation/TabBar';
-import { useIsWide } from '../utils/theme/useIsWide';
-import { LaterPage } from './later';
+import { TabBar } from '../../components/navigation/TabBar';
+import { useIsWide } from '../../utils/theme/useIsWide';
+import { LaterPage } from '../Later/LaterPage';
 import { useTabs } from './useTabs';
 
-/** @typedef {import('../utils/navigation/routes').Navigation} Navigation */
+/** @typedef {import('../../utils/navigation/routes').Navigation} Navigation */
 
 /** @param {{navigation: Navigation}} props */
 function Rail({ navigation }) {

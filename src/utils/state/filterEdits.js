@@ -1,7 +1,7 @@
-import { isSame } from './isSame.js';
-import { mergeList } from './merge.js';
+import { isSame } from '../rules/isSame.js';
+import { mergeList } from '../rules/merge.js';
 
-/** @import { Filters } from './schemas/filters.js' */
+/** @import { Filters } from '../rules/schemas/filters.js' */
 
 /**
  * The latest filters, with whatever the member changed since `base`. Keys and codes that this

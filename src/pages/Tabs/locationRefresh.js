@@ -1,13 +1,13 @@
-import { locateDevice } from '../device/location';
-import { readStored, writeStored } from '../device/storage';
-import { DAY_MS } from '../rules/durations';
-import { request } from '../session/request';
-import { selectUserId } from '../state/account';
-import { memberKey } from '../state/storageKeys';
-import { api } from './api';
-import { refetchMe } from './profile';
+import { locateDevice } from '../../utils/device/location';
+import { readStored, writeStored } from '../../utils/device/storage';
+import { DAY_MS } from '../../utils/rules/durations';
+import { request } from '../../utils/session/request';
+import { selectUserId } from '../../utils/state/account';
+import { memberKey } from '../../utils/state/storageKeys';
+import { api } from '../../utils/api/api';
+import { refetchMe } from '../../utils/api/profile';
 
-/** @import { Thunk } from '../store' */
+/** @import { Thunk } from '../../utils/store' */
 
 /** @param {number} instant One in the future means that the device's clock was wrong. */
 const isWithinADay = (instant) => Math.abs(Date.now() - instant) < DAY_MS;

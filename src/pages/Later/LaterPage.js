@@ -1,10 +1,10 @@
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
-import { Header } from '../components/navigation/Header';
-import { useOnline } from '../components/ui/contexts';
-import { Screen } from '../components/ui/Screen';
-import { Pending } from '../components/ui/StateView';
-import { firstScreenShown, noteFirstScreen } from '../utils/device/firstScreen';
-import { keepAppOffline } from '../utils/device/worker';
+import { Header } from '../../components/navigation/Header';
+import { useOnline } from '../../components/ui/contexts';
+import { Screen } from '../../components/ui/Screen';
+import { Pending } from '../../components/ui/StateView';
+import { firstScreenShown, noteFirstScreen } from '../../utils/device/firstScreen';
+import { keepAppOffline } from '../../utils/device/worker';
 
 /** @typedef {typeof import('./laterPages')} Pages */
 

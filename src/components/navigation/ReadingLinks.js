@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../ui/Button';
+
+/** @param {{style?: import('react-native').ViewStyle}} props */
+export function ReadingLinks({ style }) {
+  /** @type {import('../../utils/navigation/routes').Navigation} */
+  const navigation = useNavigation();
+  /** @param {'rules' | 'privacy'} topic */
+  const read = (topic) => () => navigation.navigate('Reading', { topic });
+
+  return (
+    <View style={[styles.links, style]}>
+      <Button kind="quiet" title="Community rules" onPress={read('rules')} />
+      <Button kind="quiet" title="Privacy notice" onPress={read('privacy')} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});
