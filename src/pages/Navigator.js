@@ -8,11 +8,11 @@ import { documentTitle, linkingFrom } from '../utils/navigation/routes';
 import { selectHasProfile, selectSuspension, selectUserId } from '../utils/state/account';
 import { useAppSelector } from '../utils/state/hooks';
 import { useTheme } from '../utils/theme/useTheme';
+import { useFirstPhoto } from './Discover/useFirstPhoto';
 import { LaterPage, LaterPages } from './Later/LaterPage';
 import { Notices } from './Notices/Notices';
 import { PageBesideRail } from './Tabs/PageBesideRail';
 import { Tabs } from './Tabs/Tabs';
-import { useFirstPhoto } from './Discover/useFirstPhoto';
 import { Welcome } from './Welcome/Welcome';
 
 /** @type {ReturnType<typeof createStackNavigator<import('../utils/navigation/routes').Routes>>} */

@@ -6,12 +6,7 @@ import { X } from './icons';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const INK = /** @type {const} */ ({
-  plain: 'text',
-  ace: 'ace',
-  romantic: 'romantic',
-  warm: 'warm',
-});
+const INK = /** @type {const} */ ({ plain: 'text', ace: 'ace', romantic: 'romantic' });
 
 /** @typedef {keyof typeof INK} Tone */
 
@@ -62,16 +57,10 @@ export function ChipButton({ name, onPress, isExpanded, disabled, ...chip }) {
   );
 }
 
-/** @param {{label: string, tone?: Tone, onRemove: () => void, disabled?: boolean}} props */
-export function RemovableChip({ onRemove, tone = 'ace', ...chip }) {
+/** @param {{label: string, onRemove: () => void, disabled?: boolean}} props */
+export function RemovableChip({ onRemove, ...chip }) {
   return (
-    <ChipButton
-      {...chip}
-      name={`Remove ${chip.label}`}
-      tone={tone}
-      endIcon={X}
-      onPress={onRemove}
-    />
+    <ChipButton {...chip} name={`Remove ${chip.label}`} tone="ace" endIcon={X} onPress={onRemove} />
   );
 }
 
@@ -91,7 +80,6 @@ const useStyles = themedStyles((colors) => ({
   plain: { borderColor: colors.outline, backgroundColor: colors.sunken },
   ace: { borderColor: colors.ace, backgroundColor: colors.aceFill },
   romantic: { borderColor: colors.romantic, backgroundColor: colors.romanticFill },
-  warm: { borderColor: colors.warm, backgroundColor: colors.warmFill },
   unlined: { borderColor: 'transparent' },
   label: { flexShrink: 1 },
   target: {

@@ -7,6 +7,7 @@ import { Problem } from '../../components/ui/Problem';
 import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
 import { useForm } from '../../utils/forms/useForm';
+import { EVIDENCE_DAYS, SEALED_DAYS } from '../../utils/rules/reports';
 import { deleteConfirmation } from '../../utils/rules/schemas/account';
 import { deleteAccount } from '../../utils/session/auth';
 import { selectHasProfile } from '../../utils/state/account';
@@ -14,8 +15,8 @@ import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
 import { space } from '../../utils/theme/tokens';
 
 const WHAT_OUTLIVES = [
-  'The last 50 messages of each chat, sealed for 30 days in case the chat is reported.',
-  'Reports by or about you, with their evidence, until 90 days after they are closed.',
+  `The last 50 messages of each chat, sealed for ${SEALED_DAYS} days in case the chat is reported.`,
+  `Reports by or about you, with their evidence, until ${EVIDENCE_DAYS} days after they are closed.`,
   "Blocks, any suspension and moderators' decisions, without your email address. Whoever blocked you keeps your name in their list.",
 ];
 

@@ -7,6 +7,7 @@ import { selectMatch, useMatchQuery } from '../../utils/api/matches';
 import { useRecovery } from '../../utils/api/queryHooks';
 import { chatHidden, chatShown } from '../../utils/chat/newMatches';
 import { useConversation } from '../../utils/chat/useConversation';
+import { SEALED_DAYS } from '../../utils/rules/reports';
 import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
 import { ChatHeader } from './ChatHeader';
 import { Composer } from './Composer';
@@ -40,7 +41,7 @@ export function Conversation({ matchId, onBack, onLeave }) {
         <StateView
           icon={UserRoundX}
           title="This chat has ended"
-          body="If something was wrong, you can still report it for 30 days."
+          body={`If something was wrong, you can still report it for ${SEALED_DAYS} days.`}
           action={{ title: 'Back to Chats', onPress: onLeave }}
           otherAction={{ title: 'Report this chat', onPress: report }}
         />

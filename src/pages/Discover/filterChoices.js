@@ -33,18 +33,13 @@ export const listOf = (name) =>
   name === 'intents' ? { title: 'Looking for', terms: INTENT_FILTERS } : GROUPS[name];
 
 /**
- * It names its group where the term alone would not tell: one that two groups share, or one from
- * a newer server.
+ * A code from a newer server has no label, so its group is named.
  * @param {ListName} name
  * @param {string} code
  */
 function chipLabel(name, code) {
   const { title, terms } = listOf(name);
-  const label = terms[code]?.label;
-  const isShared = GROUP_NAMES.some(
-    (other) => other !== name && GROUPS[other].terms[code]?.label === label,
-  );
-  return label && !isShared ? label : `${title}: ${label ?? code}`;
+  return terms[code]?.label ?? `${title}: ${code}`;
 }
 
 /**

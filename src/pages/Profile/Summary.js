@@ -5,8 +5,7 @@ import { Heading } from '../../components/ui/Heading';
 import { Text } from '../../components/ui/Text';
 import { TypedText } from '../../components/ui/TypedText';
 import { textSize } from '../../utils/device/textSize';
-import { dotted, nameAndAge } from '../../utils/format/profile';
-import { inline } from '../../utils/format/typed';
+import { dotted, nameAndAge, pronounsOf } from '../../utils/format/profile';
 import { ageOn } from '../../utils/rules/age';
 import { LIMITS } from '../../utils/rules/limits';
 import { INTENT_TERMS } from '../../utils/rules/terms';
@@ -33,7 +32,7 @@ function SmallPhoto({ photo, number }) {
 /** @param {{profile: import('../../utils/rules/schemas/replies').OwnProfile}} props */
 export function Summary({ profile }) {
   const styles = useStyles();
-  const { displayName, birthDate, pronouns, intent, location, photos, bio } = profile;
+  const { displayName, birthDate, intent, location, photos, bio } = profile;
   // Enlarged text goes beneath the photo, rather than break the name.
   const flexBasis = textSize(SIDE * useWindowDimensions().fontScale);
   return (
@@ -45,7 +44,7 @@ export function Summary({ profile }) {
             {nameAndAge({ displayName, age: ageOn(birthDate, new Date()) })}
           </Heading>
           <Text variant="label" color="muted">
-            {dotted([pronouns && inline(pronouns), INTENT_TERMS[intent]?.label])}
+            {dotted([pronounsOf(profile), INTENT_TERMS[intent]?.label])}
           </Text>
           <Text variant="label" color="muted">
             {location.city ?? 'Device location'}

@@ -18,6 +18,7 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useAboutQuery } from '../../utils/api/about';
+import { SEALED_DAYS } from '../../utils/rules/reports';
 
 /** @param {import('../../utils/navigation/routes').PageProps<'Settings'>} props */
 export function Settings({ navigation }) {
@@ -44,7 +45,7 @@ export function Settings({ navigation }) {
       {
         icon: MessageCircleOff,
         title: 'Ended chats',
-        detail: 'You can still report one for 30 days',
+        detail: `You can still report one for ${SEALED_DAYS} days`,
         onPress: open('EndedChats'),
       },
       { icon: LifeBuoy, title: 'Safety advice', onPress: read('safety') },

@@ -2,13 +2,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
 import { keepPlace } from '../../components/navigation/navigationOptions';
 import { TabBar } from '../../components/navigation/TabBar';
-import { refreshLocation } from './locationRefresh';
 import { usePushTaps } from '../../utils/navigation/usePushTaps';
 import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
 import { selectIsForeground } from '../../utils/state/network';
 import { useIsWide } from '../../utils/theme/useIsWide';
 import { Discover } from '../Discover/Discover';
 import { LaterPage, useLaterPages } from '../Later/LaterPage';
+import { refreshLocation } from './locationRefresh';
 import { useTabs } from './useTabs';
 
 const Tab = createBottomTabNavigator();

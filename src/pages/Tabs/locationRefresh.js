@@ -1,11 +1,11 @@
+import { api } from '../../utils/api/api';
+import { refetchMe } from '../../utils/api/profile';
 import { locateDevice } from '../../utils/device/location';
 import { readStored, writeStored } from '../../utils/device/storage';
 import { DAY_MS } from '../../utils/rules/durations';
 import { request } from '../../utils/session/request';
 import { selectUserId } from '../../utils/state/account';
 import { memberKey } from '../../utils/state/storageKeys';
-import { api } from '../../utils/api/api';
-import { refetchMe } from '../../utils/api/profile';
 
 /** @import { Thunk } from '../../utils/store' */
 

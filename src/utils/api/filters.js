@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { areSameFilters, withChanges } from '../state/filterEdits';
 import { request } from '../session/request';
 import { write } from '../session/write';
 import { searchChanged } from '../state/events';
+import { areSameFilters, withChanges } from '../state/filterEdits';
 import { onChange } from '../state/listeners';
 import { filterSaveEnded, filterSaveStarted } from '../state/search';
 import { api } from './api';

@@ -65,8 +65,8 @@ const watchForLateArrival = (reread) => async (dispatch, _getState, accountScope
 };
 
 /**
- * The one way to change something on the server. A write with no reply may or may not have been
- * made, so this then waits until the server can be read, and goes by what it holds.
+ * A change whose outcome the member is told. With no reply it may or may not have been made, so
+ * this then waits until the server can be read, and goes by what it holds.
  * @template Result
  * @param {import('axios').AxiosRequestConfig} config
  * @param {object} how

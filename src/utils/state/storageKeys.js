@@ -1,4 +1,4 @@
-// Everything that the app keeps on the device.
+// The device's storage keys that several files share. Any other is named where it is used.
 import { removeStored, storedKeys } from '../device/storage';
 
 export const ACCOUNT_KEY = 'account';

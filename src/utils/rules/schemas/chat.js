@@ -3,7 +3,7 @@ import { LIMITS } from '../limits.js';
 import { text } from './fields.js';
 
 export const messageId = z.string().regex(/^[\w-]{1,64}$/);
-export const messageText = text(LIMITS.message);
+const messageText = text(LIMITS.message);
 export const sequenceNumber = z.int32('Send a sequence number.').min(0, 'Send a sequence number.');
 
 export const outgoingMessage = z.object({

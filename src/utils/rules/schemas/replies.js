@@ -96,7 +96,7 @@ export const profilePage = z.object({ items: z.array(publicProfile), nextCursor 
 export const likePage = profilePage.extend({
   total: z.int().meta({ description: 'Counted up to 100, which means 100 or more.' }),
 });
-export const discoverItem = publicProfile.extend({
+const discoverItem = publicProfile.extend({
   withinKm: z
     .literal(RINGS_KM)
     .nullish()
@@ -133,7 +133,6 @@ export const failure = z
 /** @typedef {z.infer<typeof city>} City */
 /** @typedef {z.infer<typeof message>} Message */
 /** @typedef {z.infer<typeof match>} Match */
-/** @typedef {z.infer<typeof profilePage>} ProfilePage */
 /** @typedef {z.infer<typeof likePage>} LikePage */
 /** @typedef {z.infer<typeof discoverItem>} DiscoverItem */
 /** @typedef {z.infer<typeof discoverPage>} DiscoverPage */

@@ -24,5 +24,4 @@ export const endedChatPage = z.object({ items: z.array(endedChat), nextCursor })
 /** @typedef {z.infer<typeof complaint>} Complaint */
 /** @typedef {z.infer<typeof block>} Block */
 /** @typedef {z.infer<typeof blockPage>} BlockPage */
-/** @typedef {z.infer<typeof endedChat>} EndedChat */
 /** @typedef {z.infer<typeof endedChatPage>} EndedChatPage */
