@@ -19,6 +19,7 @@ import './chat/drafts';
 import './chat/latestPages';
 import './chat/newMatches';
 import './chat/outbox';
+import './session/leftovers';
 import './session/onboardingDraft';
 import './session/push';
 import './session/suspension';

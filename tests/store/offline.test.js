@@ -105,11 +105,13 @@ test('sign-out leaves nothing of the member on the device', async (t) => {
   assert.doesNotMatch(JSON.stringify(app.getState()), /Fan|Tea/);
 });
 
-test('a sign-in ended from another device takes its stored lists with it', async () => {
-  const { app, me } = await used();
+test('a sign-in ended from another device takes its lists and its download with it', async (t) => {
+  const eraseSavedFiles = t.mock.fn();
+  const { app, me } = await used({ eraseSavedFiles });
   await eventually(() => assert.ok(storedKeys(app).length >= 7));
   await (await server.signIn(me.email)).ok('DELETE', '/me/sessions');
   await eventually(() => assert.deepEqual(storedKeys(app), []));
+  assert.equal(eraseSavedFiles.mock.callCount(), 1);
 });
 
 test('a suspension is shown with its reason, lasts through a restart, and lifts by itself', async () => {

@@ -1,8 +1,5 @@
-import { clearPickedFiles } from '../device/pickedFiles';
 import { CANCELLED, asFailure } from '../session/http';
 import { request } from '../session/request';
-import { accountClosed } from '../state/events';
-import { on } from '../state/listeners';
 import { api } from './api';
 import { keepQuery } from './storedQueries';
 
@@ -42,7 +39,6 @@ const profileApi = api.injectEndpoints({
 export const { useMeQuery, useProfileQuery, useCitiesQuery } = profileApi;
 
 keepQuery(profileApi.endpoints.me);
-on(accountClosed, () => clearPickedFiles);
 
 /**
  * A read that overtook a write would show what is no longer true, such as incognito still on.

@@ -1,5 +1,4 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { eraseSavedFiles } from '../device/savedFile';
 import { readStored, removeStored, storedKeys, writeStored } from '../device/storage';
 import { revokeDueChanged, selectAccount, selectIsRevokeDue, selectUserId } from '../state/account';
 import { REVOKE_PREFIX, eraseMemberData } from '../state/storageKeys';
@@ -14,7 +13,6 @@ import { write } from './write';
 const clearDevice = () => async (dispatch) => {
   await dispatch(saveAccount(null));
   await eraseMemberData();
-  eraseSavedFiles();
 };
 
 /**
