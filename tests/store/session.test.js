@@ -68,3 +68,10 @@ test('signing out ends the wait for an unsure write', async () => {
   await app.dispatch(signOut());
   await ended;
 });
+
+test('an app that starts off screen knows it, and so marks nothing read', async () => {
+  const AppState = { currentState: 'background', addEventListener: () => ({ remove() {} }) };
+  const app = await launch({ native: { AppState } });
+  const { selectIsForeground } = await app.load('state/network');
+  assert.equal(app.select(selectIsForeground), false);
+});

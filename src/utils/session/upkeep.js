@@ -67,6 +67,8 @@ export function startUpkeep({ dispatch, getState, subscribe }) {
     }
   }
 
+  // A tab can load while it is hidden, and no change says so.
+  dispatch(foregroundChanged(AppState.currentState !== 'background'));
   tend();
   const unsubscribe = subscribe(() => (hasBeenOffline ||= !selectIsOnline(getState())));
   const timer = setInterval(tend, EVERY_MS);
