@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 import { AppFrame } from './components/ui/AppFrame';
 import { OnlineContext, PhotoTokenContext } from './components/ui/contexts';
@@ -6,6 +6,8 @@ import { Lock } from './components/ui/icons';
 import { StateView } from './components/ui/StateView';
 import { Navigator } from './pages/Navigator';
 import { setupProblem } from './utils/device/server';
+import { ReportFailureContext } from './utils/forms/useAction';
+import { reportFailure } from './utils/session/http';
 import { startApp } from './utils/start';
 import { selectAccessToken } from './utils/state/account';
 import { useAppSelector } from './utils/state/hooks';
@@ -18,11 +20,16 @@ import './utils/device/invitation';
 function Running({ store }) {
   const [isReady, setIsReady] = useState(false);
   useEffect(() => startApp(store, () => setIsReady(true)), [store]);
+  const report = useCallback(
+    (/** @type {string} */ what, /** @type {unknown} */ error) =>
+      store.dispatch(reportFailure(what, error)),
+    [store],
+  );
 
   return (
     <OnlineContext value={useAppSelector(selectIsOnline)}>
       <PhotoTokenContext value={useAppSelector(selectAccessToken)}>
-        {isReady && <Navigator />}
+        <ReportFailureContext value={report}>{isReady && <Navigator />}</ReportFailureContext>
       </PhotoTokenContext>
     </OnlineContext>
   );

@@ -60,7 +60,12 @@ test('a chat can be reported from its menu, and still can once the other person 
     assert.equal(await page.getByRole('dialog').count(), 0);
   };
   await reportFromMenu();
+  const sent = new Promise((resolve) => page.route('**/reports', resolve));
+  await page.choice('Harassment').click();
+  await page.press('Send');
   await page.press('Back');
+  await (await sent).fulfill({ status: 429, json: { error: 'rate_limited', message: 'Later.' } });
+  await seen(page.words('Your report was not sent, and they are not blocked. Later.'));
   await b.ok('DELETE', `/matches/${matchId}`);
   await seen(page.heading('This chat has ended'));
   assert.equal(await page.getByText('Bay').filter({ visible: true }).count(), 0);

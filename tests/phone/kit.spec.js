@@ -9,12 +9,14 @@ import { Photo } from '../../src/components/member/Photo';
 import { useStackOptions } from '../../src/components/navigation/navigationOptions';
 import { AppFrame } from '../../src/components/ui/AppFrame';
 import { Button } from '../../src/components/ui/Button';
+import { ConfirmSheet } from '../../src/components/ui/ConfirmSheet';
 import { PhotoTokenContext } from '../../src/components/ui/contexts';
 import { NoticeStack } from '../../src/components/ui/NoticeStack';
 import { Sheet } from '../../src/components/ui/Sheet';
 import { Text } from '../../src/components/ui/Text';
 import { TextField } from '../../src/components/ui/TextField';
 import { clearPhotoCache } from '../../src/utils/device/photoCache';
+import { ReportFailureContext } from '../../src/utils/forms/useAction';
 
 // The library moves these on the UI thread, so here they are only told apart by name.
 jest.mock('react-native-keyboard-controller', () => ({
@@ -97,6 +99,49 @@ test('a sheet that is dropped just as its turn comes holds up no other', async (
   await screen.findByText('First');
   screen.rerender(sheets(false));
   expect(await screen.findByText('Third')).toBeTruthy();
+});
+
+describe('a question whose action hangs', () => {
+  const [onClose, report] = [jest.fn(), jest.fn()];
+  const failure = { status: 'lost', message: 'It did not get through.' };
+  let outcome;
+  const perform = () => new Promise((resolve, reject) => (outcome = { resolve, reject }));
+  const question = (isOpen) => (
+    <ReportFailureContext value={report}>
+      <ConfirmSheet
+        title="Sure?"
+        action="Yes"
+        failed="Not done."
+        {...{ isOpen, onClose, perform }}
+      />
+    </ReportFailureContext>
+  );
+
+  beforeEach(async () => {
+    show(question(true));
+    fireEvent.press(await screen.findByRole('button', { name: 'Yes' }));
+  });
+
+  test('shows a failure in place', async () => {
+    await act(async () => outcome.reject(failure));
+    expect(screen.getByText(failure.message)).toBeTruthy();
+    expect(report).not.toHaveBeenCalled();
+  });
+
+  test('can be closed, and its failure then goes to a notice', async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+    expect(onClose).toHaveBeenCalledTimes(1);
+    screen.rerender(question(false));
+    await act(async () => outcome.reject(failure));
+    expect(report.mock.calls).toEqual([['Not done.', failure]]);
+  });
+
+  test('is not taken for the answer to the next question', async () => {
+    screen.rerender(question(false));
+    screen.rerender(question(true));
+    await act(async () => outcome.resolve());
+    expect(onClose).not.toHaveBeenCalled();
+  });
 });
 
 test('a screen reader hears each error once', () => {

@@ -14,7 +14,8 @@ import { Text } from './Text';
  * @property {boolean} isOpen
  * @property {() => void} onClose
  * @property {() => Promise<unknown>} [perform] The sheet waits for it, and stays open if it fails.
- * @property {() => void} [onDone] Called once it was confirmed and the sheet has gone.
+ * @property {string} [failed] For a member who closed the sheet meanwhile, as in useAction.
+ * @property {() => void} [onDone] Called once the sheet has gone, if that was by confirming.
  * @property {() => void} [onClosed]
  * @property {Pick<import('./Sheet').SheetProps, 'title' | 'children' | 'footer'> | false} [instead]
  *   Shown in place of the question, as a menu that leads to it is.
@@ -34,6 +35,7 @@ export function ConfirmSheet({
   isOpen,
   onClose,
   perform,
+  failed,
   onDone,
   onClosed,
   instead,
@@ -41,11 +43,16 @@ export function ConfirmSheet({
   children,
 }) {
   const wasConfirmed = useRef(false);
-  const { run, isBusy, failure, clearFailure } = useAction(async () => {
-    await perform?.();
+  const { run, isBusy, failure, clearFailure } = useAction(async () => perform?.(), {
+    failed,
+    isOpen,
+  });
+
+  async function confirm() {
+    if (!(await run())) return;
     wasConfirmed.current = true;
     onClose();
-  });
+  }
 
   function handleClosed() {
     clearFailure();
@@ -54,7 +61,8 @@ export function ConfirmSheet({
     onClosed?.();
   }
 
-  const frame = { isOpen, onClose: () => isBusy || onClose(), onClosed: handleClosed };
+  // What is under way cannot be cancelled, but the wait may have no end, so the sheet still closes.
+  const frame = { isOpen, onClose, onClosed: handleClosed };
   if (instead) return <Sheet {...frame} {...instead} />;
   return (
     <Sheet
@@ -68,7 +76,7 @@ export function ConfirmSheet({
             title={action}
             isBusy={isBusy}
             disabled={disabled}
-            onPress={run}
+            onPress={confirm}
           />
         </ButtonRow>
       }

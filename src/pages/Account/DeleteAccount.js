@@ -27,6 +27,7 @@ export function DeleteAccount() {
   const form = useForm({
     initial: { confirm: '' },
     schema: deleteConfirmation,
+    failed: 'Your account was not deleted.',
     onSubmit: ({ confirm }) => dispatch(deleteAccount(confirm)),
   });
 

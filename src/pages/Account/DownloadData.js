@@ -12,12 +12,14 @@ const NOT_SAVED = { status: 422, message: 'The file could not be saved on this d
 export function DownloadData() {
   const dispatch = useAppDispatch();
   const isOnline = useOnline();
-  const { run, isBusy, failure } = useAction(async () => {
+
+  async function download() {
     const bytes = await dispatch(fetchMyData());
     await saveFile({ name: 'my-data.zip', mimeType: 'application/zip', bytes }).catch(() =>
       Promise.reject(NOT_SAVED),
     );
-  });
+  }
+  const { run, isBusy, failure } = useAction(download, { failed: 'Your data was not downloaded.' });
 
   return (
     <FieldGroup

@@ -29,8 +29,11 @@ export function OtherDevices() {
         action="Sign them out"
         isDanger={false}
         disabled={!isOnline}
-        perform={() => dispatch(signOutOtherDevices())}
-        onDone={() => dispatch(noticeShown('Your other devices have been signed out.'))}
+        failed="Your other devices were not signed out."
+        perform={async () => {
+          await dispatch(signOutOtherDevices());
+          dispatch(noticeShown('Your other devices have been signed out.'));
+        }}
       />
     </FieldGroup>
   );

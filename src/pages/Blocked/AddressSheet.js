@@ -16,18 +16,28 @@ export function AddressSheet(sheet) {
   const isOnline = useOnline();
   const form = useForm({
     initial: BLANK,
-    async onSubmit({ email }) {
-      await dispatch(blockAddress(email));
-      sheet.onClose();
-    },
+    isOpen: sheet.isOpen,
+    failed: 'That address was not blocked.',
+    onSubmit: block,
   });
-  const submit = async () => (await form.submit()) && form.reset();
+
+  /**
+   * @param {typeof BLANK} input
+   * @returns {Promise<void>}
+   */
+  async function block({ email }) {
+    await dispatch(blockAddress(email));
+    sheet.onClose();
+    form.reset();
+  }
 
   return (
     <Sheet
       {...sheet}
       title="Block an email address"
-      footer={<Button title="Block" isBusy={form.isBusy} disabled={!isOnline} onPress={submit} />}
+      footer={
+        <Button title="Block" isBusy={form.isBusy} disabled={!isOnline} onPress={form.submit} />
+      }
     >
       <Text color="muted">
         For a relative, a colleague or an ex. Nobody who signs in with this address will see you,
@@ -41,7 +51,7 @@ export function AddressSheet(sheet) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={form.submit}
         {...form.field('email')}
       />
       <Problem message={form.problem} />

@@ -73,6 +73,7 @@ export function Blocked({ navigation }) {
         action="Unblock"
         isDanger={false}
         disabled={!isOnline}
+        failed={`${asking.step?.name} is still blocked.`}
         perform={() => dispatch(unblock(String(asking.step?.id)))}
       />
     </Screen>

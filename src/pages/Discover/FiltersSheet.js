@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent } from 'react';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
 import { useOnline } from '../../components/ui/contexts';
@@ -10,7 +9,6 @@ import { useAction } from '../../utils/forms/useAction';
 import { useForm } from '../../utils/forms/useForm';
 import { plainDigits } from '../../utils/rules/digits';
 import { DEFAULT_FILTERS } from '../../utils/rules/filters';
-import { reportFailure } from '../../utils/session/http';
 import { useAppDispatch } from '../../utils/state/hooks';
 import { FilterFields } from './FilterFields';
 
@@ -31,24 +29,19 @@ export function FiltersSheet({ saved, recovery, isOpen, onClose }) {
   const isOnline = useOnline();
   const base = saved ?? DEFAULT_FILTERS;
 
+  const leaving = { isOpen, failed: 'Your filters were not saved.' };
   const form = useForm({
+    ...leaving,
     initial: { ...base, ageMin: String(base.ageMin), ageMax: String(base.ageMax) },
     toInput: (draft) => ({
       ...draft,
       ageMin: ageIn(draft, 'ageMin'),
       ageMax: ageIn(draft, 'ageMax'),
     }),
-    onSubmit: (/** @type {Filters} */ chosen) => dispatch(saveFilters(chosen, base)).then(onClose),
+    onSubmit: (/** @type {Filters} */ chosen) => dispatch(saveFilters(chosen, base)),
   });
-  const reset = useAction(() => dispatch(saveFilters(DEFAULT_FILTERS)).then(onClose));
+  const reset = useAction(() => dispatch(saveFilters(DEFAULT_FILTERS)), leaving);
   const isBusy = form.isBusy || reset.isBusy;
-  const failure = form.failure ?? reset.failure;
-
-  // The member may close the sheet while it is saving.
-  const report = useEffectEvent(
-    () => !isOpen && dispatch(reportFailure('Your filters were not saved.', failure)),
-  );
-  useEffect(() => void (failure && report()), [failure]);
 
   function forget() {
     form.reset();
@@ -74,9 +67,14 @@ export function FiltersSheet({ saved, recovery, isOpen, onClose }) {
               title="Reset"
               disabled={!canSave}
               isBusy={reset.isBusy}
-              onPress={reset.run}
+              onPress={async () => (await reset.run()) && onClose()}
             />
-            <Button title="Apply" disabled={!canSave} isBusy={form.isBusy} onPress={form.submit} />
+            <Button
+              title="Apply"
+              disabled={!canSave}
+              isBusy={form.isBusy}
+              onPress={async () => (await form.submit()) && onClose()}
+            />
           </ButtonRow>
         </>
       }

@@ -1,9 +1,8 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { saveProfile } from '../../utils/api/profileWrites';
 import { draftFrom } from '../../utils/forms/profileDraft';
 import { changesIn, rebased } from '../../utils/forms/profileEdits';
 import { useProfileForm } from '../../utils/forms/useProfileForm';
-import { reportFailure } from '../../utils/session/http';
 import { useAppDispatch } from '../../utils/state/hooks';
 import { noticeShown } from '../../utils/state/notices';
 
@@ -19,23 +18,13 @@ export function useEditForm(profile, onDone) {
   const dispatch = useAppDispatch();
   const [base, setBase] = useState(() => draftFrom(profile));
   const [saves, setSaves] = useState(0);
-  const hasLeft = useRef(false);
-  useEffect(() => {
-    hasLeft.current = false;
-    return () => void (hasLeft.current = true);
-  }, []);
 
   const form = useProfileForm({
     initial: base,
     isEdit: true,
     async onSubmit(changes, sent) {
-      try {
-        follow(await dispatch(saveProfile(changes)), sent);
-        setSaves(saves + 1);
-      } catch (error) {
-        if (hasLeft.current) dispatch(reportFailure('Your profile was not saved.', error));
-        throw error;
-      }
+      follow(await dispatch(saveProfile(changes)), sent);
+      setSaves(saves + 1);
     },
   });
   const { values, isBusy, isUploading } = form;

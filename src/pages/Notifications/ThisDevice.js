@@ -15,8 +15,9 @@ export function ThisDevice({ about }) {
   const dispatch = useAppDispatch();
   const isOnline = useOnline();
   const { isOn, permission } = useAppSelector(selectPush);
-  const { run, isBusy, failure } = useAction((/** @type {boolean} */ isWanted) =>
-    dispatch(isWanted ? turnPushOn() : turnPushOff()),
+  const { run, isBusy, failure } = useAction(
+    (/** @type {boolean} */ isWanted) => dispatch(isWanted ? turnPushOn() : turnPushOff()),
+    { failed: 'Notifications on this device were not changed.' },
   );
   const state = isPushServed(about) ? permission : 'unavailable';
 

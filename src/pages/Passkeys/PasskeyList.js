@@ -51,6 +51,7 @@ export function PasskeyList({ passkeys }) {
         body="It will no longer sign you in. Your device or password manager lists it until you delete it there too."
         action="Remove"
         disabled={!isOnline}
+        failed="Your passkey was not removed."
         perform={() => dispatch(removePasskey(String(sheet.step)))}
       />
     </View>

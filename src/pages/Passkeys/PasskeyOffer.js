@@ -4,9 +4,8 @@ import { useAboutQuery } from '../../utils/api/about';
 import { addPasskey } from '../../utils/api/passkeys';
 import { hasPasskeys, isAddressFit } from '../../utils/device/passkeys';
 import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
-import { noticeShown } from '../../utils/state/notices';
 import { passkeyOfferClosed, selectIsPasskeyOfferDue } from '../../utils/state/passkeyOffer';
-import { ADDED, WHAT_IT_IS } from './words';
+import { NOT_ADDED, WHAT_IT_IS } from './words';
 
 /** Opens once, as onboarding ends. */
 export function PasskeyOffer() {
@@ -26,7 +25,7 @@ export function PasskeyOffer() {
       isDanger={false}
       disabled={!isOnline}
       perform={() => dispatch(addPasskey())}
-      onDone={() => dispatch(noticeShown(ADDED))}
+      failed={NOT_ADDED}
     />
   );
 }

@@ -12,18 +12,14 @@ import { useRecovery } from '../../utils/api/queryHooks';
 import { hasPasskeys } from '../../utils/device/passkeys';
 import { useAction } from '../../utils/forms/useAction';
 import { useAppDispatch } from '../../utils/state/hooks';
-import { noticeShown } from '../../utils/state/notices';
 import { PasskeyList } from './PasskeyList';
-import { ADDED, WHAT_IT_IS } from './words';
+import { NOT_ADDED, WHAT_IT_IS } from './words';
 
 function AddPasskey() {
   const dispatch = useAppDispatch();
   const isOnline = useOnline();
   const isOff = useAboutQuery().data?.passkeys === false;
-  const { run, isBusy, failure } = useAction(async () => {
-    await dispatch(addPasskey());
-    dispatch(noticeShown(ADDED));
-  });
+  const { run, isBusy, failure } = useAction(() => dispatch(addPasskey()), { failed: NOT_ADDED });
 
   if (isOff) return <Text>Passkeys are off on this server.</Text>;
   if (!hasPasskeys()) return <Text>This device cannot make passkeys.</Text>;

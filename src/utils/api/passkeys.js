@@ -4,6 +4,7 @@ import { request } from '../session/request';
 import { write } from '../session/write';
 import { reconnected } from '../state/events';
 import { on } from '../state/listeners';
+import { noticeShown } from '../state/notices';
 import { api } from './api';
 
 /** @import { Passkey } from '../rules/schemas/passkeys' */
@@ -44,6 +45,7 @@ export const addPasskey = () => async (dispatch) => {
   await dispatch(
     change({ method: 'POST', url: '/passkeys', data }, (items) => items.length > countBefore),
   );
+  dispatch(noticeShown('Passkey added.'));
 };
 
 /** @param {string} id */

@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 import { fieldErrors } from '../rules/fieldErrors';
 import { isSame } from '../rules/isSame';
-
 import { useAction } from './useAction';
 
 /**
@@ -14,8 +13,10 @@ import { useAction } from './useAction';
  * @param {import('zod').ZodType<Input>} [options.schema] Without one, only the server checks.
  * @param {(values: Values) => unknown} [options.toInput] For values that are not sent as typed.
  * @param {(input: Input, values: Values) => unknown} options.onSubmit Rejects with a Failure.
+ * @param {string} [options.failed] As for useAction, like `isOpen`.
+ * @param {boolean} [options.isOpen]
  */
-export function useForm({ initial, schema, toInput = (values) => values, onSubmit }) {
+export function useForm({ initial, schema, toInput = (values) => values, onSubmit, ...leaving }) {
   /** @typedef {keyof Values & string} Name */
   const [edits, setEdits] = useState(/** @type {Partial<Values>} */ ({}));
   const [finished, setFinished] = useState(/** @type {Partial<Record<Name, boolean>>} */ ({}));
@@ -36,14 +37,16 @@ export function useForm({ initial, schema, toInput = (values) => values, onSubmi
   const finish = (shown) =>
     setFinished((all) => ({ ...all, ...Object.fromEntries(shown.map((name) => [name, true])) }));
 
-  const { run, isBusy, failure, clearFailure } = useAction(async (/** @type {Values} */ given) => {
+  /** @param {Values} given */
+  async function send(given) {
     const { input, errors: fields } = check(given);
     const [message] = Object.values(fields);
     setSent(given);
     finish(names);
     if (message) throw { status: 422, message, fields };
     await onSubmit(input, given);
-  });
+  }
+  const { run, isBusy, failure, clearFailure } = useAction(send, leaving);
   const isBesideField = names.some((name) => failure?.fields?.[name]);
 
   /** @param {Name} name */
@@ -97,7 +100,7 @@ export function useForm({ initial, schema, toInput = (values) => values, onSubmi
       error: errorOf(name),
     }),
 
-    /** Resolves to whether it worked. */
+    /** Resolves to whether it worked, with the member still waiting. */
     submit: () => run(values),
 
     /** @param {Partial<Values>} changes Made and submitted in one go. */

@@ -34,6 +34,7 @@ export function useProfileForm({ initial, isEdit, needsInvite, onSubmit }) {
     initial,
     schema: /** @type {z.ZodType} */ (isEdit ? part : needsInvite ? invited : whole),
     toInput: inputOf,
+    failed: 'Your profile was not saved.',
     // Not the schema's output, which would have lost the keys that it does not know.
     onSubmit: (_checked, draft) => submit(draft),
   });
