@@ -63,6 +63,16 @@ test('the first like asks, a match is then pushed, and a tap opens its chat', as
   await page.waitForURL(`/app/chats/${matchId}`);
   await gone(page.getByRole('dialog'));
 
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.tab('Profile').click();
+  await page.press('Edit');
+  await page.field('Bio').fill('Unsaved');
+  await deliverPush(page, payload);
+  await tapNotification(page);
+  await page.press('Discard');
+  await seen(page.field('Message'));
+  await page.waitForURL(`/app/chats?matchId=${matchId}`);
+
   await page.goto('/health');
   await deliverPush(page, payload);
   assert.equal(await tapNotification(page), `/app/chats/${matchId}`);

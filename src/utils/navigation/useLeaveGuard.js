@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useWarningOnClose } from '../device/tabs';
 
@@ -9,6 +9,7 @@ import { useWarningOnClose } from '../device/tabs';
  */
 export function useLeaveGuard(isUnsaved) {
   const navigation = useNavigation();
+  const { key } = useRoute();
   const [isOpen, setIsOpen] = useState(false);
   const heldBack = useRef(
     /** @type {import('@react-navigation/native').NavigationAction | null} */ (null),
@@ -18,6 +19,10 @@ export function useLeaveGuard(isUnsaved) {
   usePreventRemove(isUnsaved, ({ data }) => {
     heldBack.current = data.action;
     setIsOpen(true);
+    // A tapped notification may have covered the page, and the question shows only in front.
+    const routes = navigation.getState()?.routes ?? [];
+    const above = routes.length - 1 - routes.findIndex((route) => route.key === key);
+    if (above > 0) navigation.dispatch(StackActions.pop(above));
   });
 
   return {
