@@ -77,8 +77,14 @@ test('a card that moves up by itself ignores the tap that was on its way', async
 test('while incognito, Like first asks whether to let that person see me', async () => {
   const [first] = await joinInOrder(2);
   const me = await server.join({ incognito: true });
-  const page = await open({ member: me });
+  let answer;
+  const answered = new Promise((resolve) => (answer = resolve));
+  const prepare = (tab) => tab.route('**/me', (route) => answered.then(() => route.continue()));
+  const page = await open({ member: me, prepare });
   await page.press('Like: Member 2');
+  await seen(page.heading('Like Member 2?'));
+  assert.doesNotMatch(await page.getByRole('dialog').innerText(), /incognito|hidden/i);
+  answer();
   await seen(page.heading('Let Member 2 see you?'));
   await page.press('Stay hidden');
   await gone(page.getByRole('dialog'));

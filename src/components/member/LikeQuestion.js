@@ -3,18 +3,24 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { useOnline } from '../ui/contexts';
 
 /**
- * Asked before a Like while incognito. Its props come from `useLike`.
+ * Asked before a Like while incognito, or while that is unknown. Its props come from `useLike`.
  * @param {ReturnType<typeof import('../../utils/forms/useLike').useLike>['question']} props
  */
-export function LikeQuestion({ profile, ...sheet }) {
+export function LikeQuestion({ profile, isIncognito, ...sheet }) {
   const name = profile ? nameOf(profile) : '';
+  const effect = `If you like ${name}, they can see your whole profile and that you liked them.`;
+  const words = isIncognito
+    ? {
+        title: `Let ${name} see you?`,
+        body: `You are incognito. ${effect} You stay hidden from people you have not liked.`,
+        cancel: 'Stay hidden',
+      }
+    : { title: `Like ${name}?`, body: effect };
   return (
     <ConfirmSheet
       {...sheet}
-      title={`Let ${name} see you?`}
-      body={`You are incognito. If you like ${name}, they can see your whole profile and that you liked them. You stay hidden from people you have not liked.`}
+      {...words}
       action="Like and show me"
-      cancel="Stay hidden"
       isDanger={false}
       disabled={!useOnline()}
     />

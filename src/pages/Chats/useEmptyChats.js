@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { EyeOff, Heart, MessageCircle } from '../../components/ui/icons';
 import { useLikeCount } from '../../utils/api/likeLists';
-import { useMeQuery } from '../../utils/api/profile';
+import { selectIsIncognito } from '../../utils/api/profile';
+import { useAppSelector } from '../../utils/state/hooks';
 
 const TITLE = 'No matches yet';
 
@@ -14,7 +15,7 @@ export function useEmptyChats(newest) {
   /** @type {import('../../utils/navigation/routes').Navigation} */
   const navigation = useNavigation();
   const isLiked = useLikeCount() > 0;
-  const isIncognito = useMeQuery().data?.profile?.incognito;
+  const isIncognito = useAppSelector(selectIsIncognito);
 
   /** @type {(title: string, screen: 'Discover' | 'Likes') => {title: string, onPress: () => void}} */
   const goTo = (title, screen) => ({

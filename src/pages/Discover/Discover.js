@@ -13,13 +13,12 @@ import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { useSheet } from '../../components/ui/useSheet';
 import { useFiltersQuery } from '../../utils/api/filters';
-import { useMeQuery } from '../../utils/api/profile';
+import { selectIsIncognito, useMeQuery } from '../../utils/api/profile';
 import { useRecovery } from '../../utils/api/queryHooks';
 import { useLike } from '../../utils/forms/useLike';
 import { useMemberActions } from '../../utils/navigation/useMemberActions';
 import { countActiveFilters } from '../../utils/rules/filters';
 import { useAppSelector } from '../../utils/state/hooks';
-import { selectIsUnsure } from '../../utils/state/writes';
 import { space } from '../../utils/theme/tokens';
 import { useCardGrid } from '../../utils/theme/useCardGrid';
 import { ActiveFilters } from './ActiveFilters';
@@ -36,7 +35,7 @@ export function Discover({ navigation }) {
   const { columns, maxWidth } = useCardGrid();
 
   const mine = useMeQuery().data?.profile ?? undefined;
-  const isUnsure = useAppSelector((state) => selectIsUnsure(state, 'incognito'));
+  const isIncognito = useAppSelector(selectIsIncognito);
   const { onOpen, onPass } = useMemberActions();
   const { onLike, asksFirst, question } = useLike();
 
@@ -85,7 +84,7 @@ export function Discover({ navigation }) {
         </Header>
       }
     >
-      {mine?.incognito && !isUnsure && (
+      {isIncognito && (
         <Banner tone="ace" icon={EyeOff} text="Incognito: only people you like can see you." />
       )}
       {mine?.photos.length === 0 && (

@@ -9,10 +9,10 @@ import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { useList } from '../../utils/api/likeLists';
 import { withdrawLike } from '../../utils/api/likes';
-import { useMeQuery } from '../../utils/api/profile';
+import { selectIsIncognito, useMeQuery } from '../../utils/api/profile';
 import { useLike } from '../../utils/forms/useLike';
 import { useMemberActions } from '../../utils/navigation/useMemberActions';
-import { useAppDispatch } from '../../utils/state/hooks';
+import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
 import { COLUMN_WIDTH } from '../../utils/theme/tokens';
 import { useCardGrid } from '../../utils/theme/useCardGrid';
 import { Segments } from './Segments';
@@ -36,7 +36,7 @@ function Received({ action, columns }) {
     ),
     [mine, onOpen, onLike, onPass, asksFirst],
   );
-  const cause = mine?.incognito
+  const cause = useAppSelector(selectIsIncognito)
     ? {
         icon: EyeOff,
         body: 'While you are incognito, only people you like can find you. Like someone first.',

@@ -2,18 +2,17 @@ import { useState } from 'react';
 import { INCOGNITO_WARNING, IncognitoSwitch } from '../../components/forms/IncognitoSwitch';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { useOnline } from '../../components/ui/contexts';
+import { selectIsIncognito } from '../../utils/api/profile';
 import { saveProfile } from '../../utils/api/profileWrites';
 import { useAction } from '../../utils/forms/useAction';
 import { reportFailure } from '../../utils/session/http';
-import { useAppDispatch } from '../../utils/state/hooks';
+import { useAppDispatch, useAppSelector } from '../../utils/state/hooks';
 
-/**
- * The switch is on only while the server is known to agree: anything else would be a false promise.
- * @param {{isOn: boolean}} props
- */
-export function IncognitoControl({ isOn }) {
+/** The switch is on only while the server is known to agree: anything else would be a false promise. */
+export function IncognitoControl() {
   const dispatch = useAppDispatch();
   const isOnline = useOnline();
+  const isOn = useAppSelector(selectIsIncognito) === true;
   const [isAsking, setIsAsking] = useState(false);
   const { run, isBusy } = useAction((/** @type {boolean} */ incognito) =>
     dispatch(saveProfile({ incognito })).catch((error) =>

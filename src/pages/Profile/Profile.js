@@ -49,7 +49,7 @@ export function Profile({ navigation }) {
             />
             <Button icon={Pencil} title="Edit" disabled={!isOnline} onPress={edit} />
           </ButtonRow>
-          <IncognitoControl isOn={profile.incognito} />
+          <IncognitoControl />
           {profile.prompts.length > 0 ? (
             <Words {...answersOf(profile)[0]} />
           ) : (

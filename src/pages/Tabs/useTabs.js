@@ -1,10 +1,9 @@
 import { Compass, EyeOff, Heart, MessageCircle, UserRound } from '../../components/ui/icons';
 import { useLikeCount, useLikesInfiniteQuery } from '../../utils/api/likeLists';
-import { useMeQuery } from '../../utils/api/profile';
+import { selectIsIncognito } from '../../utils/api/profile';
 import { useChatsBadge } from '../../utils/chat/useChatsBadge';
 import { briefCount } from '../../utils/format/count';
 import { useAppSelector } from '../../utils/state/hooks';
-import { selectIsUnsure } from '../../utils/state/writes';
 
 /** The four tabs with their badges, and how many things wait in all. */
 export function useTabs() {
@@ -12,8 +11,7 @@ export function useTabs() {
   useLikesInfiniteQuery('received', { selectFromResult: () => ({}) });
   const likes = useLikeCount();
   const chats = useChatsBadge();
-  const isUnsure = useAppSelector((state) => selectIsUnsure(state, 'incognito'));
-  const isIncognito = useMeQuery().data?.profile?.incognito && !isUnsure;
+  const isIncognito = useAppSelector(selectIsIncognito);
 
   /** @type {Parameters<typeof import('../../components/navigation/TabBar').TabBar<import('../../utils/navigation/routes').TabName>>[0]['tabs']} */
   const tabs = [

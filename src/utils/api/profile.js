@@ -1,5 +1,6 @@
 import { CANCELLED, asFailure } from '../session/http';
 import { request } from '../session/request';
+import { selectIsUnsure } from '../state/writes';
 import { api } from './api';
 import { keepQuery } from './storedQueries';
 
@@ -67,6 +68,13 @@ export const inProfileTurn = (task) => (dispatch, _getState, accountScope) => {
 
 /** @param {import('../store').State} state */
 export const selectMe = (state) => profileApi.endpoints.me.select()(state).data;
+
+/**
+ * Undefined while that is unknown. Only true lets a screen say that the member is hidden.
+ * @param {import('../store').State} state
+ */
+export const selectIsIncognito = (state) =>
+  selectIsUnsure(state, 'incognito') ? undefined : selectMe(state)?.profile?.incognito;
 
 /** @returns {Thunk<Promise<Me | undefined>>} Nothing if the server could not be read. */
 export const refetchMe = () => async (dispatch) => {

@@ -1,8 +1,7 @@
 import { useCallback, useState } from 'react';
 import { like } from '../api/likes';
-import { useMeQuery } from '../api/profile';
+import { selectIsIncognito } from '../api/profile';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
-import { selectIsUnsure } from '../state/writes';
 
 /** @import { PublicProfile } from '../rules/schemas/replies' */
 
@@ -13,9 +12,9 @@ import { selectIsUnsure } from '../state/writes';
  */
 export function useLike(onLiked) {
   const dispatch = useAppDispatch();
-  const isUnsure = useAppSelector((state) => selectIsUnsure(state, 'incognito'));
+  const isIncognito = useAppSelector(selectIsIncognito);
   // In any doubt, ask.
-  const asksFirst = useMeQuery().data?.profile?.incognito !== false || isUnsure;
+  const asksFirst = isIncognito !== false;
   const [asked, setAsked] = useState(
     /** @type {{profile?: PublicProfile, isOpen: boolean}} */ ({ isOpen: false }),
   );
@@ -38,6 +37,7 @@ export function useLike(onLiked) {
     onLike: asksFirst ? ask : send,
     question: {
       ...asked,
+      isIncognito,
       onClose: () => setAsked((current) => ({ ...current, isOpen: false })),
       onDone: () => asked.profile && send(asked.profile),
     },
