@@ -8,6 +8,7 @@ import { Image } from 'expo-image';
 import { Modal } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { openApp, press, see, type } from './support/app';
+import { setAppState } from './support/phone';
 import { backstageServer } from './support/server';
 
 const server = backstageServer();
@@ -129,4 +130,19 @@ test('a member joins, matches, chats, visits every page and signs out, against a
   await see('Asexual Dating');
   await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
   expect(clearImages).toHaveBeenCalled();
+});
+
+test('Apply keeps a filter that another device saved while the sheet was open', async () => {
+  const member = await server.join();
+  await openApp(member);
+  await press('Filters');
+  await press(/^Woman/, 'checkbox');
+  await member.ok('PUT', '/filters', { genders: ['nonbinary'] });
+  setAppState('background');
+  setAppState('active');
+  await screen.findByRole('checkbox', { name: /^Nonbinary/, checked: true });
+  await press('Apply');
+  await waitFor(async () =>
+    expect((await member.get('/filters')).genders.sort()).toEqual(['nonbinary', 'woman']),
+  );
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
 import { useOnline } from '../../components/ui/contexts';
@@ -9,6 +10,7 @@ import { useAction } from '../../utils/forms/useAction';
 import { useForm } from '../../utils/forms/useForm';
 import { plainDigits } from '../../utils/rules/digits';
 import { DEFAULT_FILTERS } from '../../utils/rules/filters';
+import { withChanges } from '../../utils/state/filterEdits';
 import { useAppDispatch } from '../../utils/state/hooks';
 import { FilterFields } from './FilterFields';
 
@@ -23,16 +25,26 @@ import { FilterFields } from './FilterFields';
 const ageIn = (draft, name) =>
   draft[name].trim() ? Number(plainDigits(draft[name])) : DEFAULT_FILTERS[name];
 
+/**
+ * @param {Filters} filters
+ * @returns {FilterDraft}
+ */
+const draftOf = (filters) => ({
+  ...filters,
+  ageMin: String(filters.ageMin),
+  ageMax: String(filters.ageMax),
+});
+
 /** @param {{saved?: Filters, recovery: Parameters<typeof Pending>[0], isOpen: boolean, onClose: () => void}} props */
 export function FiltersSheet({ saved, recovery, isOpen, onClose }) {
   const dispatch = useAppDispatch();
   const isOnline = useOnline();
-  const base = saved ?? DEFAULT_FILTERS;
+  const [base, setBase] = useState(saved ?? DEFAULT_FILTERS);
 
   const leaving = { isOpen, failed: 'Your filters were not saved.' };
   const form = useForm({
     ...leaving,
-    initial: { ...base, ageMin: String(base.ageMin), ageMax: String(base.ageMax) },
+    initial: draftOf(base),
     toInput: (draft) => ({
       ...draft,
       ageMin: ageIn(draft, 'ageMin'),
@@ -42,6 +54,12 @@ export function FiltersSheet({ saved, recovery, isOpen, onClose }) {
   });
   const reset = useAction(() => dispatch(saveFilters(DEFAULT_FILTERS)), leaving);
   const isBusy = form.isBusy || reset.isBusy;
+
+  // Edits are laid over what another device saves, or Apply would take its choices for removed.
+  if (saved && saved !== base) {
+    setBase(saved);
+    form.change((draft) => withChanges(draftOf(saved), draftOf(base), draft));
+  }
 
   function forget() {
     form.reset();

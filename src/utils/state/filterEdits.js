@@ -1,13 +1,12 @@
 import { isSame } from '../rules/isSame.js';
 import { mergeList } from '../rules/merge.js';
 
-/** @import { Filters } from '../rules/schemas/filters.js' */
-
 /**
  * The latest filters, with whatever the member changed since `base`. Keys and codes that this
  * version does not know pass through.
- * @param {Filters & Record<string, any>} latest
- * @param {Filters & Record<string, any>} base
+ * @template {Record<string, any>} Filters
+ * @param {Filters} latest
+ * @param {Filters} base
  * @param {Filters} chosen
  * @returns {Filters}
  */
