@@ -46,6 +46,8 @@ function openScope() {
   const queue = pLimit(1);
   return {
     signal: controller.signal,
+    /** When the server last answered this member on this device. */
+    answeredAt: 0,
     close: () => controller.abort(),
     /**
      * @template T

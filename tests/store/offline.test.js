@@ -85,6 +85,22 @@ test('stored lists last seven days, however often the app is opened offline', as
   assert.doesNotMatch([...last.storage.values()].join(), /Fan|Tea/);
 });
 
+test('only an answer from the server renews the date of stored lists', async (t) => {
+  const { app } = await used();
+  const { now } = Date;
+  const dates = (device) =>
+    storedKeys(device).map((key) => JSON.parse(device.storage.get(key)).savedAt);
+  const first = await app.restart({ isOffline: true });
+  t.mock.method(Date, 'now', () => now() + 6 * DAY_MS);
+
+  const hanging = await first.restart({ isHanging: true });
+  hanging.leave();
+  assert.ok(Math.max(...dates(hanging)) <= now());
+
+  const later = await hanging.restart();
+  await eventually(() => assert.ok(Math.min(...dates(later)) > now()));
+});
+
 test('a damaged stored list is left out, and the rest open', async () => {
   const { app, me } = await used();
   app.leave();

@@ -10,7 +10,8 @@ import { renewTokens } from './tokens';
  * @returns {import('../store').Thunk<Promise<any>>}
  */
 export const request = (config) => async (dispatch, getState, accountScope) => {
-  const { signal } = accountScope.current;
+  const scope = accountScope.current;
+  const { signal } = scope;
 
   function account() {
     const current = selectAccount(getState());
@@ -21,11 +22,17 @@ export const request = (config) => async (dispatch, getState, accountScope) => {
   const attempt = (token) =>
     dispatch(
       send({ signal, ...config, headers: { ...config.headers, Authorization: `Bearer ${token}` } }),
-    ).catch((error) => {
-      const { code, reason = '' } = asFailure(error);
-      if (code === 'suspended' && !signal.aborted) dispatch(suspended({ reason }));
-      throw error;
-    });
+    ).then(
+      (data) => {
+        scope.answeredAt = Date.now();
+        return data;
+      },
+      (error) => {
+        const { code, reason = '' } = asFailure(error);
+        if (code === 'suspended' && !signal.aborted) dispatch(suspended({ reason }));
+        throw error;
+      },
+    );
 
   if (Date.now() >= account().renewAt) await dispatch(renewTokens(account().accessToken));
   const { accessToken } = account();

@@ -1,10 +1,10 @@
 // Saves and restores the parts of the state that `keepStored` names.
 import { readStored, removeStored, storedKeys, writeStored } from '../device/storage';
-import { DAY_MS } from '../rules/durations';
+import { DAY_MS, HOUR_MS } from '../rules/durations';
 import { accountChanged, selectUserId } from '../state/account';
 import { accountClosed } from '../state/events';
 import { on } from '../state/listeners';
-import { selectIsForeground, selectIsOnline } from '../state/network';
+import { selectIsForeground } from '../state/network';
 import { memberKey } from '../state/storageKeys';
 import { storedParts } from '../state/stored';
 import { readAccount } from './tokens';
@@ -12,6 +12,8 @@ import { readAccount } from './tokens';
 /** @import { Store, Thunk } from '../store' */
 
 const LIFETIME_MS = 7 * DAY_MS;
+/** A list that has not changed is saved again this often, to renew its date. */
+const RENEW_AFTER_MS = HOUR_MS;
 const SAVE_AFTER_MS = 300;
 
 /** @param {string} userId */
@@ -27,11 +29,11 @@ on(
 
 /**
  * @param {string} key
- * @returns {Promise<unknown>} Undefined if it is missing, unreadable or too old.
+ * @returns {Promise<{savedAt: number, value: unknown} | undefined>} Undefined if it is missing, unreadable or too old.
  */
 async function readFresh(key) {
   const stored = await readStored(key).catch(() => null);
-  if (stored && Date.now() - stored.savedAt < LIFETIME_MS) return stored.value;
+  if (stored && Date.now() - stored.savedAt < LIFETIME_MS) return stored;
   await removeStored([key]);
   return undefined;
 }
@@ -40,16 +42,17 @@ async function readFresh(key) {
  * Takes up the account and its lists together, so that the first screen has them.
  * @returns {Thunk<Promise<void>>}
  */
-export const restoreDevice = () => async (dispatch) => {
+export const restoreDevice = () => async (dispatch, _getState, accountScope) => {
   const account = await readAccount();
-  const values = account
+  const parts = account
     ? await Promise.all(
         [...storedParts.keys()].map((name) => readFresh(prefixOf(account.userId) + name)),
       )
     : [];
   dispatch(accountChanged(account));
+  accountScope.current.answeredAt = Math.max(0, ...parts.map((part) => part?.savedAt ?? 0));
   [...storedParts.values()].forEach(({ restore }, at) => {
-    if (values[at] !== undefined) dispatch(/** @type {any} */ (restore(values[at])));
+    if (parts[at]) dispatch(/** @type {any} */ (restore(parts[at].value)));
   });
 };
 
@@ -57,10 +60,7 @@ export const restoreDevice = () => async (dispatch) => {
  * @param {Store} store
  * @returns {() => void} Stops.
  */
-export function startStoring({ getState, subscribe }) {
-  const restored = new Map(
-    [...storedParts].map(([name, { select }]) => [name, select(getState())]),
-  );
+export function startStoring({ dispatch, getState, subscribe }) {
   const saved = new Map();
   /** @type {ReturnType<typeof setTimeout> | undefined} */
   let timer;
@@ -71,15 +71,17 @@ export function startStoring({ getState, subscribe }) {
     const state = getState();
     const userId = selectUserId(state);
     if (!userId) return;
+    // Dated by the server's last answer, so that use without one does not prolong their life.
+    const savedAt = dispatch((_dispatch, _getState, scope) => scope.current.answeredAt);
     for (const [name, { select, trim }] of storedParts) {
       const value = select(state);
-      // Opening the app offline must not prolong the life of what it shows.
-      const isAsRestored = !selectIsOnline(state) && value === restored.get(name);
-      if (value === undefined || value === saved.get(name) || isAsRestored) continue;
-      saved.set(name, value);
+      const last = saved.get(name);
+      if (value === undefined) continue;
+      if (value === last?.value && savedAt - last.savedAt < RENEW_AFTER_MS) continue;
+      saved.set(name, { value, savedAt });
       // With the device full, the app only opens slower.
       writeStored(prefixOf(userId) + name, {
-        savedAt: Date.now(),
+        savedAt,
         value: trim ? trim(value) : value,
       }).catch(() => {});
     }

@@ -51,10 +51,11 @@ export async function startStoreSuite(options) {
   });
   after(() => server.close());
 
-  async function launch({ member, storage = new Map(), native, isOffline = false } = {}) {
+  async function launch({ member, storage = new Map(), native, isOffline, isHanging } = {}) {
     if (member) storage.set('account', JSON.stringify(accountOf(member)));
     const link = await openLink(server);
     if (isOffline) link.cut();
+    link.isHanging = isHanging;
     const watchers = { appState: new Set(), connectivity: new Set() };
     const tell = (name, news) => watchers[name].forEach((watcher) => watcher(news));
     const device =

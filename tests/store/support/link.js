@@ -26,6 +26,7 @@ export async function openLink(server) {
     const { method, url: path } = incoming;
     const line = `${method} ${path}`;
     log.push(line);
+    if (link.isHanging) return;
     const fault = takeFault(line);
     const passes = async (stage) => fault?.stage !== stage || (await fault.strike());
 
@@ -86,6 +87,7 @@ export async function openLink(server) {
     url: `http://127.0.0.1:${proxy.address().port}`,
     log,
     blocksSockets: false,
+    isHanging: false,
     loseRequest: lose('request'),
     loseReply: lose('reply'),
     holdRequest: hold('request'),
