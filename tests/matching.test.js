@@ -108,6 +108,11 @@ test('someone who has hidden since the list loaded is gone when opened', async (
   await page.route('**/profiles?ids=*', () => {});
   await them.edit({ incognito: true });
   await page.row('Member 1').click();
+  await seen(page.button('Go back'));
+  await page.press('More options');
+  await page.press('Report');
+  await page.waitForURL(`/app/report?userId=${them.id}`);
+  await page.press('Back');
   await page.press('Go back');
   await becomes(() => cardNames(page), ['Member 2']);
 

@@ -18,13 +18,12 @@ const CONSEQUENCES = {
  * A header button that leads to Report, and to Unmatch and Block, each confirmed.
  * @param {object} props
  * @param {string} props.name
- * @param {boolean} [props.isAvailable] Keep it mounted when the member goes, so that its sheet can close.
  * @param {() => Promise<boolean>} [props.onUnmatch] Resolves to whether it is known to have worked.
  * @param {() => Promise<boolean>} [props.onBlock]
  * @param {() => void} [props.onReport] Called once the sheet has gone, as is `onDone`.
  * @param {() => void} props.onDone
  */
-export function SafetyMenu({ name, isAvailable = true, onUnmatch, onBlock, onReport, onDone }) {
+export function SafetyMenu({ name, onUnmatch, onBlock, onReport, onDone }) {
   const isOnline = useOnline();
   /** @type {ReturnType<typeof useSheet<{name: string, action?: keyof typeof CONSEQUENCES, perform?: () => Promise<boolean>}>>} */
   const sheet = useSheet();
@@ -59,13 +58,11 @@ export function SafetyMenu({ name, isAvailable = true, onUnmatch, onBlock, onRep
 
   return (
     <>
-      {isAvailable && (
-        <IconButton
-          icon={EllipsisVertical}
-          label="More options"
-          onPress={() => sheet.open({ name })}
-        />
-      )}
+      <IconButton
+        icon={EllipsisVertical}
+        label="More options"
+        onPress={() => sheet.open({ name })}
+      />
       <ConfirmSheet
         {...sheet.props}
         instead={!action && { title: about, children: menu }}

@@ -23,8 +23,9 @@ export function ProfileDetail({ route, navigation }) {
   const query = useProfileQuery(userId, { refetchOnMountOrArgChange: true });
   const recovery = useRecovery(query);
   const mine = useMeQuery().data?.profile;
-  const profile = useAppSelector((state) => query.currentData ?? selectListed(state, userId));
+  const held = useAppSelector((state) => query.currentData ?? selectListed(state, userId));
   const isGone = asFailure(query.error)?.status === 404;
+  const profile = isGone ? undefined : held;
   const goBack = () => navigation.goBack();
 
   useEffect(() => {
@@ -32,13 +33,14 @@ export function ProfileDetail({ route, navigation }) {
   }, [dispatch, isGone, userId]);
 
   const header = (
-    <Header title={profile && !isGone ? nameOf(profile) : 'Profile'} onBack={goBack}>
-      {profile && profile.relation !== 'self' && (
+    <Header title={profile ? nameOf(profile) : 'Profile'} onBack={goBack}>
+      {(isGone || (profile && profile.relation !== 'self')) && (
         <SafetyMenu
-          name={nameOf(profile)}
-          isAvailable={!isGone}
-          onBlock={() => dispatch(block(profile))}
-          onUnmatch={matchId ? () => dispatch(unmatch({ id: matchId, profile })) : undefined}
+          name={profile ? nameOf(profile) : 'This profile'}
+          onBlock={profile && (() => dispatch(block(profile)))}
+          onUnmatch={
+            profile && matchId ? () => dispatch(unmatch({ id: matchId, profile })) : undefined
+          }
           onReport={() => navigation.navigate('Report', { userId })}
           onDone={() => navigation.popToTop()}
         />
@@ -46,7 +48,7 @@ export function ProfileDetail({ route, navigation }) {
     </Header>
   );
 
-  if (!profile || isGone) {
+  if (!profile) {
     return (
       <Screen header={header}>
         {isGone ? (
