@@ -140,6 +140,16 @@ test('after Apply, no old card stays up while the new ones load', async () => {
   await app.shows('discover', ['Bay']);
 });
 
+test('Apply starts one new search, changed or not, and nothing is kept of the last', async () => {
+  const { app } = await open(['Ash', 'Bay'], { Bay: { genders: ['woman'] } });
+  for (const searchId of [1, 2]) {
+    await app.apply({ genders: ['woman'] });
+    await app.shows('discover', ['Bay']);
+    assert.equal(app.select(app.selectSearchId), searchId);
+    assert.equal(app.cached('discover', searchId - 1), undefined);
+  }
+});
+
 test('Apply keeps what another device saved meanwhile', async () => {
   const { app, me } = await open(['Ash']);
   await eventually(() => assert.ok(app.cached('filters')));

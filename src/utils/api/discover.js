@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { membersOf, selectDecisions, verdictOf } from '../state/decisions';
-import { accountOpened, reconnected } from '../state/events';
+import { accountOpened, reconnected, searchChanged } from '../state/events';
 import { on, onChange } from '../state/listeners';
 import { selectPlace, selectSearchId, selectSetAside, setAsideChanged } from '../state/search';
 import { keepStored } from '../state/stored';
@@ -125,6 +125,16 @@ const loadIfDue = () => (dispatch, getState) => {
   return dispatch(reload({ isKeepingPlace: selectPlace(getState()) !== null }));
 };
 
+/**
+ * The cache would keep it until sign-out, and has no public way to drop one entry.
+ * @returns {Thunk<unknown>}
+ */
+const dropLastSearch = () => (dispatch, getState) => {
+  const queryCacheKey = /** @type {any} */ (`discover(${selectSearchId(getState()) - 1})`);
+  return dispatch(api.internalActions.removeQueryResult({ queryCacheKey }));
+};
+
+on(searchChanged, dropLastSearch);
 on(accountOpened, loadIfDue);
 on(reconnected, loadIfDue);
 // "Nobody is left" is for the server to say.

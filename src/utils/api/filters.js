@@ -4,7 +4,7 @@ import { write } from '../session/write';
 import { searchChanged } from '../state/events';
 import { areSameFilters, withChanges } from '../state/filterEdits';
 import { onChange } from '../state/listeners';
-import { filterSaveEnded, filterSaveStarted } from '../state/search';
+import { filterSaveEnded, filterSaveStarted, selectSearchId } from '../state/search';
 import { api } from './api';
 import { selectMe } from './profile';
 import { keepQuery } from './storedQueries';
@@ -50,7 +50,7 @@ onChange(
  *   that nothing saved meanwhile on another device is lost.
  * @returns {Thunk<Promise<void>>}
  */
-export const saveFilters = (chosen, base) => async (dispatch, _getState, accountScope) => {
+export const saveFilters = (chosen, base) => async (dispatch, getState, accountScope) => {
   const scope = accountScope.current;
   /** @returns {Promise<Filters>} */
   const read = () => dispatch(request({ url: '/filters' }));
@@ -60,8 +60,10 @@ export const saveFilters = (chosen, base) => async (dispatch, _getState, account
     const data = base ? withChanges(latest, base, chosen) : { ...latest, ...chosen };
     const reread = () => read().then((held) => areSameFilters(held, data) && held);
     const value = await dispatch(write({ method: 'PUT', url: '/filters', data }, { reread }));
+    const searchId = selectSearchId(getState());
     dispatch(util.upsertQueryEntries([{ endpointName: 'filters', arg: undefined, value }]));
-    dispatch(searchChanged());
+    // Filters that differ have started a new search by now.
+    if (selectSearchId(getState()) === searchId) dispatch(searchChanged());
   }
 
   dispatch(filterSaveStarted());
