@@ -118,6 +118,9 @@ test('going back, reloading or a failed request loses nothing entered', async ()
     ],
     ['Robin', '1998-03-07', 'friendship', ['averse'], 1, true],
   );
+
+  await page.goBack();
+  await page.waitForURL('about:blank');
 });
 
 test('the picker converts what the browser can display, and the rest is refused by name', async () => {

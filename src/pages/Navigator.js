@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { keepPlace, useStackOptions } from '../components/navigation/navigationOptions';
 import { Mark } from '../components/ui/Mark';
 import { documentTitle, linkingFrom } from '../utils/navigation/routes';
+import { useLiveHistory } from '../utils/navigation/useLiveHistory';
 import { selectHasProfile, selectSuspension, selectUserId } from '../utils/state/account';
 import { useAppSelector } from '../utils/state/hooks';
 import { useTheme } from '../utils/theme/useTheme';
@@ -38,11 +39,17 @@ function Screens() {
     return { ...base, colors: { ...base.colors, background: colors.bg } };
   }, [colors, isDark]);
   const linking = useMemo(() => linkingFrom(home), [home]);
+  const container = useLiveHistory(linking);
   const Page = home === 'Tabs' ? PageBesideRail : LaterPage;
 
   return (
     <LaterPages>
-      <NavigationContainer theme={theme} linking={linking} documentTitle={documentTitle(count)}>
+      <NavigationContainer
+        ref={container}
+        theme={theme}
+        linking={linking}
+        documentTitle={documentTitle(count)}
+      >
         <Stack.Navigator {...keepPlace} screenOptions={useStackOptions()}>
           {/* No screen outlasts a change of member or of home. */}
           <Stack.Group navigationKey={`${userId} ${home}`}>
