@@ -70,6 +70,8 @@ test('a chat can be reported from its menu, and still can once the other person 
   await seen(page.heading('This chat has ended'));
   assert.equal(await page.getByText('Bay').filter({ visible: true }).count(), 0);
   await reportFromMenu();
+  await page.goto('/app/report');
+  await seen(page.heading('Choose whom to report'));
 });
 
 test('a match with no photo breaks neither the chat nor the list', async () => {

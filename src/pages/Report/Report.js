@@ -5,8 +5,10 @@ import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { useOnline } from '../../components/ui/contexts';
 import { FieldGroup } from '../../components/ui/FieldGroup';
+import { Flag } from '../../components/ui/icons';
 import { Problem } from '../../components/ui/Problem';
 import { Screen } from '../../components/ui/Screen';
+import { StateView } from '../../components/ui/StateView';
 import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
 import { report } from '../../utils/api/safety';
@@ -47,10 +49,24 @@ export function Report({ navigation, route }) {
     else navigation.popToTop();
   }, [isSent, navigation]);
 
+  const header = <Header title="Report" onBack={() => navigation.goBack()} />;
+  // The address may have been typed.
+  if (!route.params?.userId && !route.params?.matchId) {
+    return (
+      <Screen header={header}>
+        <StateView
+          icon={Flag}
+          title="Choose whom to report"
+          body="Open their profile or your chat, and choose Report from its menu. For a chat that has ended, look in Settings."
+        />
+      </Screen>
+    );
+  }
+
   return (
     <Screen
       scrolls
-      header={<Header title="Report" onBack={() => navigation.goBack()} />}
+      header={header}
       footer={
         <>
           <Problem message={form.problem ?? form.errorOf('reason')} />
