@@ -137,6 +137,9 @@ test('the picker converts what the browser can display, and the rest is refused 
   await gone(refusal);
   for (const number of [1, 2, 3])
     await seen(page.getByRole('img', { name: `Photo ${number}` }).last());
+
+  await pickFiles(page, 'Add photo from library', [heicBytes, ...Array(3).fill(smallJpeg)]);
+  await seen(page.words(/the rest were left out.*HEIC/));
 });
 
 test('a draft from 0.1.0 opens whole, and its expired photos are named', async () => {

@@ -25,7 +25,9 @@ export function usePhotoUploads(lists, update) {
   const [files] = useState(
     () => /** @type {Map<string, {picked: PickedPhoto, stop: AbortController}>} */ (new Map()),
   );
-  const [problems, setProblems] = useState(/** @type {Partial<Record<PhotoField, string>>} */ ({}));
+  const [problems, setProblems] = useState(
+    /** @type {Partial<Record<PhotoField, string[]>>} */ ({}),
+  );
   const isOpen = useRef(false);
 
   useEffect(() => {
@@ -36,11 +38,15 @@ export function usePhotoUploads(lists, update) {
     };
   }, [files]);
 
+  /** @param {PhotoField} field */
+  const clearProblems = (field) => setProblems((all) => ({ ...all, [field]: undefined }));
   /**
+   * One pick can have several, and each is told.
    * @param {PhotoField} field
-   * @param {string} [problem]
+   * @param {string} problem
    */
-  const setProblem = (field, problem) => setProblems((all) => ({ ...all, [field]: problem }));
+  const addProblem = (field, problem) =>
+    setProblems((all) => ({ ...all, [field]: [...new Set(all[field]).add(problem)] }));
 
   /**
    * @param {PhotoField} field
@@ -77,7 +83,7 @@ export function usePhotoUploads(lists, update) {
       // Trying the same file again cannot help if the file is the cause.
       if (status === 413 || status === 422) drop(field, key);
       else become({ previewUri, hasFailed: true });
-      setProblem(field, message);
+      addProblem(field, message);
     } finally {
       isSettled = true;
     }
@@ -96,10 +102,11 @@ export function usePhotoUploads(lists, update) {
       const { picked, problem } = await pickPhotos(origin, room);
       const fitting = picked.filter(({ bytes }) => bytes <= UPLOAD_BYTES);
       const taken = isOpen.current ? fitting.slice(0, room) : [];
-      setProblem(field, problem);
+      clearProblems(field);
+      if (problem) addProblem(field, problem);
       if (fitting.length > room)
-        setProblem(field, `There is room for ${most} photos, so the rest were left out.`);
-      if (fitting.length < picked.length) setProblem(field, UPLOAD_TOO_LARGE);
+        addProblem(field, `There is room for ${most} photos, so the rest were left out.`);
+      if (fitting.length < picked.length) addProblem(field, UPLOAD_TOO_LARGE);
 
       for (const file of picked) if (!taken.includes(file)) file.release();
       for (const file of taken) {
@@ -115,7 +122,7 @@ export function usePhotoUploads(lists, update) {
      * @param {DraftPhoto} photo
      */
     retry(field, { key }) {
-      setProblem(field);
+      clearProblems(field);
       upload(field, key);
     },
 
@@ -124,7 +131,7 @@ export function usePhotoUploads(lists, update) {
      * @param {DraftPhoto} photo
      */
     remove(field, { key }) {
-      setProblem(field);
+      clearProblems(field);
       drop(field, key);
     },
 

@@ -90,7 +90,9 @@ export function PhotosField({ form, field, keepsOne }) {
     <FieldGroup
       title={title}
       hint={hint}
-      error={expiryIn(photos) ?? surplus ?? uploads.problems[field] ?? form.errorOf(field)}
+      error={
+        expiryIn(photos) ?? surplus ?? uploads.problems[field]?.join(' ') ?? form.errorOf(field)
+      }
     >
       <PhotoGrid
         items={photos}
