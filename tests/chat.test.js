@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { withLocators } from './support/browser.js';
 import { keysWith, openChat, numbered } from './support/chats.js';
 import { becomes, bubbles, gone, say, seen, tapSocket } from './support/steps.js';
 import { startSuite } from './support/suite.js';
@@ -143,12 +144,16 @@ test('a draft survives a reload and goes at sign-out; one that cannot be sent is
   await page.field('Message').fill('half a thought');
   await page.reload();
   await becomes(() => page.field('Message').inputValue(), 'half a thought');
+  const otherTab = withLocators(await page.context().newPage());
+  await otherTab.goto(page.url());
+  await becomes(() => otherTab.field('Message').inputValue(), 'half a thought');
   await page.field('Message').press('End');
   await page.keyboard.press('Shift+Enter');
   await page.keyboard.type('and the rest');
   await page.keyboard.press('Enter');
   await becomes(stored, ['half a thought\nand the rest']);
   assert.deepEqual(await keysWith(page, '/drafts/'), []);
+  await becomes(() => otherTab.field('Message').inputValue(), '');
 
   await page.field('Message').fill('private');
   await page.press('Back');

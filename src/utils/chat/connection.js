@@ -9,7 +9,7 @@ import { chatRead, likeReceived, matchMade, messageArrived, reconnected } from '
 import { selectIsForeground, selectIsOnline } from '../state/network';
 import { rereadChats } from './chatsList';
 import { startCourier } from './courier';
-import { restoreDrafts } from './drafts';
+import { followDrafts, restoreDrafts } from './drafts';
 import { restoreOutbox } from './outbox';
 import { holdSocket } from './socket';
 import { stalledChanged } from './socketState';
@@ -77,6 +77,7 @@ export function startChat(store, userId) {
     close = isWanted ? open() : undefined;
   }
 
+  stopper.signal.addEventListener('abort', dispatch(followDrafts(userId)));
   const unsubscribe = store.subscribe(follow);
   // The socket's script is fetched on first use, and must not hold up the first screen.
   const preparations = [

@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { readStored, removeStored, storedKeys, writeStored } from '../device/storage';
+import { watchOtherTabs } from '../device/tabs';
 import { LIMITS } from '../rules/limits';
 import { textProblem, tidyText } from '../rules/text';
 import { selectUserId } from '../state/account';
@@ -20,15 +21,19 @@ const initialState = /** @type {Record<string, string>} */ ({});
  * @typedef {import('../store').Reducer<typeof initialState, Payload>} Reducer
  */
 
+/** @type {Reducer<{matchId: string, text: string}>} */
+function setDraft(drafts, { payload: { matchId, text } }) {
+  if (text) drafts[matchId] = text;
+  else delete drafts[matchId];
+}
+
 const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
   reducers: {
-    /** @type {Reducer<{matchId: string, text: string}>} */
-    draftChanged(drafts, { payload: { matchId, text } }) {
-      if (text) drafts[matchId] = text;
-      else delete drafts[matchId];
-    },
+    draftChanged: setDraft,
+    /** It is stored already. Storing it again could undo what that tab typed next. */
+    draftChangedElsewhere: setDraft,
     /** @type {Reducer<typeof initialState>} */
     draftsRestored: (drafts, { payload }) => ({ ...payload, ...drafts }),
   },
@@ -71,6 +76,19 @@ export const restoreDrafts = (userId) => async (dispatch, getState) => {
   );
   if (selectUserId(getState()) === userId)
     dispatch(draftsSlice.actions.draftsRestored(Object.fromEntries(entries)));
+};
+
+/**
+ * Follows other tabs, so that what one has sent cannot be sent again from this one.
+ * @param {string} userId
+ * @returns {Thunk<() => void>} Stops.
+ */
+export const followDrafts = (userId) => (dispatch) => {
+  const prefix = draftPrefix(userId);
+  return watchOtherTabs(prefix, async (key) => {
+    const draft = { matchId: key.slice(prefix.length), text: await readStored(key) };
+    dispatch(draftsSlice.actions.draftChangedElsewhere(draft));
+  });
 };
 
 /**

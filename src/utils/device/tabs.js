@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 /** @type {<T>(task: () => Promise<T>) => Promise<T>} */
 export const withAccountLock = pLimit(1);
 
-/** @type {(key: string, onChange: () => void) => () => void} */
+/** @type {(prefix: string, onChange: (key: string) => void) => () => void} */
 export const watchOtherTabs = () => () => {};
 
 /** @type {(isUnsaved: boolean) => void} */

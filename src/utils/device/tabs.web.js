@@ -8,12 +8,12 @@ import { useEffect } from 'react';
 export const withAccountLock = (task) => navigator.locks.request('account', task);
 
 /**
- * @param {string} key
- * @param {() => void} onChange Called when another tab writes that key, or clears the storage.
+ * @param {string} prefix
+ * @param {(key: string) => void} onChange Called when another tab changes such a key, or clears the storage.
  */
-export function watchOtherTabs(key, onChange) {
+export function watchOtherTabs(prefix, onChange) {
   /** @param {StorageEvent} event */
-  const listener = (event) => (event.key ?? key) === key && onChange();
+  const listener = ({ key }) => (key ?? prefix).startsWith(prefix) && onChange(key ?? prefix);
   window.addEventListener('storage', listener);
   return () => window.removeEventListener('storage', listener);
 }
