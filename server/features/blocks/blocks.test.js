@@ -162,3 +162,22 @@ test('an id in capitals names the same member', async () => {
   await me.block({ id: them.id.toUpperCase() });
   assert.equal(await sees(them, me), false);
 });
+
+test('blocks and ended chats are paged, even through rows of one instant', async () => {
+  const me = await server.join();
+  const blocks = await server.query(`insert into blocks (from_mailbox, named, created_at)
+    select mailbox_of('${me.email}'), int4send(n), now() from generate_series(1, 45) as n returning id`);
+  const chats = await server.query(`insert into ended_chats
+    select '${me.id}', gen_random_uuid(), gen_random_uuid(), '', now(), now(), '[]'
+    from generate_series(1, 45) returning match_id as id`);
+  const inOrder = (rows) =>
+    rows
+      .map(({ id }) => id)
+      .sort()
+      .reverse();
+  assert.deepEqual(await me.ids('/blocks'), inOrder(blocks));
+  assert.deepEqual(
+    (await me.all('/ended-chats')).map(({ matchId }) => matchId),
+    inOrder(chats),
+  );
+});

@@ -50,3 +50,9 @@ test('a withdrawn invitation admits nobody, and both steps are logged', async ()
   );
   assertRefused(await moderator.request('POST', '/moderation/invites', { uses: 0 }), 'uses');
 });
+
+test('invitations are paged', async () => {
+  const codes = await Promise.all(Array.from({ length: 23 }, () => make(1)));
+  const listed = await moderator.all('/moderation/invites');
+  assert.deepEqual(listed.map(({ code }) => code).sort(), codes.sort());
+});

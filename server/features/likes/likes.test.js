@@ -127,11 +127,15 @@ test('a match still sees me after I go incognito, even past a stray "Not for me"
   assert.equal(await relation(b, a), 'matched');
 });
 
-test('likes are paged, newest first', async () => {
-  const [me, ...admirers] = await server.joinMany(24);
-  for (const admirer of admirers) await admirer.like(me);
-  assert.equal((await me.get('/likes/received')).items.length, 20);
-  assert.deepEqual(await me.ids('/likes/received'), admirers.map(({ id }) => id).reverse());
+test('likes and passes are paged, newest first', async () => {
+  const [liked, liker, passer, ...others] = await server.joinMany(26);
+  for (const other of others)
+    await Promise.all([other.like(liked), liker.like(other), passer.pass(other)]);
+  const newestFirst = others.map(({ id }) => id).reverse();
+  assert.equal((await liked.get('/likes/received')).items.length, 20);
+  assert.deepEqual(await liked.ids('/likes/received'), newestFirst);
+  assert.deepEqual(await liker.ids('/likes/sent'), newestFirst);
+  assert.deepEqual(await passer.ids('/passes'), newestFirst);
 });
 
 test('a request without a member names the field', async () => {

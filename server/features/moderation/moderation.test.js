@@ -189,3 +189,18 @@ test('moderators see no email, birth date, place or unreported chat', async () =
   for (const path of [`/members/${friend.id}`, friend.photo.url])
     assert.equal((await ann.request('GET', `/moderation${path}`)).status, 404);
 });
+
+test('the log and the list of the suspended are paged, even through rows of one instant', async () => {
+  await server.query('truncate moderation_log, suspensions');
+  await server.query(`insert into suspensions
+    select int4send(n), n, now(), gen_random_uuid() from generate_series(1, 45) as n`);
+  await server.query(`insert into moderation_log (moderator_id, moderator, action, reason, created_at)
+    select '${ann.id}', 'ann', 'invite', n, now() from generate_series(1, 45) as n`);
+  const reasons = async (path) => (await ann.all(path)).map(({ reason }) => Number(reason));
+  const latestFirst = Array.from({ length: 45 }, (_, index) => 45 - index);
+  assert.deepEqual(await reasons('/moderation/log'), latestFirst);
+  assert.deepEqual(
+    (await reasons('/moderation/suspended')).sort((a, b) => b - a),
+    latestFirst,
+  );
+});

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 /**
  * Keyset paging over a time and an id: the rows past a place, and the order to read them in.
  * @param {string} timeColumn
- * @param {string} idColumn
+ * @param {string} idColumn Holds the `tie` of rows that have one.
  * @param {Place | undefined} after
  */
 export function newestFirst(timeColumn, idColumn, after) {
@@ -14,7 +14,7 @@ export function newestFirst(timeColumn, idColumn, after) {
   return {
     remaining: after
       ? /** @type {import('kysely').RawBuilder<boolean>} */ (
-          sql`(${time}, ${id}) < (${after.at}, ${after.id})`
+          sql`(${time}, ${id}) < (${after.at}, ${after.tie ?? after.id})`
         )
       : sql.lit(true),
     order: sql`${time} desc, ${id} desc`,
