@@ -3,6 +3,8 @@ import { isPassingFault, refuseForNow, serverTrouble } from '../trouble.js';
 
 /** @import { Pools } from './database.js' */
 
+const MOST_PREPARED_ALIKE = 64;
+
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, (date) => date);
 
@@ -30,9 +32,30 @@ export function createPool(url, settings) {
 }
 
 /**
+ * Names statements, so that each connection prepares them and keeps them for good. A write names
+ * only the fields it is given, so a member can vary its text almost without end. Statements that
+ * open with the same three words therefore share an allowance, and cannot crowd out any others.
+ */
+function statementNamer() {
+  /** @type {Map<string, string>} */
+  const names = new Map();
+  /** @type {Map<string, number>} */
+  const alike = new Map();
+  /** @param {string} text */
+  return (text) => {
+    if (names.has(text)) return names.get(text);
+    const opening = text.trimStart().split(/\s+/, 3).join(' ');
+    const count = alike.get(opening) ?? 0;
+    if (count === MOST_PREPARED_ALIKE) return undefined;
+    alike.set(opening, count + 1);
+    return names.set(text, `s${names.size}`).get(text);
+  };
+}
+
+/**
  * Lends connections whose passing faults are refusals, and which are not used again after one.
  * @param {pg.Pool} pool
- * @param {(text: string) => string} [nameOf] Names a statement that has parameters, to prepare it.
+ * @param {ReturnType<typeof statementNamer>} [nameOf] Prepares the statements that have parameters.
  * @returns {Pools['usual']}
  */
 const lender = (pool, nameOf) => async () => {
@@ -67,17 +90,8 @@ export function openPostgres(url) {
     options: '-c statement_timeout=0 -c idle_in_transaction_session_timeout=0',
   });
 
-  /** @type {Map<string, string>} */
-  const names = new Map();
-  /** @param {string} text */
-  function nameOf(text) {
-    const name = names.get(text) ?? `s${names.size}`;
-    names.set(text, name);
-    return name;
-  }
-
   return {
-    usual: lender(pool, nameOf),
+    usual: lender(pool, statementNamer()),
     patient: lender(patient),
     close: () => Promise.all([pool.end(), patient.end()]),
   };
