@@ -32,7 +32,7 @@ export function span(from, to) {
 export const inline = (text) => h('bdi', '', tidyName(text));
 
 /** @param {string | null} name */
-export const nameOf = (name) => (name === null ? 'Account with no profile' : inline(name));
+export const nameOf = (name) => (name === null ? 'Name not shown' : inline(name));
 
 /** @param {string} text */
 export const typed = (text) => h('p', 'typed', tidyText(text));

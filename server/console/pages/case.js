@@ -74,8 +74,11 @@ function actions(seen) {
 }
 
 /** @param {MemberCase} seen */
-function today({ profile, joinedAt, conflict }) {
-  if (!profile) return h('p', 'muted', joinedAt ? 'It has no profile.' : 'The account is deleted.');
+function today({ profile, showsProfile, joinedAt, conflict }) {
+  if (!joinedAt) return h('p', 'muted', 'The account is deleted.');
+  if (!showsProfile)
+    return h('p', 'muted', 'It is shown only while a report is kept or a suspension stands.');
+  if (!profile) return h('p', 'muted', 'It has no profile.');
   return profileView(profile, (photo, label) => {
     const remove = button('Remove', () => removePhoto(photo), 'plain');
     return !conflict && Object.assign(remove, { ariaLabel: `Remove ${label.toLowerCase()}` });

@@ -7,7 +7,7 @@ import { daysAgo } from '../../services/daysAgo.js';
 import { readReportedProfile } from '../reports/evidence.js';
 import { listActions } from './log.js';
 import { describeReport, openReportsAbout, selectReports } from './queue.js';
-import { conflictOf, findSubject, hasCase, nameOf } from './subjects.js';
+import { conflictOf, findSubject, hasCase, isUnderReview, nameOf } from './subjects.js';
 
 /** @import { Place } from '../../services/cursors.js' */
 /** @import { Rendition } from '../../services/photoFiles.js' */
@@ -26,6 +26,7 @@ export async function readCase(services, moderator, memberId) {
   const { db } = services;
   const standing = await db
     .selectNoFrom((eb) => [
+      isUnderReview(memberId).as('showsProfile'),
       isAutoHidden(memberId).as('isHidden'),
       openReportsAbout(memberId).as('openReports'),
       eb.selectFrom('users').select('createdAt').where('id', '=', memberId).as('joinedAt'),
@@ -36,7 +37,7 @@ export async function readCase(services, moderator, memberId) {
 
   const subject = await findSubject(services, memberId);
   const [profile, suspension, conflict, decisions, reports] = await Promise.all([
-    readReportedProfile(services, memberId),
+    standing.showsProfile ? readReportedProfile(services, memberId) : null,
     db
       .selectFrom('suspensions')
       .select(['reason', 'createdAt'])
@@ -66,7 +67,7 @@ export async function readCase(services, moderator, memberId) {
 }
 
 /**
- * A photo in evidence, or on the profile of a member who has a case.
+ * A photo in evidence, or on the profile of a member under review.
  * @param {Services} services
  * @param {{id: string, rendition: Rendition}} wanted
  */
@@ -75,7 +76,7 @@ export async function readCasePhoto({ db, photoFiles }, { id, rendition }) {
     select id from evidence_photos where id = ${id}
     union all
     select id from photos
-    where id = ${id} and position is not null and ${hasCase(sql.ref('photos.userId'))}
+    where id = ${id} and position is not null and ${isUnderReview(sql.ref('photos.userId'))}
     limit 1`.execute(db);
   if (rows.length === 0) throw notFound();
   return photoFiles.read(id, rendition);

@@ -190,6 +190,30 @@ test('moderators see no email, birth date, place or unreported chat', async () =
     assert.equal((await ann.request('GET', `/moderation${path}`)).status, 404);
 });
 
+test('the live profile, name and photos are shown only while a report is kept or a suspension stands', async () => {
+  const [them, reporter] = await server.joinMany(2);
+  async function shown() {
+    const { name, profile, decisions } = await caseOf(them);
+    const { status } = await ann.request('GET', `/moderation${them.photo.url}`);
+    return [name, profile?.id, decisions[0].name, status];
+  }
+  const [ALL, NOTHING] = [
+    ['Sam', them.id, 'Sam', 200],
+    [null, undefined, null, 404],
+  ];
+
+  await decide(them, 'suspend');
+  assert.deepEqual(await shown(), ALL);
+  await decide(them, 'reinstate');
+  assert.deepEqual(await shown(), NOTHING);
+
+  await report(reporter, them);
+  await dismiss(ann, (await reportsAbout(ann, them))[0]);
+  assert.deepEqual(await shown(), ALL);
+  await server.query(`delete from reports where reported_id = '${them.id}'`);
+  assert.deepEqual(await shown(), NOTHING);
+});
+
 test('the log and the list of the suspended are paged, even through rows of one instant', async () => {
   await server.query('truncate moderation_log, suspensions');
   await server.query(`insert into suspensions

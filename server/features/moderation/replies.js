@@ -79,6 +79,12 @@ export const memberCase = z.object({
   memberId: z.string(),
   name,
   joinedAt: instant.nullable().meta({ description: 'Null once the account is deleted.' }),
+  showsProfile: z
+    .boolean()
+    .meta({
+      description:
+        'True while a report is kept or a suspension stands. Otherwise `name` and `profile` are null.',
+    }),
   profile: profile.nullable(),
   suspension: z.object({ reason: z.string(), createdAt: instant }).nullable(),
   isHidden: z.boolean(),

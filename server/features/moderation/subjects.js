@@ -2,6 +2,8 @@
 import { sql } from 'kysely';
 import { notFound } from '../../errors.js';
 import { mailboxOf } from '../../people/mailboxes.js';
+import { isSuspended } from '../../people/standing.js';
+import { THEM } from '../../people/visibility.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Services } from '../../services/services.js' */
@@ -25,22 +27,30 @@ export async function findSubject({ db }, id) {
 }
 
 /**
- * Moderators see only members whom a report or a decision has brought before them.
+ * Moderators see a member's profile and photos only while a report is kept or a suspension stands.
  * @param {string | RawBuilder<unknown>} member
  * @returns {RawBuilder<boolean>}
  */
-export const hasCase = (member) => sql`(
-  exists (select from reports where reported_id = ${member})
-  or exists (select from moderation_log where member_id = ${member})
+export const isUnderReview = (member) =>
+  sql`(exists (select from reports where reported_id = ${member}) or ${isSuspended(member)})`;
+
+/**
+ * Whether a report or a decision has brought a member before the moderators.
+ * @param {string} memberId
+ * @returns {RawBuilder<boolean>}
+ */
+export const hasCase = (memberId) => sql`(
+  exists (select from reports where reported_id = ${memberId})
+  or exists (select from moderation_log where member_id = ${memberId})
 )`;
 
 /**
- * A member's name today, or else in the latest evidence.
+ * The name of a member under review: today's, or else the one in the latest evidence.
  * @param {string} column Holds their id.
  * @returns {RawBuilder<string | null>}
  */
 export const nameOf = (column) => sql`coalesce(
-  (select display_name from profiles where user_id = ${sql.ref(column)}),
+  (select display_name from profiles where ${THEM} = ${sql.ref(column)} and ${isUnderReview(THEM)}),
   (select named.profile ->> 'displayName' from reports as named
     where named.reported_id = ${sql.ref(column)} and named.profile is not null
     order by named.created_at desc limit 1)
