@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { DAY_MS } from '../../../src/utils/rules/durations.js';
 import { DISCREET_NAME, NOTIFICATIONS } from '../../../src/utils/rules/notifications.js';
+import { MailFailure } from '../../services/mailFailure.js';
 
 /** @import { Config } from '../../config.js' */
 /** @import { Services } from '../../services/services.js' */
@@ -51,7 +52,9 @@ export const createEmail =
     try {
       await mail.send(compose(config, due, claimed.unsubscribeToken));
     } catch (error) {
-      await settings.set({ emailedAt: null }).execute();
+      // A mail server that broke off may have taken the email, so the claim stands.
+      if (!(error instanceof MailFailure && error.kind === 'interruption'))
+        await settings.set({ emailedAt: null }).execute();
       throw error;
     }
     // It stands for everything that was waiting.

@@ -97,6 +97,19 @@ test('an email that the mail server did not take is sent once it is back', async
   assert.equal(mailbox.received.length, 1);
 });
 
+test("an email that may have gone, as the mail server broke off, counts as the day's one", async (t) => {
+  const me = await join({ wantsEmail: true });
+  mailbox.beforeAnswer = mailbox.hangUp;
+  t.after(() => delete mailbox.beforeAnswer);
+  await likeFromStranger(me);
+  await eventually(async () => {
+    server.advanceClock(MINUTE);
+    await flush();
+    assert.ok(mailbox.received.length > 1 || (await waits())[0] > 60 * 60);
+  });
+  assert.equal(mailbox.received.length, 1);
+});
+
 test('one POST unsubscribes with no sign-in, and following the link changes nothing', async () => {
   const me = await join({ wantsEmail: true });
   await likeFromStranger(me);

@@ -100,5 +100,6 @@ test('moderators get at most one email an hour, with no details, however many se
   await mailbox.stop();
   await emailsAfter(HOUR);
   await mailbox.start();
+  assert.deepEqual(await emailsAfter(0), [], 'a failed email may have gone, so it uses the hour');
   assert.equal((await emailsAfter(HOUR)).length, 2, 'a failed email is sent later');
 });
