@@ -36,6 +36,12 @@ test('the ZIP holds my data, my photos and my chats, and no secret or stranger',
   assert.doesNotMatch(text, new RegExp(`${b.email}|${others.a.id}|between others|hash`, 'i'));
 });
 
+test('an export does not tell when someone liked me', async () => {
+  const [me, admirer] = await server.joinMany(2);
+  await admirer.like(me);
+  assert.deepEqual((await exportOf(me)).likes.received, [{ id: admirer.id }]);
+});
+
 test('an export is the same after an unmatch, a block or a deletion by the other side', async () => {
   const endings = [
     ({ b, matchId }) => b.ok('DELETE', `/matches/${matchId}`),

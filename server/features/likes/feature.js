@@ -7,7 +7,8 @@ export const feature = {
   exported: {
     likes: async (services, userId) => ({
       sent: await readWholeList(services, userId, 'sent'),
-      received: await readWholeList(services, userId, 'received'),
+      // A like's time would tell when its sender was active.
+      received: (await readWholeList(services, userId, 'received')).map(({ id }) => ({ id })),
     }),
     passes: (services, userId) => readWholeList(services, userId, 'passed'),
   },
