@@ -5,10 +5,12 @@ import { cpSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import pg from 'pg';
+import { Server } from 'socket.io';
 import { io } from 'socket.io-client';
 import { startPostgres } from '../scripts/lib/postgres.js';
 import { findSeaweed, startSeaweed } from '../scripts/lib/seaweed.js';
 import { readConfig } from './config.js';
+import { openChannel } from './services/cluster/channel.js';
 import { createPhotoFiles } from './services/photoFiles.js';
 import { Client, newEmail } from './testing/client.js';
 import { eventually } from './testing/eventually.js';
@@ -288,3 +290,42 @@ describe('servers with a shared folder', needsPostgres, () => {
     assert.doesNotMatch(payloads.join(), /match:new/);
   });
 });
+
+test(
+  'pg and the adapter still behave as the channel between servers needs',
+  needsPostgres,
+  async (t) => {
+    const { DATABASE_URL: url } = await emptyStorage();
+    const channel = openChannel(url, new Server(), console);
+    let closing;
+    const close = () => (closing ??= channel.close());
+    t.after(close);
+    const listening = (session) => session('select pg_listening_channels() as name');
+    const areOpen = (count) =>
+      eventually(async () => {
+        const { rowCount } = await queryPostgres(
+          url,
+          `select from pg_stat_activity
+        where datname = current_database() and backend_type = 'client backend' and pid <> pg_backend_pid()`,
+        );
+        assert.equal(rowCount, count);
+      });
+
+    const first = await channel.firstSession();
+    assert.deepEqual(await listening(first), [{ name: 'socket.io#/' }], 'it listens before we ask');
+
+    await assert.rejects(first('select 1 / 0'));
+    await eventually(async () =>
+      assert.deepEqual(await listening(channel.session()), [{ name: 'socket.io#/' }]),
+    );
+    assert.notEqual(
+      channel.session(),
+      first,
+      'a fault ends the session, and the adapter opens another',
+    );
+    await areOpen(1);
+
+    await close();
+    await areOpen(0);
+  },
+);

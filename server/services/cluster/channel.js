@@ -9,6 +9,7 @@ import { createPool } from '../database/postgres.js';
 /**
  * Carries Socket.IO's events between servers, through PostgreSQL. Whenever one may have been lost,
  * in either direction, the listening session ends, and the adapter opens another.
+ * This leans on internals of `pg` and the adapter, so both are pinned, and servers.test.js checks them.
  * @param {string} url
  * @param {import('socket.io').Server} io
  * @param {import('fastify').FastifyBaseLogger} log
