@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { assertRefused } from '../../testing/client.js';
+import { sql } from 'kysely';
+import { BERLIN, assertRefused } from '../../testing/client.js';
 import { HOUR, MINUTE, startTestServer } from '../../testing/testServer.js';
+import { isInNearbyBands, isInNearbyTile, shown } from './criteria.js';
 
 const server = await startTestServer({ accessTokenSeconds: 86_400 });
 // To the start of an hour, so that only a test turns it.
@@ -112,3 +114,19 @@ test('a cursor reveals nothing, and works only for its viewer and list', async (
   assertRefused(await viewer.request('GET', `/discover?cursor=${nextCursor.slice(4)}`), 'cursor');
   assertRefused(await viewer.request('GET', '/discover?cursor=x'), 'cursor');
 });
+
+test('tiles and bands are written as their indexes have them', () =>
+  server.services.db.transaction().execute(async (db) => {
+    // So few members would otherwise all be read.
+    await sql`set local enable_seqscan = off`.execute(db);
+    await sql`set local enable_indexscan = off`.execute(db);
+    for (const [isNear, index] of [
+      [isInNearbyTile, 'profiles_by_identity'],
+      [isInNearbyBands, 'profiles_by_place'],
+    ]) {
+      const { rows } =
+        await sql`explain select from profiles where ${isNear(BERLIN, 50, shown)}`.execute(db);
+      const plan = rows.flatMap(Object.values).join('\n');
+      assert.match(plan, new RegExp(`Index Scan on ${index} .*\n *Index Cond: .*floor`));
+    }
+  }));
