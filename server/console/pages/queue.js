@@ -38,14 +38,18 @@ const caseRow = ({ memberId, name, thumbUrl, openReports, reasons, isHidden, wai
   );
 
 /** @param {Counts} counts */
-const countCards = ({ openReports, members, activeThisWeek }) =>
-  Object.entries({
-    'Open reports': openReports,
-    Members: members,
-    'Active this week': activeThisWeek,
-  }).map(([label, count]) =>
-    h('div', 'card', h('dt', 'small muted', label), h('dd', '', count.toLocaleString('en'))),
-  );
+function countCards({ openReports, members, activeThisWeek, isEstimate }) {
+  /** @param {number} count */
+  const people = (count) =>
+    isEstimate
+      ? `About ${count.toLocaleString('en', { maximumSignificantDigits: 2 })}`
+      : count.toLocaleString('en');
+  return Object.entries({
+    'Open reports': openReports.toLocaleString('en'),
+    Members: people(members),
+    'Active this week': people(activeThisWeek),
+  }).map(([label, count]) => h('div', 'card', h('dt', 'small muted', label), h('dd', '', count)));
+}
 
 export async function queuePage() {
   const [counts, cases] = await Promise.all([

@@ -1,15 +1,13 @@
 import { sql } from 'kysely';
 import { RINGS_KM } from '../../../src/utils/rules/distance.js';
 import { DEFAULT_FILTERS } from '../../../src/utils/rules/filters.js';
+import { MEMBER_COUNT } from '../../people/memberCount.js';
 import { readPublicProfiles } from '../../people/publicProfile.js';
 import { profileRequired } from '../profiles/ownProfile.js';
 import { searchMembers } from './search.js';
 
 /** @import { Filters } from '../../../src/utils/rules/schemas/filters.js' */
 /** @import { Services } from '../../services/services.js' */
-
-/** @type {import('kysely').RawBuilder<number>} PostgreSQL's own estimate, which costs nothing to read. */
-const MEMBER_COUNT = sql`(select reltuples from pg_class where oid = 'profiles'::regclass)`;
 
 /**
  * @param {Services} services

@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import { notFound } from '../../errors.js';
 import { isAutoHidden } from '../../people/visibility.js';
 import { newestFirst } from '../../services/database/newestFirst.js';
-import { daysAgo } from '../../services/daysAgo.js';
 import { readReportedProfile } from '../reports/evidence.js';
 import { listActions } from './log.js';
 import { describeReport, openReportsAbout, selectReports } from './queue.js';
@@ -12,7 +11,7 @@ import { conflictOf, findSubject, hasCase, isUnderReview, nameOf } from './subje
 /** @import { Place } from '../../services/cursors.js' */
 /** @import { Rendition } from '../../services/photoFiles.js' */
 /** @import { Services } from '../../services/services.js' */
-/** @import { Counts, MemberCase } from './replies.js' */
+/** @import { MemberCase } from './replies.js' */
 
 const MOST_SHOWN = 50;
 
@@ -96,13 +95,4 @@ export async function listSuspended({ db }, { after, limit }) {
     .limit(limit)
     .execute();
   return rows.map((row) => ({ ...row, id: row.memberId, createdAt: row.at.toISOString() }));
-}
-
-/** @param {Services} services */
-export async function readCounts(services) {
-  const { rows } = await sql`select
-    (select count(*)::int from profiles) as members,
-    (select count(*)::int from profiles where last_active_at > ${daysAgo(services, 7)}) as active_this_week,
-    (select count(*)::int from reports where state = 'open') as open_reports`.execute(services.db);
-  return /** @type {Counts} */ (rows[0]);
 }

@@ -5,6 +5,7 @@ import { assertRefused } from '../../testing/client.js';
 import { makeProfile, rejoin, report, reportsAbout } from '../../testing/moderation.js';
 import { SECRETS } from '../../testing/scenes.js';
 import { startTestServer } from '../../testing/testServer.js';
+import { readCounts } from './counts.js';
 
 const server = await startTestServer({ env: { MODERATORS: 'ann@example.com, Bo@Example.com' } });
 after(server.close);
@@ -227,4 +228,24 @@ test('the log and the list of the suspended are paged, even through rows of one 
     (await reasons('/moderation/suspended')).sort((a, b) => b - a),
     latestFirst,
   );
+});
+
+test('members are counted exactly while they are few, and from a sample after that', async () => {
+  await server.query('truncate users cascade');
+  await server.query(`
+    with joined as (
+      insert into users (email, created_at) select n, now() from generate_series(1, 1000) as n returning *
+    )
+    insert into profiles (user_id, display_name, bio, birth_date, intent, ace_identities, lat, lng, location_updated_at, last_active_at)
+    select id, 'Sam', repeat('x', 1500), '1990-01-01', 'both', '{}', 0, 0, now(), now() - email::int % 2 * interval '8 days'
+    from joined`);
+  await server.query('analyze profiles');
+  const counted = async (mostRead) => {
+    const { members, activeThisWeek, isEstimate } = await readCounts(server.services, mostRead);
+    return isEstimate
+      ? ['about', ...[members, activeThisWeek].map((n) => Math.round(n / 250) * 250)]
+      : [members, activeThisWeek];
+  };
+  assert.deepEqual(await counted(), [1000, 500]);
+  assert.deepEqual(await counted(500), ['about', 1000, 500]);
 });

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { id, pageQuery } from '../../http/schemas.js';
 import { RENDITIONS } from '../../services/photoFiles.js';
+import { readCounts } from './counts.js';
 import { listActions } from './log.js';
-import { listSuspended, readCase, readCasePhoto, readCounts } from './members.js';
+import { listSuspended, readCase, readCasePhoto } from './members.js';
 import { describeReport, listCases, listReports } from './queue.js';
 import * as replies from './replies.js';
 

@@ -79,12 +79,10 @@ export const memberCase = z.object({
   memberId: z.string(),
   name,
   joinedAt: instant.nullable().meta({ description: 'Null once the account is deleted.' }),
-  showsProfile: z
-    .boolean()
-    .meta({
-      description:
-        'True while a report is kept or a suspension stands. Otherwise `name` and `profile` are null.',
-    }),
+  showsProfile: z.boolean().meta({
+    description:
+      'True while a report is kept or a suspension stands. Otherwise `name` and `profile` are null.',
+  }),
   profile: profile.nullable(),
   suspension: z.object({ reason: z.string(), createdAt: instant }).nullable(),
   isHidden: z.boolean(),
@@ -101,7 +99,14 @@ export const suspendedMember = z.object({
   createdAt: instant,
 });
 
-export const counts = z.object({ members: z.int(), activeThisWeek: z.int(), openReports: z.int() });
+export const counts = z.object({
+  members: z.int(),
+  activeThisWeek: z.int(),
+  isEstimate: z
+    .boolean()
+    .meta({ description: 'Past 50,000 members, those two come from a sample.' }),
+  openReports: z.int(),
+});
 
 export const invite = z.object({
   id: z.string(),
