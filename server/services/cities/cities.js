@@ -9,6 +9,8 @@ const MOST_WORDS = 8;
 const MOST_CONSIDERED = 200;
 /** Below this, a place's other names are too little known to count against another's usual one. */
 const FAMOUS_POPULATION = 100_000;
+/** The files give 0 where they do not know, as for many districts. Those still come before hamlets. */
+const UNKNOWN_POPULATION = 1_000;
 
 /** @param {string} text Postcodes and house numbers say nothing that the files could use. */
 const wordsOf = (text) =>
@@ -42,7 +44,9 @@ function findFits(query) {
  * @param {ReturnType<typeof findFits>[number]} fit
  */
 const weight = ({ city, isWhole, isAlias, isGuess }) =>
-  ((city.population + 500) * (isWhole ? 1000 : 1)) / (isAlias ? 4 : 1) / (isGuess ? 100 : 1);
+  (((city.population || UNKNOWN_POPULATION) + 500) * (isWhole ? 1000 : 1)) /
+  (isAlias ? 4 : 1) /
+  (isGuess ? 100 : 1);
 
 /**
  * The fits that leave the fewest words unexplained, so an unknown word never discards a good name.

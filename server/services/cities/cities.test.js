@@ -30,6 +30,7 @@ test('a place is found first, however people write it', () => {
     Geneva: /Switzerland$/,
     'Halle (Saale)': /^Halle.*Germany$/,
     Shibuya: /Tokyo, Japan$/,
+    Hackney: /^Hackney, .*England/,
     Roma: 'Rome, Lazio, Italy',
     'Москва, Россия': /^Moscow, /,
     'Scarborough, Ontario': /^Scarborough.*, Ontario, Canada$/,
