@@ -28,7 +28,7 @@ const withdraw = (id) =>
     done: 'Invitation withdrawn.',
   });
 
-/** @param {import('../../features/moderation/replies.js').Invite} invite */
+/** @param {import('../../features/invites/replies.js').Invite} invite */
 function inviteRow({ id, code, uses, usesLeft, createdAt }) {
   const link = `${location.origin}/?invite=${code}`;
   return h(

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { blockPage } from '../../../src/utils/rules/schemas/safety.js';
-import { accountEmail, id, noContent, pageQuery } from '../../http/schemas.js';
+import { addList } from '../../http/lists.js';
+import { accountEmail, id, noContent } from '../../http/schemas.js';
 import { inTransaction } from '../../services/database/transaction.js';
 import { blockAddress, blockMember } from './block.js';
 import { describeBlock, listBlocks, refuseIfFull, unblock } from './list.js';
@@ -34,23 +35,13 @@ export function blockRoutes(app, services) {
     },
   );
 
-  app.get(
-    '/blocks',
-    {
-      schema: {
-        summary: 'My blocks, newest first',
-        querystring: pageQuery,
-        response: { 200: blockPage },
-      },
-    },
-    async ({ member: { userId }, query: { cursor } }) => {
-      const { rows, nextCursor } = await services.readPage(
-        { list: 'blocks', viewerId: userId, cursor },
-        (after, limit) => listBlocks(services, userId, { after, limit }),
-      );
-      return { items: rows.map(describeBlock), nextCursor };
-    },
-  );
+  addList(app, services, {
+    url: '/blocks',
+    summary: 'My blocks, newest first',
+    reply: blockPage,
+    read: (page, userId) => listBlocks(services, userId, page),
+    describe: describeBlock,
+  });
 
   app.delete(
     '/blocks/:id',

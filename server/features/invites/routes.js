@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import { INVITE_USES } from '../../../src/utils/rules/reports.js';
 import { wholeNumber } from '../../../src/utils/rules/schemas/fields.js';
+import { addList, pageOf } from '../../http/lists.js';
 import { id, noContent } from '../../http/schemas.js';
 import { inTransaction } from '../../services/database/transaction.js';
-import { addList } from '../moderation/readRoutes.js';
-import { invite } from '../moderation/replies.js';
 import { listInvites, makeInvite, withdrawInvite } from './invites.js';
+import { invite } from './replies.js';
 
 const url = '/moderation/invites';
 
@@ -26,7 +26,12 @@ export function inviteRoutes(app, services) {
         .send(await inTransaction(services, (tx) => makeInvite(tx, member, body.uses))),
   );
 
-  addList(app, services, { url, summary: 'Invitations with uses left', item: invite }, listInvites);
+  addList(app, services, {
+    url,
+    summary: 'Invitations with uses left',
+    reply: pageOf(invite),
+    read: (page) => listInvites(services, page),
+  });
 
   app.delete(
     `${url}/:id`,

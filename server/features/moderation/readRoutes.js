@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { addList, pageOf } from '../../http/lists.js';
 import { id, pageQuery } from '../../http/schemas.js';
 import { RENDITIONS } from '../../services/photoFiles.js';
 import { readCounts } from './counts.js';
@@ -6,29 +7,6 @@ import { listActions } from './log.js';
 import { listSuspended, readCase, readCasePhoto } from './members.js';
 import { describeReport, listCases, listReports } from './queue.js';
 import * as replies from './replies.js';
-
-/** @import { Place } from '../../services/cursors.js' */
-/** @import { Services } from '../../services/services.js' */
-
-/**
- * Adds a paged list.
- * @param {import('../../http/types.js').App} app
- * @param {Services} services
- * @param {{url: string, summary: string, item: z.ZodType}} route
- * @param {(services: Services, page: {after?: Place, limit: number}) => Promise<Place[]>} list
- */
-export const addList = (app, services, { url, summary, item }, list) =>
-  app.get(
-    url,
-    { schema: { summary, querystring: pageQuery, response: { 200: replies.pageOf(item) } } },
-    async ({ member, query: { cursor } }) => {
-      const { rows, nextCursor } = await services.readPage(
-        { list: url, viewerId: member.userId, cursor },
-        (after, limit) => list(services, { after, limit }),
-      );
-      return { items: rows, nextCursor };
-    },
-  );
 
 /** @type {import('../../http/types.js').Routes} */
 export function readRoutes(app, services) {
@@ -40,7 +18,7 @@ export function readRoutes(app, services) {
         querystring: pageQuery.extend({
           state: z.preprocess((given) => given || undefined, replies.reportState.default('open')),
         }),
-        response: { 200: replies.pageOf(replies.report) },
+        response: { 200: pageOf(replies.report) },
       },
     },
     async ({ member, query: { state, cursor } }) => {
@@ -52,32 +30,24 @@ export function readRoutes(app, services) {
     },
   );
 
-  addList(
-    app,
-    services,
-    {
-      url: '/moderation/cases',
-      summary: 'The open reports, grouped by reported member',
-      item: replies.waitingCase,
-    },
-    listCases,
-  );
-  addList(
-    app,
-    services,
-    {
-      url: '/moderation/suspended',
-      summary: 'Suspended members, latest first',
-      item: replies.suspendedMember,
-    },
-    listSuspended,
-  );
-  addList(
-    app,
-    services,
-    { url: '/moderation/log', summary: "Moderators' actions, latest first", item: replies.action },
-    listActions,
-  );
+  addList(app, services, {
+    url: '/moderation/cases',
+    summary: 'The open reports, grouped by reported member',
+    reply: pageOf(replies.waitingCase),
+    read: (page) => listCases(services, page),
+  });
+  addList(app, services, {
+    url: '/moderation/suspended',
+    summary: 'Suspended members, latest first',
+    reply: pageOf(replies.suspendedMember),
+    read: (page) => listSuspended(services, page),
+  });
+  addList(app, services, {
+    url: '/moderation/log',
+    summary: "Moderators' actions, latest first",
+    reply: pageOf(replies.action),
+    read: (page) => listActions(services, page),
+  });
 
   app.get(
     '/moderation/members/:id',

@@ -1,18 +1,7 @@
 // What moderators may be told. The server strips every key that is not listed here.
 import * as z from 'zod';
 import { REASON_CODES } from '../../../src/utils/rules/reports.js';
-import {
-  instant,
-  message,
-  nextCursor,
-  publicProfile,
-} from '../../../src/utils/rules/schemas/replies.js';
-
-/**
- * @template {z.ZodType} Item
- * @param {Item} item
- */
-export const pageOf = (item) => z.object({ items: z.array(item), nextCursor });
+import { instant, message, publicProfile } from '../../../src/utils/rules/schemas/replies.js';
 
 // Evidence is never rewritten, so it lacks any field that was added after it was taken.
 const profile = publicProfile
@@ -108,14 +97,6 @@ export const counts = z.object({
   openReports: z.int(),
 });
 
-export const invite = z.object({
-  id: z.string(),
-  code: z.string(),
-  uses: z.int(),
-  usesLeft: z.int(),
-  createdAt: instant,
-});
-
 /** @typedef {z.infer<typeof profile>} ReportedProfile */
 /** @typedef {z.infer<typeof report>} Report */
 /** @typedef {z.infer<typeof action>} Action */
@@ -123,4 +104,3 @@ export const invite = z.object({
 /** @typedef {z.infer<typeof memberCase>} MemberCase */
 /** @typedef {z.infer<typeof suspendedMember>} SuspendedMember */
 /** @typedef {z.infer<typeof counts>} Counts */
-/** @typedef {z.infer<typeof invite>} Invite */

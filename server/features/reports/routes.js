@@ -1,5 +1,6 @@
 import { complaint, endedChatPage } from '../../../src/utils/rules/schemas/safety.js';
-import { id, noContent, pageQuery } from '../../http/schemas.js';
+import { addList } from '../../http/lists.js';
+import { id, noContent } from '../../http/schemas.js';
 import { describeEndedChat, listEndedChats } from '../../people/endedChats.js';
 import { inTransaction } from '../../services/database/transaction.js';
 import { emailModerators } from './emailModerators.js';
@@ -44,21 +45,11 @@ export function reportRoutes(app, services) {
     },
   );
 
-  app.get(
-    '/ended-chats',
-    {
-      schema: {
-        summary: 'My chats that ended in the last 30 days, latest first',
-        querystring: pageQuery,
-        response: { 200: endedChatPage },
-      },
-    },
-    async ({ member: { userId }, query: { cursor } }) => {
-      const { rows, nextCursor } = await services.readPage(
-        { list: 'ended chats', viewerId: userId, cursor },
-        (after, limit) => listEndedChats(services, userId, { after, limit }),
-      );
-      return { items: rows.map(describeEndedChat), nextCursor };
-    },
-  );
+  addList(app, services, {
+    url: '/ended-chats',
+    summary: 'My chats that ended in the last 30 days, latest first',
+    reply: endedChatPage,
+    read: (page, userId) => listEndedChats(services, userId, page),
+    describe: describeEndedChat,
+  });
 }
