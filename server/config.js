@@ -3,7 +3,7 @@ import envPaths from 'env-paths';
 import ipaddr from 'ipaddr.js';
 import * as z from 'zod';
 import { StartupError } from './errors.js';
-import { accountEmail } from './http/schemas.js';
+import { accountEmail } from './services/accountEmail.js';
 import { isLoopback } from './services/networks.js';
 
 /** Each setting with its help text. */

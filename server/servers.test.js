@@ -11,7 +11,7 @@ import { startPostgres } from '../scripts/lib/postgres.js';
 import { findSeaweed, startSeaweed } from '../scripts/lib/seaweed.js';
 import { readConfig } from './config.js';
 import { openChannel } from './services/cluster/channel.js';
-import { createPhotoFiles } from './services/photoFiles.js';
+import { createPhotoFiles } from './services/photos/photoFiles.js';
 import { Client, newEmail } from './testing/client.js';
 import { eventually } from './testing/eventually.js';
 import { runCommand, running, serverProcess } from './testing/serverProcess.js';

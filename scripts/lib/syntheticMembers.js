@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { randomLcg, randomNormal } from 'd3-random';
 import { sql } from 'kysely';
 import { startOfHour } from '../../server/people/activity.js';
-import { readCities } from '../../server/services/cities/cityData.js';
 import { utcDate } from '../../src/utils/rules/age.js';
 import { DAY_MS } from '../../src/utils/rules/durations.js';
 import { snapToGrid } from '../../src/utils/rules/grid.js';
+import { readCities } from './readCities.js';
 
 /** @import { Database } from '../../server/services/database/database.js' */
 

@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { ApiError } from '../errors.js';
 import { appliedMigrations, databaseName } from '../services/database/migrate.js';
-import { createPhotoFiles } from '../services/photoFiles.js';
 import { markBackup } from '../services/photos/backupMark.js';
+import { createPhotoFiles } from '../services/photos/photoFiles.js';
 import { readSecret } from '../services/secretKey.js';
 import { FORMAT, writeBackup } from './backupFile.js';
 import { countOf, interruption, startProgress } from './progress.js';
@@ -12,7 +12,7 @@ import { PLAIN_TEXT, countRows, listSequences, listTables, readRows, run } from 
 
 /** @import { Config } from '../config.js' */
 /** @import { Database } from '../services/database/database.js' */
-/** @import { PhotoFiles } from '../services/photoFiles.js' */
+/** @import { PhotoFiles } from '../services/photos/photoFiles.js' */
 
 /**
  * The header and every row, as they were at one moment.

@@ -6,7 +6,7 @@ import {
   migrate,
   refuseNewerData,
 } from '../services/database/migrate.js';
-import { createPhotoFiles } from '../services/photoFiles.js';
+import { createPhotoFiles } from '../services/photos/photoFiles.js';
 import { replaceSecret } from '../services/secretKey.js';
 import { readBackup, verifyBackup } from './backupFile.js';
 import { countOf, interruption, startProgress } from './progress.js';
@@ -15,7 +15,7 @@ import { PLAIN_TEXT, countRows, insertRows, listTables, replaceRows, run } from 
 
 /** @import { Config } from '../config.js' */
 /** @import { Database } from '../services/database/database.js' */
-/** @import { PhotoFiles } from '../services/photoFiles.js' */
+/** @import { PhotoFiles } from '../services/photos/photoFiles.js' */
 /** @typedef {Awaited<ReturnType<typeof verifyBackup>>} Contents */
 
 /** What a community leaves in a database. One that was only started has nothing but keys. */

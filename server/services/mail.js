@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import { createLog } from '../http/logging.js';
+import { createLog } from './log.js';
 import { MailFailure } from './mailFailure.js';
 import { isLoopback } from './networks.js';
 

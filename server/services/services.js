@@ -1,11 +1,11 @@
-import { createLog } from '../http/logging.js';
 import { ALONE } from './cluster/cluster.js';
 import { createPaging } from './cursors.js';
 import { openDatabase } from './database/database.js';
 import { claimDataFolder } from './dataFolder.js';
 import { createLive } from './live.js';
+import { createLog } from './log.js';
 import { createMail } from './mail.js';
-import { createPhotoFiles } from './photoFiles.js';
+import { createPhotoFiles } from './photos/photoFiles.js';
 import { createRateLimits } from './rateLimits.js';
 import { deriveKey, readSecret } from './secretKey.js';
 

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { codeAnswer, codeRequest } from '../../../src/utils/rules/schemas/account.js';
 import * as replies from '../../../src/utils/rules/schemas/replies.js';
-import { accountEmail as email, noContent } from '../../http/schemas.js';
+import { noContent } from '../../http/schemas.js';
+import { accountEmail as email } from '../../services/accountEmail.js';
 import { authenticate, bearerToken } from './accessTokens.js';
 import { createCodeMailer } from './codeMailer.js';
 import { issueCode } from './issueCode.js';

@@ -9,7 +9,7 @@ import { describeReport, openReportsAbout, selectReports } from './queue.js';
 import { conflictOf, findSubject, hasCase, isUnderReview, nameOf } from './subjects.js';
 
 /** @import { Place } from '../../services/cursors.js' */
-/** @import { Rendition } from '../../services/photoFiles.js' */
+/** @import { Rendition } from '../../services/photos/photoFiles.js' */
 /** @import { Services } from '../../services/services.js' */
 /** @import { MemberCase } from './replies.js' */
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { addList, pageOf } from '../../http/lists.js';
 import { id, pageQuery } from '../../http/schemas.js';
-import { RENDITIONS } from '../../services/photoFiles.js';
+import { RENDITIONS } from '../../services/photos/photoFiles.js';
 import { readCounts } from './counts.js';
 import { listActions } from './log.js';
 import { listSuspended, readCase, readCasePhoto } from './members.js';

@@ -1,8 +1,9 @@
 import { device, notificationSettings } from '../../../src/utils/rules/schemas/notifications.js';
 import { noContent } from '../../http/schemas.js';
 import { inTransaction } from '../../services/database/transaction.js';
+import { registerDevice, removeDevice } from './devices.js';
 import { canEmail, cancelEmails } from './email.js';
-import { changeSettings, readSettings, registerDevice, removeDevice } from './settings.js';
+import { changeSettings, readSettings } from './settings.js';
 
 /** @type {Record<string, 'like' | 'match' | undefined>} The lists that show each kind of news. */
 const SHOWN_BY = { '/likes/received': 'like', '/matches': 'match' };

@@ -1,8 +1,8 @@
 // The link in every notification email. It needs no sign-in, and says nothing of the app.
+import { sql } from 'kysely';
 import * as z from 'zod';
 import { DISCREET_NAME } from '../../../src/utils/rules/notifications.js';
 import { id } from '../../http/schemas.js';
-import { unsubscribe } from './settings.js';
 
 /** @param {string} content */
 const page = (content) => `<!doctype html>
@@ -27,6 +27,16 @@ const DONE = page(
 
 const POLICY =
   "default-src 'none';style-src 'unsafe-inline';form-action 'self';frame-ancestors 'none'";
+
+/**
+ * @param {import('../../services/services.js').Services} services
+ * @param {string} token
+ */
+const unsubscribe = ({ db }, token) =>
+  sql`delete from channels where type = 'email'
+    and user_id = (select user_id from notification_settings where unsubscribe_token = ${token})`.execute(
+    db,
+  );
 
 /** @type {import('../../http/types.js').Routes} */
 export async function unsubscribeRoutes(parent, services) {

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { notFound } from '../../errors.js';
 import { id } from '../../http/schemas.js';
 import { visibleTo } from '../../people/visibility.js';
-import { RENDITIONS } from '../../services/photoFiles.js';
+import { RENDITIONS } from '../../services/photos/photoFiles.js';
 import { createTurns } from '../../services/turns.js';
 import { STALLED_MS } from './stalled.js';
 

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../../src/utils/rules/durations.js';
-import { repeat } from '../../housekeeping.js';
+import { repeat } from '../../services/repeat.js';
 import { checkStore } from './checkStore.js';
 import { downloadRoute } from './download.js';
 import { reconcilePhotos } from './reconcile.js';

@@ -1,5 +1,4 @@
 // An extract of GeoNames (https://www.geonames.org, CC BY 4.0), written by scripts/build-cities.js.
-import { openLineFile } from './lineFile.js';
 
 /** A line for each place, largest first. */
 export const PLACES_FILE = new URL('places.tsv.br', import.meta.url);
@@ -38,14 +37,3 @@ export function parseCity(line) {
 
 /** @param {CityRecord} city */
 export const isTown = ({ population }) => population >= TOWN_POPULATION;
-
-/** Every town and city, largest first. */
-export function readCities() {
-  const places = openLineFile(PLACES_FILE);
-  return places
-    .slice(
-      0,
-      places.firstWhere((line) => !isTown(parseCity(line))),
-    )
-    .map(parseCity);
-}

@@ -1,7 +1,7 @@
 // A backup copies the rows first and the photos after. Its mark asks the servers to put off removing
 // files meanwhile. It names the time at which it lapses, so one that a crash left does no harm.
 
-/** @import { PhotoFiles } from '../photoFiles.js' */
+/** @import { PhotoFiles } from './photoFiles.js' */
 
 const START = 'backup-until-';
 const RENEW_MS = 60_000;

@@ -14,7 +14,7 @@ const textsOf = (xml, tag) =>
 
 /**
  * @param {NonNullable<import('../../config.js').Config['bucket']>} bucket
- * @returns {import('../photoFiles.js').Store}
+ * @returns {import('./photoFiles.js').Store}
  */
 export function bucketStore({ url, ...credentials }) {
   const s3 = new AwsClient({ ...credentials, service: 's3', retries: 2 });

@@ -14,7 +14,7 @@ function ignoreMissing(error) {
 
 /**
  * @param {string} root
- * @returns {import('../photoFiles.js').Store}
+ * @returns {import('./photoFiles.js').Store}
  */
 export const folderStore = (root) => ({
   name: `the folder ${root}`,

@@ -1,9 +1,9 @@
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
-import { notFound } from '../errors.js';
-import { bucketStore } from './photos/bucketStore.js';
-import { folderStore } from './photos/folderStore.js';
-import { refuseForNow, serverTrouble } from './trouble.js';
+import { notFound } from '../../errors.js';
+import { refuseForNow, serverTrouble } from '../trouble.js';
+import { bucketStore } from './bucketStore.js';
+import { folderStore } from './folderStore.js';
 
 export const RENDITIONS = /** @type {const} */ (['full', 'thumb']);
 
@@ -47,7 +47,7 @@ const marksIn = (store) => ({
   },
 });
 
-/** @param {Pick<import('../config.js').Config, 'bucket' | 'dataDir'>} config */
+/** @param {Pick<import('../../config.js').Config, 'bucket' | 'dataDir'>} config */
 export function createPhotoFiles({ bucket, dataDir }) {
   const store = bucket ? bucketStore(bucket) : folderStore(join(dataDir, 'photos'));
 
