@@ -12,5 +12,7 @@ declare module 'fastify' {
     scope?: Scope;
     /** Does not count towards the member's request limit. */
     unmetered?: boolean;
+    /** Is slow, and queues by itself, so it takes none of the member's turns. */
+    hasOwnTurns?: boolean;
   }
 }

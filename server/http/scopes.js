@@ -53,8 +53,7 @@ export async function addScopes(app, services, routeSets) {
     await app.register(async (scope) => {
       scope.addHook('onRoute', (route) => {
         route.config = Object.assign(route.config ?? {}, { scope: name });
-        // Photos come and go slowly, and have turns of their own.
-        if (name !== 'public' && !route.url.startsWith('/photos'))
+        if (name !== 'public' && !route.config.hasOwnTurns)
           route.handler = inMembersTurn(services, route.handler);
       });
       scope.addHook('onRequest', async (request) => {

@@ -39,7 +39,7 @@ export function downloadRoute(app, services) {
   };
   app.get(
     '/photos/:id/:rendition',
-    { config: { unmetered: true }, schema },
+    { config: { unmetered: true, hasOwnTurns: true }, schema },
     async (request, reply) => {
       const { member, params, raw } = request;
       // A request closes once its reply has gone, or its connection has.

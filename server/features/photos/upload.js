@@ -69,7 +69,7 @@ export async function uploadRoute(app, services) {
       consumes: ['multipart/form-data'],
       response: { 201: replies.photo },
     };
-    scope.post('/photos', { schema }, async (request, reply) => {
+    scope.post('/photos', { config: { hasOwnTurns: true }, schema }, async (request, reply) => {
       if (Number(request.headers['content-length']) > UPLOAD_BYTES + FORM_OVERHEAD_BYTES)
         throw oversize();
       const photo = await inTurn(request.member.userId, () => accept(request));
