@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { asJson } from '../../server/services/database/asJson.js';
 import {
   ATTITUDE_TERMS,
   OPEN_TO_TERMS,
@@ -47,6 +47,6 @@ export function sampleProfile(index, { pick, random }) {
     sexAttitudes: some(ATTITUDE_TERMS, 1),
     openTo: some(OPEN_TO_TERMS, upTo(1)),
     touch: touch.includes('little-touch') ? ['little-touch'] : touch,
-    prompts: sql`${JSON.stringify(prompts)}::text::jsonb`.$castTo(),
+    prompts: asJson(prompts),
   };
 }

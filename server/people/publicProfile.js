@@ -57,7 +57,7 @@ end`;
 
 /**
  * What the viewer may know of these members, in the order asked. Hidden members are left out.
- * Every profile that leaves the server, other than a member's own, is made here.
+ * Every profile that one member gets of another is made here. Moderators' are in reports/evidence.js.
  * @param {Pick<Services, 'db' | 'clock'>} services
  * @param {string} viewerId
  * @param {string[]} ids

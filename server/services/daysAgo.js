@@ -1,5 +1,7 @@
+import { DAY_MS } from '../../src/utils/rules/durations.js';
+
 /**
  * @param {{clock: () => Date}} services
  * @param {number} days
  */
-export const daysAgo = ({ clock }, days) => new Date(clock().getTime() - days * 24 * 60 * 60_000);
+export const daysAgo = ({ clock }, days) => new Date(clock().getTime() - days * DAY_MS);

@@ -1,18 +1,18 @@
-import { DAY_MS } from '../../../src/utils/rules/durations.js';
 import { isModerator } from '../../people/standing.js';
 import { inTransaction } from '../../services/database/transaction.js';
+import { daysAgo } from '../../services/daysAgo.js';
 import { awaitTurnToDelete, deleteAccount } from './deleteAccount.js';
 
 /** @import { Services } from '../../services/services.js' */
 
-const IDLE_MS = 30 * DAY_MS;
+const IDLE_DAYS = 30;
 
 /**
  * Erases accounts that never got a profile, once they have been idle for long enough.
  * @param {Services} services
  */
 export async function eraseUnfinished(services) {
-  const cutoff = new Date(services.clock().getTime() - IDLE_MS);
+  const cutoff = daysAgo(services, IDLE_DAYS);
   /** @param {Services} services */
   const selectIdle = ({ db }) =>
     db.selectFrom('users').select(['id', 'email']).where('idleSince', '<', cutoff);

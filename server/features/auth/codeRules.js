@@ -30,7 +30,7 @@ export const SPARE_TRIES = { name: 'spare tries', uses: 100, withinMs: DAY_MS };
 export const SPARE_TRIES_OF_NETWORK = { name: "a network's tries", uses: 5, withinMs: DAY_MS };
 
 /** @param {string} email */
-export const mailboxOf = (email) => email.replace(/\+[^@]*@/, '@');
+export const withoutTag = (email) => email.replace(/\+[^@]*@/, '@');
 
 /**
  * @param {Services} services

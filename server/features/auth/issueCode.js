@@ -42,7 +42,7 @@ async function renewCode(tx, email, mayReplace) {
  * @param {string} email
  */
 const getsReminders = async ({ db, config }, email) =>
-  email === rules.mailboxOf(email) ||
+  email === rules.withoutTag(email) ||
   isModerator(config, email) ||
   Boolean(await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst());
 
@@ -55,7 +55,7 @@ const getsReminders = async ({ db, config }, email) =>
  */
 async function admit(tx, caller, requestId) {
   const { email } = caller;
-  const [mailbox, network] = [rules.mailboxOf(email), networkOf(caller.ip)];
+  const [mailbox, network] = [rules.withoutTag(email), networkOf(caller.ip)];
 
   const fromNetwork = await openAllowance(tx, rules.ASKS_FROM_NETWORK, network);
   fromNetwork.refuseIfFull('Too many codes were requested from this network.');

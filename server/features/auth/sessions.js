@@ -1,7 +1,8 @@
-import { DAY_MS, HOUR_MS } from '../../../src/utils/rules/durations.js';
+import { HOUR_MS } from '../../../src/utils/rules/durations.js';
 import { unauthorized } from '../../errors.js';
 import { describeUser, suspensionReason } from '../../people/standing.js';
 import { inTransaction } from '../../services/database/transaction.js';
+import { daysAgo } from '../../services/daysAgo.js';
 import { rateLimited } from '../../services/rateLimits.js';
 import { signAccessToken } from './accessTokens.js';
 import { addRefreshToken, findRefreshToken } from './refreshTokens.js';
@@ -10,11 +11,8 @@ import { addRefreshToken, findRefreshToken } from './refreshTokens.js';
 /** @import { Transaction } from '../../services/database/transaction.js' */
 /** @import { Services } from '../../services/services.js' */
 
-const IDLE_LIFETIME_MS = 90 * DAY_MS;
+const IDLE_DAYS = 90;
 const REFRESHES_AN_HOUR = 60;
-
-/** @param {Services} services */
-const idleCutoff = ({ clock }) => new Date(clock().getTime() - IDLE_LIFETIME_MS);
 
 /**
  * @param {Transaction} tx
@@ -102,7 +100,7 @@ export async function renewSession(services, refreshToken) {
       .where('id', '=', sessionId)
       .forUpdate()
       .executeTakeFirst();
-    if (!session || !hash || session.renewedAt < idleCutoff(tx)) return undefined;
+    if (!session || !hash || session.renewedAt < daysAgo(tx, IDLE_DAYS)) return undefined;
     if (session.lastUsedHash !== hash && session.lastUsedHash !== parentHash) return undefined;
 
     const now = tx.clock();
@@ -144,7 +142,7 @@ export async function endOtherSessions({ db, live }, { userId, sessionId }) {
 
 /** @param {Services} services */
 export async function purgeIdleSessions(services) {
-  const cutoff = idleCutoff(services);
+  const cutoff = daysAgo(services, IDLE_DAYS);
   await services.db.deleteFrom('sessions').where('renewedAt', '<', cutoff).execute();
   await services.db.deleteFrom('refreshTokens').where('createdAt', '<', cutoff).execute();
 }

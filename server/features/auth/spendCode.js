@@ -39,7 +39,7 @@ async function tryCode(tx, caller, code) {
   const { email } = caller;
   const emailHash = rules.hashEmail(tx, email);
   // Held so that simultaneous guesses cannot share a try, nor a request renew a code as it is used.
-  const emails = await openAllowance(tx, rules.EMAILS, rules.mailboxOf(email));
+  const emails = await openAllowance(tx, rules.EMAILS, rules.withoutTag(email));
   const stored = await tx.db
     .selectFrom('signInCodes')
     .select('seed')
@@ -95,7 +95,7 @@ export async function spendCode(services, caller, code) {
  */
 export async function forgetCode(tx, email) {
   const emailHash = rules.hashEmail(tx, email);
-  await openAllowance(tx, rules.EMAILS, rules.mailboxOf(email));
+  await openAllowance(tx, rules.EMAILS, rules.withoutTag(email));
   await tx.db.deleteFrom('signInCodes').where('emailHash', '=', emailHash).execute();
   await tx.db.deleteFrom('codeRequests').where('emailHash', '=', emailHash).execute();
   // The latest email no longer works, so the next one must not be held back.

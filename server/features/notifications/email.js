@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { DAY_MS } from '../../../src/utils/rules/durations.js';
 import { DISCREET_NAME, NOTIFICATIONS } from '../../../src/utils/rules/notifications.js';
+import { daysAgo } from '../../services/daysAgo.js';
 import { MailFailure } from '../../services/mailFailure.js';
 
 /** @import { Config } from '../../config.js' */
@@ -41,7 +42,7 @@ export const createEmail =
     // The day's one email is claimed first, so that two servers cannot both send it.
     const claimed = await settings
       .set({ emailedAt: now })
-      .where(sql`coalesce(emailed_at, '-infinity')`, '<=', new Date(now.getTime() - DAY_MS))
+      .where(sql`coalesce(emailed_at, '-infinity')`, '<=', daysAgo({ clock }, 1))
       .returning('unsubscribeToken')
       .executeTakeFirst();
     if (!claimed) {

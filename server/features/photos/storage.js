@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
-import { DAY_MS } from '../../../src/utils/rules/durations.js';
 import { LIMITS } from '../../../src/utils/rules/limits.js';
 import { notFound } from '../../errors.js';
+import { daysAgo } from '../../services/daysAgo.js';
 import { isBackupRunning } from '../../services/photos/backupMark.js';
 import { markStoreAsUsed } from './owners.js';
 
 /** @import { Services } from '../../services/services.js' */
 
-const UNATTACHED_LIFETIME_MS = DAY_MS;
+const UNATTACHED_DAYS = 1;
 
 /**
  * Keeps an upload, unattached. The row comes before the files, so no file is ever unaccounted for.
@@ -65,7 +65,7 @@ export async function removeDiscardedFiles({ db, photoFiles }) {
 
 /** @param {Services} services */
 export async function purgeUnattachedPhotos(services) {
-  const cutoff = new Date(services.clock().getTime() - UNATTACHED_LIFETIME_MS);
+  const cutoff = daysAgo(services, UNATTACHED_DAYS);
   await services.db.deleteFrom('photos').where('unattachedAt', '<', cutoff).execute();
   await removeDiscardedFiles(services);
 }

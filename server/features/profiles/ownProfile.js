@@ -1,6 +1,7 @@
 import { invalid } from '../../errors.js';
 import { startOfHour } from '../../people/activity.js';
 import { SHOWN_COLUMNS, attachedPhotos, photoGrids } from '../../people/publicProfile.js';
+import { describeUser } from '../../people/standing.js';
 import { asJson } from '../../services/database/asJson.js';
 import { spendInvite } from '../invites/invites.js';
 import { arrangePhotos } from '../photos/arrange.js';
@@ -34,7 +35,8 @@ export async function readMe({ db }, userId) {
     .where('userId', '=', userId)
     .executeTakeFirst();
 
-  const user = /** @type {const} */ ({ id: userId, status: 'active' });
+  // A suspended member is refused before this.
+  const user = describeUser(userId, null);
   if (!row) return { user, profile: null };
 
   const { city, locationUpdatedAt, attached, ...fields } = row;
