@@ -42,7 +42,7 @@ export function sessionRoutes(app, services) {
     '/me/sessions',
     { schema: { summary: 'End every sign-in but this one', response: noContent } },
     async ({ member }, reply) => {
-      await endOtherSessions(services, member);
+      await inTransaction(services, (tx) => endOtherSessions(tx, member));
       return reply.code(204).send();
     },
   );

@@ -3,6 +3,7 @@ import { codeAnswer, codeRequest } from '../../../src/utils/rules/schemas/accoun
 import * as replies from '../../../src/utils/rules/schemas/replies.js';
 import { noContent } from '../../http/schemas.js';
 import { accountEmail as email } from '../../services/accountEmail.js';
+import { inTransaction } from '../../services/database/transaction.js';
 import { authenticate, bearerToken } from './accessTokens.js';
 import { createCodeMailer } from './codeMailer.js';
 import { issueCode } from './issueCode.js';
@@ -67,7 +68,7 @@ export function authRoutes(app, services) {
       const sessionId = request.body?.refreshToken
         ? (await findRefreshToken(services, request.body.refreshToken))?.sessionId
         : (await authenticate(services, bearerToken(request))).sessionId;
-      if (sessionId) await endSession(services, sessionId);
+      if (sessionId) await inTransaction(services, (tx) => endSession(tx, sessionId));
       return reply.code(204).send();
     },
   );

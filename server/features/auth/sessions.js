@@ -113,31 +113,31 @@ export async function renewSession(services, refreshToken) {
   });
 
   if (tokens) return tokens;
-  await endSession(services, sessionId);
+  await inTransaction(services, (tx) => endSession(tx, sessionId));
   throw unauthorized();
 }
 
 /**
- * @param {Services} services
+ * @param {Transaction} tx
  * @param {string} sessionId
  */
-export async function endSession({ db, live }, sessionId) {
+export async function endSession({ db, afterCommit }, sessionId) {
   await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
-  live.dropSession(sessionId);
+  afterCommit(({ live }) => live.dropSession(sessionId));
 }
 
 /**
- * @param {Services} services
+ * @param {Transaction} tx
  * @param {import('./accessTokens.js').Member} member
  */
-export async function endOtherSessions({ db, live }, { userId, sessionId }) {
+export async function endOtherSessions({ db, afterCommit }, { userId, sessionId }) {
   const ended = await db
     .deleteFrom('sessions')
     .where('userId', '=', userId)
     .where('id', '!=', sessionId)
     .returning('id')
     .execute();
-  for (const { id } of ended) live.dropSession(id);
+  for (const { id } of ended) afterCommit(({ live }) => live.dropSession(id));
 }
 
 /** @param {Services} services */

@@ -6,8 +6,9 @@
  */
 
 /**
- * The one way to run a write. Its steps name what must follow the commit, such as telling devices,
- * so nothing is announced that was rolled back and no caller has to remember it.
+ * Runs a write. Its steps name what must follow the commit, such as telling devices, so nothing is
+ * announced that was rolled back and no caller has to remember it. A lone statement that nobody must
+ * hear of needs none of this, and chat's socket handlers announce their own writes.
  * @template T
  * @param {Services} services
  * @param {(tx: Transaction) => Promise<T>} work
