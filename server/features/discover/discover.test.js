@@ -115,18 +115,19 @@ test('a cursor reveals nothing, and works only for its viewer and list', async (
   assertRefused(await viewer.request('GET', '/discover?cursor=x'), 'cursor');
 });
 
-test('tiles and bands are written as their indexes have them', () =>
-  server.services.db.transaction().execute(async (db) => {
-    // So few members would otherwise all be read.
-    await sql`set local enable_seqscan = off`.execute(db);
-    await sql`set local enable_indexscan = off`.execute(db);
-    for (const [isNear, index] of [
-      [isInNearbyTile, 'profiles_by_identity'],
-      [isInNearbyBands, 'profiles_by_place'],
-    ]) {
-      const { rows } =
-        await sql`explain select from profiles where ${isNear(BERLIN, 50, shown)}`.execute(db);
-      const plan = rows.flatMap(Object.values).join('\n');
-      assert.match(plan, new RegExp(`Index Scan on ${index} .*\n *Index Cond: .*floor`));
-    }
-  }));
+test('bands and tiles are written as their indexes have them', async (t) => {
+  const db = await server.services.db.startTransaction().execute();
+  t.after(() => db.rollback().execute());
+  // With so few members, the planner would as soon read the whole table, or a whole index.
+  await sql`set local enable_seqscan = off`.execute(db);
+  for (const [isNear, index, rival] of [
+    [isInNearbyBands, 'profiles_by_place', 'profiles_by_activity'],
+    [isInNearbyTile, 'profiles_by_identity', 'profiles_by_place'],
+  ]) {
+    await sql`drop index ${sql.id(rival)}`.execute(db);
+    const { rows } =
+      await sql`explain select from profiles where ${isNear(BERLIN, 50, shown)}`.execute(db);
+    const plan = rows.flatMap(Object.values).join('\n');
+    assert.match(plan, new RegExp(`${index} .*\n *Index Cond: .*floor`));
+  }
+});
