@@ -5,16 +5,19 @@ import { daysAgo } from '../../services/daysAgo.js';
 /** @import { Counts } from './replies.js' */
 
 /**
- * Members are counted exactly up to `mostRead`, and past that from a sample of about that many.
+ * Members are counted exactly up to `mostRead`, and past that estimated, reading only that many.
  * @param {import('../../services/services.js').Services} services
  */
 export async function readCounts(services, mostRead = 50_000) {
-  const share = sql`(${mostRead}::float8 / greatest(${MEMBER_COUNT}, ${mostRead}::float8))`;
+  const most = sql`${mostRead}::real`;
+  const isEstimate = sql`${MEMBER_COUNT} > ${most}`;
   const { rows } = await sql`
-    select ${share} < 1 as is_estimate,
-      (count(*) / ${share})::int as members,
-      (count(*) filter (where last_active_at > ${daysAgo(services, 7)}) / ${share})::int as active_this_week,
+    select ${isEstimate} as is_estimate, members, coalesce(members * active_share, 0)::int as active_this_week,
       (select count(*)::int from reports where state = 'open') as open_reports
-    from profiles tablesample system (100 * ${share}) repeatable (0)`.execute(services.db);
+    from (
+      select (case when ${isEstimate} then ${MEMBER_COUNT} else count(*) end)::int as members,
+        avg((last_active_at > ${daysAgo(services, 7)})::int) as active_share
+      from profiles tablesample system (100 * ${most} / greatest(${MEMBER_COUNT}, ${most})) repeatable (0)
+    ) as sample`.execute(services.db);
   return /** @type {Counts} */ (rows[0]);
 }

@@ -91,9 +91,7 @@ export const suspendedMember = z.object({
 export const counts = z.object({
   members: z.int(),
   activeThisWeek: z.int(),
-  isEstimate: z
-    .boolean()
-    .meta({ description: 'Past 50,000 members, those two come from a sample.' }),
+  isEstimate: z.boolean().meta({ description: 'Past 50,000 members, those two are estimates.' }),
   openReports: z.int(),
 });
 
