@@ -315,8 +315,10 @@ test(
     assert.deepEqual(await listening(first), [{ name: 'socket.io#/' }], 'it listens before we ask');
 
     await assert.rejects(first('select 1 / 0'));
-    await eventually(async () =>
-      assert.deepEqual(await listening(channel.session()), [{ name: 'socket.io#/' }]),
+    // Sooner than PostgreSQL would end an idle session by itself.
+    await eventually(
+      async () => assert.deepEqual(await listening(channel.session()), [{ name: 'socket.io#/' }]),
+      10_000,
     );
     assert.notEqual(
       channel.session(),
