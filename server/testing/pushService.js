@@ -22,6 +22,15 @@ import { tempFolder } from './storage.js';
 const PROJECT = 'test-project';
 const CLIENT_EMAIL = 'sender@example.com';
 
+const FCM_ERROR = 'type.googleapis.com/google.firebase.fcm.v1.FcmError';
+/** FCM's answer for a dead token. */
+export const UNREGISTERED = {
+  status: 404,
+  json: {
+    error: { status: 'NOT_FOUND', details: [{ '@type': FCM_ERROR, errorCode: 'UNREGISTERED' }] },
+  },
+};
+
 function decrypt(body, { pair, auth }) {
   const salt = body.subarray(0, 16);
   const senderKey = body.subarray(21, 21 + body[20]);
@@ -89,7 +98,7 @@ export async function startPushService() {
   }
 
   function deliver(device, status, payload) {
-    if (!device) return { status: 404, json: { error: { status: 'NOT_FOUND' } } };
+    if (!device) return UNREGISTERED;
     device.tries++;
     if (device.answer) return device.answer;
     device.received.push(payload);

@@ -1,13 +1,13 @@
 // Sends what is due. Any number of servers may run one: each takes rows under a lease, so a row
-// whose server dies is taken again. A notification may then arrive twice, and replaces itself.
+// that fails, or whose server dies, is taken again. One that then arrives twice replaces itself.
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import { MINUTE_MS } from '../../../src/utils/rules/durations.js';
-import { isStillNews, takeDue } from './due.js';
+import { dropTaken, isStillNews, takeDue } from './due.js';
 import { createEmail } from './email.js';
 import { createFcm } from './fcm.js';
+import { watchOutages } from './outages.js';
 import { createWebPush } from './webPush.js';
 
 /** @import { Services } from '../../services/services.js' */
@@ -16,8 +16,6 @@ import { createWebPush } from './webPush.js';
 
 const EVERY_MS = 1_000;
 const MOST_IN_FLIGHT = 200;
-const FIRST_RETRY_MS = 10_000;
-const LONGEST_RETRY_MS = 10 * MINUTE_MS;
 
 /** @param {Services} services */
 export function createCourier(services) {
@@ -31,21 +29,22 @@ export function createCourier(services) {
   };
   /** @type {Set<Promise<unknown>>} */
   const inFlight = new Set();
-  // An outage fails hundreds together, and they must not take every connection from the chat.
+  const outages = watchOutages();
+  // Hundreds can be answered together, and they must not take every connection from the chat.
   const oneAtATime = pLimit(1);
 
   /**
    * @param {Due} due
    * @param {Outcome} outcome
    */
-  async function record({ id, channelId, address, dueAt, tries }, outcome) {
+  async function record({ id, channelId, address, dueAt }, outcome) {
     if (outcome.result === 'gone') {
       // Unless the device has been given a new address meanwhile, which the retry will use.
       const gone = db.deleteFrom('channels').where('id', '=', channelId);
       return gone.where('address', '=', address).execute();
     }
-    const backOff = Math.min(FIRST_RETRY_MS * 2 ** (tries - 1), LONGEST_RETRY_MS);
-    const retryAt = new Date(clock().getTime() + Math.max(backOff, outcome.waitMs ?? 0));
+    const retryAt = new Date(clock().getTime() + (outcome.waitMs ?? 0));
+    if (outcome.result === 'later' && retryAt <= dueAt) return undefined;
     const change =
       outcome.result === 'later' ? { dueAt: retryAt } : { dueAt: null, sentAt: clock() };
     // A row that has lost its lease was queued again meanwhile, and is left as it is.
@@ -66,9 +65,10 @@ export function createCourier(services) {
 
   /** @param {Due} due */
   async function deliver(due) {
-    const outcome = await senders[due.type](due, stopping.signal).catch(
+    const sending = senders[due.type](due, stopping.signal).catch(
       (cause) => /** @type {Outcome} */ ({ result: 'later', cause }),
     );
+    const outcome = await outages.watch(due, sending);
     if (outcome.cause) report(outcome.cause);
     await oneAtATime(record, due, outcome);
   }
@@ -80,8 +80,9 @@ export function createCourier(services) {
     const taken = await takeDue(services, room);
     const stale = [];
     for (const due of taken) {
+      if (outages.mustWait(due)) continue;
       if (!(await isStillNews(services, due))) {
-        stale.push(due.id);
+        stale.push(due);
         continue;
       }
       const sending = deliver(due)
@@ -89,12 +90,7 @@ export function createCourier(services) {
         .finally(() => inFlight.delete(sending));
       inFlight.add(sending);
     }
-    if (stale.length > 0) {
-      await sql`delete from notifications where id in (
-        select id from notifications where id = any(${stale}) and due_at = ${taken[0].dueAt}
-        for update skip locked
-      )`.execute(db);
-    }
+    if (stale.length > 0) await dropTaken(services, stale);
     return taken.length === room;
   }
 

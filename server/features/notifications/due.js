@@ -22,8 +22,8 @@ import { QUIET_MINUTES } from './queue.js';
  * }} Due Its `dueAt` is when the lease ends. `otherId` and `unread` are of its match, while that lasts.
  */
 
-/** Twice as long as a push service is waited for. */
-const LEASE_MS = 20_000;
+/** Also the wait before the next try. The first is twice as long as a push service is waited for. */
+const LEASE = sql`least(interval '20 seconds' * 2 ^ least(tries, 5), interval '10 minutes')`;
 const GIVE_UP_MS = 3 * DAY_MS;
 
 /**
@@ -39,7 +39,7 @@ export async function takeDue({ db, clock }, limit) {
 
   const { rows } = await sql`
     with taken as (
-      update notifications set due_at = ${new Date(now.getTime() + LEASE_MS)}, tries = tries + 1
+      update notifications set due_at = ${now}::timestamptz + ${LEASE}, tries = tries + 1
       where id = any(array(
         select id from notifications where due_at <= ${now} order by due_at limit ${limit}
         for update skip locked
@@ -81,6 +81,19 @@ export async function isStillNews(services, due) {
     .executeTakeFirst();
   return Boolean(other);
 }
+
+/**
+ * Leaves any that has been queued again since it was taken.
+ * @param {Services} services
+ * @param {Due[]} taken
+ */
+export const dropTaken = ({ db }, taken) =>
+  sql`delete from notifications where id in (
+    select id from notifications
+    join unnest(${taken.map(({ id }) => id)}::uuid[], ${taken.map(({ dueAt }) => dueAt)}::timestamptz[])
+      as taken (id, due_at) using (id, due_at)
+    for update of notifications skip locked
+  )`.execute(db);
 
 /** @param {Services} services */
 export const forgetSent = ({ db, clock }) =>

@@ -80,6 +80,13 @@ function messageFor(due) {
 }
 
 /**
+ * A wrong FCM_URL or project also answers 404, and must not cost every member their phone.
+ * @param {Response} response
+ */
+const isUnregistered = async (response) =>
+  response.status === 404 && (await response.text()).includes('"UNREGISTERED"');
+
+/**
  * @param {Services} services
  * @returns {import('./pushService.js').Sender}
  */
@@ -115,6 +122,6 @@ export function createFcm({ config, clock }) {
       const request = { accessToken: await access, body: { message: messageFor(due) }, signal };
       const response = await postMessage(config, account, request);
       if (response.status === 401) access = undefined;
-      return outcomeOf(response, clock());
+      return outcomeOf(response, isUnregistered, clock());
     });
 }

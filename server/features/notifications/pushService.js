@@ -62,14 +62,16 @@ function waitAskedBy({ headers, status }, now) {
 
 /**
  * @param {Response} response
+ * @param {(response: Response) => boolean | Promise<boolean>} isGone Whether it says that the address is dead.
  * @param {Date} now
  * @returns {Promise<Outcome>}
  */
-export async function outcomeOf(response, now) {
+export async function outcomeOf(response, isGone, now) {
   const { ok, status } = response;
-  await response.body?.cancel();
+  const isDead = await isGone(response);
+  if (!response.bodyUsed) await response.body?.cancel();
   if (ok) return { result: 'done' };
-  if (status === 404 || status === 410) return { result: 'gone' };
+  if (isDead) return { result: 'gone' };
 
   const cause = Object.assign(new Error('The push service refused'), { code: `HTTP ${status}` });
   // The fault may lie with this push and not with the device, so only the push is dropped.

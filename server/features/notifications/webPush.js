@@ -98,6 +98,7 @@ export function createWebPush(services) {
       outcomeOf(
         // A redirect could lead off the list.
         await fetch(endpoint, { method, headers, body, signal, redirect: 'manual' }),
+        ({ status }) => status === 404 || status === 410,
         clock(),
       ),
     );
