@@ -13,7 +13,7 @@ const nextFrame = (page) => page.evaluate(() => new Promise(requestAnimationFram
 
 test('in 400 messages of mixed length, each older page moves the view by 0 px', async () => {
   const texts = numbered(1, 400).map((text, index) => text + ' and so on'.repeat((index * 7) % 31));
-  const { page } = await openChat(suite, { earlier: texts });
+  const { page } = await openChat(suite, { earlier: texts, read: 400 });
   assert.ok(await isOnScreen(page, texts.at(-1)));
 
   const waiting = [];
@@ -35,6 +35,25 @@ test('in 400 messages of mixed length, each older page moves the view by 0 px', 
 
   await say(page, 'back down');
   await becomes(() => isOnScreen(page, 'back down'), true);
+
+  // Rows far above the view are not drawn, and come back with no move and no request.
+  await becomes(async () => (await countOf(page)) < 100, true);
+  const drawn = await countOf(page);
+  const highest = (await page.getByRole('article').first().textContent()).trim();
+  const before = await page.getByText(highest, { exact: true }).evaluate((node) => {
+    node.scrollIntoView();
+    return node.getBoundingClientRect().top;
+  });
+  await becomes(async () => (await countOf(page)) > drawn, true);
+  assert.deepEqual([await topOf(page, highest), waiting.length], [before, 0]);
+});
+
+test('with more unread than a page holds, a chat opens at the first of them', async () => {
+  const { page, unread } = await openChat(suite, { earlier: numbered(1, 130) });
+  await becomes(() => isOnScreen(page, 'message 1'), true);
+  await becomes(async () => (await unread()) < 130, true);
+  await seen(page.button(`${await unread()} new messages`));
+  assert.ok((await unread()) > 100);
 });
 
 test('messages that arrive together come into view, unless I am reading further up', async () => {

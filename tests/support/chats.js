@@ -7,7 +7,7 @@ export const numbered = (from, to) =>
   Array.from({ length: to - from + 1 }, (_, index) => `message ${from + index}`);
 
 /** Straight into the database, as sending hundreds would meet the server's limit. */
-async function storeHistory({ services: { db } }, matchId, sender, texts) {
+async function storeHistory({ services: { db } }, matchId, sender, texts, unreadCount) {
   const sentAt = new Date();
   const rows = texts.map((text, index) => ({ seq: index + 1, id: `earlier-${index}`, text }));
   await db
@@ -22,20 +22,20 @@ async function storeHistory({ services: { db } }, matchId, sender, texts) {
   const unread = userA === sender.id ? 'unreadB' : 'unreadA';
   await db
     .updateTable('matches')
-    .set({ lastSeq: texts.length, [unread]: texts.length })
+    .set({ lastSeq: texts.length, [unread]: unreadCount })
     .where('id', '=', matchId)
     .execute();
 }
 
-/** Ash's open chat with Bay, who has already sent `earlier`. */
-export async function openChat({ server, open }, { earlier = [], bay, ...options } = {}) {
+/** Ash's open chat with Bay, who has already sent `earlier`. Ash has `read` some of those. */
+export async function openChat({ server, open }, { earlier = [], read = 0, bay, ...options } = {}) {
   const { a, b, matchId } = await server.matchedPair(ASH, { ...BAY, ...bay });
   const baySocket = await b.connect();
   const baySays = (texts) => Promise.all(texts.map((text) => baySocket.say(matchId, text)));
-  if (earlier.length > 0) await storeHistory(server, matchId, b, earlier);
+  if (earlier.length > 0) await storeHistory(server, matchId, b, earlier, earlier.length - read);
   const page = await open({ member: a, path: `/app/chats/${matchId}`, ...options });
   if (earlier.length === 0) await seen(page.words('You matched with Bay'));
-  await becomes(() => page.getByRole('article').count(), Math.min(earlier.length, 50));
+  await becomes(() => page.getByRole('article').count(), read > 0 ? 50 : earlier.length);
   const stored = async () =>
     (await a.get(`/matches/${matchId}/messages`)).items.map(({ text }) => text);
   const unread = async () => (await a.get('/matches')).unreadTotal;

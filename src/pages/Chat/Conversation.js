@@ -22,7 +22,7 @@ export function Conversation({ matchId, onBack, onLeave }) {
   const navigation = useNavigation();
   const recovery = useRecovery(useMatchQuery(matchId));
   const match = useAppSelector((state) => selectMatch(state, matchId));
-  const conversation = useConversation(matchId, match?.lastMessage);
+  const conversation = useConversation(matchId, match ?? undefined);
   const { messages, unsent, hasEnded, failure, retry } = conversation;
   const input = useRef(/** @type {import('react-native').TextInput | null} */ (null));
   const focusInput = () => input.current?.focus();

@@ -42,7 +42,7 @@ function Earlier({ conversation: { isLoadingOlder, showOlder } }) {
 /** @param {{match: import('../../utils/rules/schemas/replies').Match, conversation: OpenConversation}} props */
 export function MessageList({ match, conversation }) {
   const name = nameOf(match.profile);
-  const { messages, unsent, readableTo, hasOlder, onNearOldest } = conversation;
+  const { messages, unsent, readableTo, isBehind, hasOlder, onNearOldest } = conversation;
   const userId = useAppSelector(selectUserId);
   const today = useToday();
   const { colors } = useTheme();
@@ -71,6 +71,8 @@ export function MessageList({ match, conversation }) {
   return (
     <View style={styles.fill}>
       <Timeline
+        // It opens afresh once the first unread message has come.
+        key={String(isBehind)}
         ref={timeline}
         rows={rows}
         firstUnread={rows.findIndex((row) => row.kind === 'message' && row.message === firstUnread)}

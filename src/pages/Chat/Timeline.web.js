@@ -1,8 +1,18 @@
 // In a browser an inverted list reverses the wheel, the keys and text selection. A reversed column
 // is also measured from its end, and leaves all three alone.
-import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 
 const FOLLOW_WITHIN_PX = 48;
+/** How many rows are drawn above the view. Leaving out the rest moves nothing. */
+const ABOVE = { least: 40, usual: 70, most: 100 };
 
 /** @type {import('react').CSSProperties} */
 const SCROLLER = {
@@ -21,21 +31,36 @@ const CELL = { display: 'flow-root' };
 /** @param {Element} element */
 const boxOf = (element) => element.getBoundingClientRect();
 
+/**
+ * How many cells, from the top, pass a test that holds down to some point.
+ * @param {HTMLCollection} cells
+ * @param {(box: DOMRect) => boolean} holds
+ */
+function countWhile(cells, holds) {
+  let [low, high] = [0, cells.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (holds(boxOf(cells[middle]))) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 /** @param {import('./Timeline').TimelineProps} props */
 export function Timeline({ rows, firstUnread, renderRow, header, onNearOldest, onShown, ref }) {
   const scroller = useRef(/** @type {HTMLDivElement} */ (/** @type {unknown} */ (null)));
   const list = useRef(/** @type {HTMLDivElement} */ (/** @type {unknown} */ (null)));
+  const [topKey, setTopKey] = useState(/** @type {string | undefined} */ (undefined));
+  const undrawn = Math.max(
+    0,
+    rows.findIndex(({ key }) => key === topKey),
+  );
+  const drawn = rows.slice(undrawn);
+  const unreadCell = () => list.current.children[firstUnread - undrawn];
   /** The rows last seen on screen, each with its distance from the list's end. */
   const anchors = useRef(/** @type {{cell: Element, depth: number}[]} */ ([]));
   /** The unread row that the member has chosen to jump past. */
   const skipped = useRef(/** @type {Element | undefined} */ (undefined));
-  useImperativeHandle(ref, () => ({
-    showNewest() {
-      skipped.current = list.current.children[firstUnread];
-      scroller.current.scrollTop = 0;
-      look();
-    },
-  }));
 
   /** @param {Element} cell */
   const depthOf = (cell) => boxOf(list.current).bottom - boxOf(cell).top;
@@ -43,18 +68,31 @@ export function Timeline({ rows, firstUnread, renderRow, header, onNearOldest, o
   function look() {
     const view = boxOf(scroller.current);
     if (view.height === 0) return;
-    const cells = [...list.current.children];
-    const last = cells.findLastIndex((cell) => boxOf(cell).top < view.bottom);
-    const first = cells.findLastIndex((cell) => boxOf(cell).bottom <= view.top) + 1;
-    anchors.current = cells.slice(first, last + 1).map((cell) => ({ cell, depth: depthOf(cell) }));
+    const cells = list.current.children;
+    const last = countWhile(cells, ({ top }) => top < view.bottom) - 1;
+    const first = countWhile(cells, ({ bottom }) => bottom <= view.top);
+    anchors.current = [...cells]
+      .slice(first, last + 1)
+      .map((cell) => ({ cell, depth: depthOf(cell) }));
 
     // A row has been shown once its end is in view, or it fills the screen.
     const slack = FOLLOW_WITHIN_PX / 2;
     const { top, bottom } = last >= 0 ? boxOf(cells[last]) : view;
     const isCutOff = bottom > view.bottom + slack && top > view.top + slack;
-    onShown(rows.slice(first, isCutOff ? last : last + 1));
-    if (view.top - boxOf(list.current).top < view.height) onNearOldest();
+    onShown(drawn.slice(first, isCutOff ? last : last + 1));
+
+    if (first < ABOVE.least || first > ABOVE.most)
+      startTransition(() => setTopKey(rows[undrawn + first - ABOVE.usual]?.key));
+    if (undrawn === 0 && view.top - boxOf(list.current).top < view.height) onNearOldest();
   }
+
+  useImperativeHandle(ref, () => ({
+    showNewest() {
+      skipped.current = unreadCell();
+      scroller.current.scrollTop = 0;
+      look();
+    },
+  }));
 
   const keepPlace = useEffectEvent(() => {
     const anchor = anchors.current.find(({ cell }) => cell.isConnected);
@@ -63,7 +101,7 @@ export function Timeline({ rows, firstUnread, renderRow, header, onNearOldest, o
     const { scrollTop } = scroller.current;
     const isFollowing = scrollTop > -FOLLOW_WITHIN_PX;
     if (Math.abs(growth) >= 1) scroller.current.scrollTop = isFollowing ? 0 : scrollTop - growth;
-    const unread = list.current.children[firstUnread];
+    const unread = unreadCell();
     const overshoot = unread ? boxOf(scroller.current).top - boxOf(unread).top : 0;
     if (isFollowing && overshoot > 0 && unread !== skipped.current)
       scroller.current.scrollTop -= overshoot;
@@ -88,9 +126,9 @@ export function Timeline({ rows, firstUnread, renderRow, header, onNearOldest, o
       style={SCROLLER}
     >
       <div>
-        {header}
+        {undrawn === 0 && header}
         <div ref={list}>
-          {rows.map((row) => (
+          {drawn.map((row) => (
             <div key={row.key} style={CELL}>
               {renderRow(row)}
             </div>

@@ -6,8 +6,8 @@ import { PAGE_SIZE, gapsIn } from './messages';
 /** @import { MessagePage } from '../rules/schemas/replies' */
 /** @import { Thunk } from '../store' */
 
-/** Past this, what lies before a gap is dropped, to be paged in again like any older message. */
-const WIDEST_GAP = 10 * PAGE_SIZE;
+/** The most that is fetched unasked. Anything before it is paged in like any older message. */
+export const WIDEST_GAP = 10 * PAGE_SIZE;
 
 /**
  * @param {string} matchId
@@ -29,10 +29,11 @@ export const fetchPage = (matchId, before) => async (dispatch, getState) => {
 /**
  * Fetches a chat's latest page, and then whatever is missing between that and what was held.
  * @param {string} matchId
+ * @param {number} [backTo] An earlier message that is wanted too.
  * @returns {Thunk<Promise<void>>}
  */
-export const catchUp = (matchId) => async (dispatch, getState) => {
-  const newestGap = () => gapsIn(selectConversation(getState(), matchId).messages).at(-1);
+export const catchUp = (matchId, backTo) => async (dispatch, getState) => {
+  const newestGap = () => gapsIn(selectConversation(getState(), matchId).messages, backTo).at(-1);
   await dispatch(fetchPage(matchId));
   // Each gap is asked for once, as a server restored from a backup may have nothing to fill it.
   for (let asked, gap; (gap = newestGap()) && gap.before !== asked; asked = gap.before) {

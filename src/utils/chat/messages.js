@@ -20,10 +20,10 @@ export function merge(held, incoming) {
 /**
  * Each run of missing messages, as the numbers on either side of it.
  * @param {Message[]} messages
+ * @param {number} [from] Where the messages should begin, if that may be before the first.
  */
-export const gapsIn = (messages) =>
-  messages.flatMap(({ seq }, index) =>
-    index > 0 && seq > messages[index - 1].seq + 1
-      ? { after: messages[index - 1].seq, before: seq }
-      : [],
-  );
+export const gapsIn = (messages, from = Infinity) =>
+  messages.flatMap(({ seq }, index) => {
+    const after = messages[index - 1]?.seq ?? from - 1;
+    return seq > after + 1 ? { after, before: seq } : [];
+  });

@@ -20,7 +20,7 @@ export const timeOf = (message) =>
 export const statusOf = (message) => ('status' in message ? message.status : 'sent');
 
 /** @param {Message | Unsent} message */
-const dayOf = (message) => new Date(timeOf(message)).toDateString();
+const dayOf = (message) => new Date(timeOf(message)).setHours(0, 0, 0, 0);
 
 /**
  * A message that is still sending will be numbered last. One that failed stays where it was
@@ -75,6 +75,7 @@ export function rowsOf(messages, unsent, userId) {
   /** @type {Row[]} */
   const rows = [];
   let nextSeq = messages[0]?.seq;
+  const days = all.map(dayOf);
   all.forEach((message, index) => {
     const key = keyOf(message);
     if ('seq' in message) {
@@ -82,7 +83,7 @@ export function rowsOf(messages, unsent, userId) {
         rows.push({ kind: 'gap', key: `gap ${nextSeq}`, count: message.seq - nextSeq });
       nextSeq = message.seq + 1;
     }
-    if (index === 0 || dayOf(all[index - 1]) !== dayOf(message))
+    if (days[index] !== days[index - 1])
       rows.push({ kind: 'day', key: `day ${key}`, at: timeOf(message) });
 
     const above = rows.at(-1);

@@ -3,22 +3,23 @@ import { asFailure, reportFailure } from '../session/http';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { selectIsOnline } from '../state/network';
 import { chatOpened, olderPagesDropped, selectConversation } from './conversations';
-import { catchUp, fetchPage } from './history';
+import { WIDEST_GAP, catchUp, fetchPage } from './history';
 import { gapsIn, merge } from './messages';
 import { selectOutbox } from './outbox';
 import { selectReconnections } from './socketState';
 
-/** @import { Message } from '../rules/schemas/replies' */
+/** @import { Match } from '../rules/schemas/replies' */
 /** @import { Failure } from '../session/http' */
 
 const RETRY_MS = 3_000;
+const NOTHING_KNOWN = { lastMessage: null, unreadCount: 0 };
 
 /**
  * An open chat, kept complete.
  * @param {string} matchId
- * @param {Message | null} [lastMessage] As Chats knows it, which offline may be all we have.
+ * @param {Pick<Match, 'lastMessage' | 'unreadCount'>} [match] As Chats knows it, which offline may be all we have.
  */
-export function useConversation(matchId, lastMessage) {
+export function useConversation(matchId, { lastMessage, unreadCount } = NOTHING_KNOWN) {
   const dispatch = useAppDispatch();
   const held = useAppSelector((state) => selectConversation(state, matchId));
   const outbox = useAppSelector(selectOutbox);
@@ -34,7 +35,11 @@ export function useConversation(matchId, lastMessage) {
     () => outbox.filter((message) => message.matchId === matchId),
     [outbox, matchId],
   );
-  const firstGap = useMemo(() => gapsIn(messages).at(0)?.after, [messages]);
+  // A chat opens at its first unread message, which can lie before the latest page.
+  const firstUnread = (lastMessage?.seq ?? Infinity) - unreadCount + 1;
+  const isBehind = isLoaded && unreadCount < WIDEST_GAP && messages[0]?.seq > firstUnread;
+  const backTo = isBehind ? firstUnread : undefined;
+  const firstGap = useMemo(() => gapsIn(messages, backTo).at(0)?.after, [messages, backTo]);
 
   const [failure, setFailure] = useState(/** @type {Failure | undefined} */ (undefined));
   const [attempts, setAttempts] = useState(0);
@@ -47,12 +52,12 @@ export function useConversation(matchId, lastMessage) {
 
   useEffect(() => {
     let isCurrent = true;
-    dispatch(catchUp(matchId)).then(
+    dispatch(catchUp(matchId, backTo)).then(
       () => isCurrent && setFailure(undefined),
       (error) => isCurrent && setFailure({ ...asFailure(error) }),
     );
     return () => void (isCurrent = false);
-  }, [dispatch, matchId, reconnections, firstGap, hasEnded, attempts]);
+  }, [dispatch, matchId, reconnections, firstGap, backTo, hasEnded, attempts]);
 
   useEffect(() => {
     if (!failure || !isOnline) return undefined;
@@ -80,6 +85,7 @@ export function useConversation(matchId, lastMessage) {
     /** A read mark covers all before it, so it must stop short of anything missing. */
     readableTo: isLoaded ? (firstGap ?? Infinity) : 0,
     isLoaded,
+    isBehind,
     hasEnded,
     failure,
     retry,
