@@ -32,6 +32,7 @@ export const SETTINGS = {
   WEB_PUSH_HOSTS:
     "The only hosts that a Web Push subscription may name (default: the browsers' own)",
   APPLE_APP_ID: "The iOS app's TEAM.bundle id, for passkeys",
+  ANDROID_PACKAGE: "The Android app's identifier, for passkeys (default org.asexualdating.app)",
   ANDROID_FINGERPRINTS: "SHA-256 fingerprints of the Android app's signing keys, for passkeys",
 };
 
@@ -135,6 +136,7 @@ const settings = z
     FCM_URL: urlOf('https://', 'http://').default('https://fcm.googleapis.com'),
     WEB_PUSH_HOSTS: commaSeparated.optional(),
     APPLE_APP_ID: z.string().optional(),
+    ANDROID_PACKAGE: z.string().default('org.asexualdating.app'),
     ANDROID_FINGERPRINTS: commaSeparated
       .refine(
         (list) => list.every((item) => /^([0-9a-f]{2}:?){32}$/i.test(item)),
@@ -196,6 +198,7 @@ export function readConfig(env) {
     fcmUrl: data.FCM_URL,
     webPushHosts: data.WEB_PUSH_HOSTS,
     appleAppId: data.APPLE_APP_ID,
+    androidPackage: data.ANDROID_PACKAGE,
     androidFingerprints: data.ANDROID_FINGERPRINTS,
   };
 }

@@ -1,9 +1,6 @@
 import { notFound } from '../../errors.js';
 import { bytesOf } from './relyingParty.js';
 
-/** As in app.json, which is not installed with the server. */
-const ANDROID_PACKAGE = 'org.asexualdating.app';
-
 /** @param {string} fingerprint */
 const asAndroidWritesIt = (fingerprint) =>
   bytesOf(fingerprint)
@@ -15,7 +12,10 @@ const asAndroidWritesIt = (fingerprint) =>
  * The files by which a phone learns that our app may use this site's passkeys.
  * @type {import('../../http/types.js').Routes}
  */
-export function wellKnownRoutes(app, { config: { appleAppId, androidFingerprints } }) {
+export function wellKnownRoutes(
+  app,
+  { config: { appleAppId, androidPackage, androidFingerprints } },
+) {
   const options = { schema: { hide: true } };
 
   app.get('/.well-known/apple-app-site-association', options, async () => {
@@ -33,7 +33,7 @@ export function wellKnownRoutes(app, { config: { appleAppId, androidFingerprints
         ],
         target: {
           namespace: 'android_app',
-          package_name: ANDROID_PACKAGE,
+          package_name: androidPackage,
           sha256_cert_fingerprints: androidFingerprints.map(asAndroidWritesIt),
         },
       },

@@ -30,6 +30,8 @@ async function claim(services, moderator) {
  */
 export async function emailModerators(services) {
   const { config, db, log, mail, publicUrl } = services;
+  // After a day a row holds nothing back, and it must not outlive its moderator.
+  await db.deleteFrom('moderatorEmails').where('triedAt', '<', daysAgo(services, 1)).execute();
   const address = publicUrl() ? `\n\n${publicUrl()}/moderate` : '';
   for (const to of config.moderators) {
     if (!(await claim(services, to))) continue;

@@ -102,4 +102,8 @@ test('moderators get at most one email an hour, with no details, however many se
   await mailbox.start();
   assert.deepEqual(await emailsAfter(0), [], 'a failed email may have gone, so it uses the hour');
   assert.equal((await emailsAfter(HOUR)).length, 2, 'a failed email is sent later');
+
+  await server.query(`update reports set state = 'dismissed', closed_at = now()`);
+  await emailsAfter(DAY + HOUR);
+  assert.deepEqual(await server.query('select from moderator_emails'), []);
 });
