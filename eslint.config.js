@@ -58,7 +58,8 @@ export default defineConfig([
         'error',
         { basePath: import.meta.dirname, zones: IMPORT_RULES },
       ],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // Its search for connected components is repeated for each file, and costs more than it saves.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/order': [
         'error',
         {

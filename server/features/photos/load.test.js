@@ -65,12 +65,13 @@ test('downloads that nobody reads open few files, and end with their connection'
   const noise = await sharp(randomBytes(1200 * 1200 * 3), { raw })
     .jpeg()
     .toBuffer();
-  const { url } = (await member.upload(noise)).body;
+  const { id, url } = (await member.upload(noise)).body;
   const open = t.mock.method(server.services.photoFiles, 'open');
-  const openFiles = async () =>
-    (await Promise.all(open.mock.calls.map(({ result }) => result))).filter(
-      ({ stream }) => !stream.destroyed,
-    ).length;
+  async function openFiles() {
+    const calls = open.mock.calls.filter((call) => call.arguments[0] === id);
+    const files = await Promise.all(calls.map(({ result }) => result));
+    return files.filter(({ stream }) => !stream.destroyed).length;
+  }
 
   const unread = connect(new URL(server.url).port, '127.0.0.1').pause();
   await once(unread, 'connect');
