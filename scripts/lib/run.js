@@ -65,14 +65,18 @@ export const filesUnder = (folder) =>
     )
     .sort();
 
-/**
- * Runs the `.test.js` files under these folders with Node's test runner.
- * @param {string[]} folders
- * @param {{env?: NodeJS.ProcessEnv, flags?: string[]}} [options]
- */
-export function runTests(folders, { env, flags = [] } = {}) {
-  const files = folders
+/** @param {...string} folders */
+export const testsUnder = (...folders) =>
+  folders
     .flatMap((folder) => filesUnder(join(ROOT, folder)))
     .filter((file) => file.endsWith('.test.js'));
-  run(process.execPath, ['--test', '--test-reporter=spec', ...flags, ...files], { env });
-}
+
+/**
+ * What Node needs to run these test files. One that hangs fails after ten minutes.
+ * @param {string[]} files
+ * @param {number} atOnce
+ */
+export const testArguments = (files, atOnce) => [
+  ...['--test', '--test-reporter=spec', '--test-timeout=600000', `--test-concurrency=${atOnce}`],
+  ...files,
+];
