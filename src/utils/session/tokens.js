@@ -80,6 +80,9 @@ export const renewTokens = (staleToken) => (dispatch, getState) =>
       send({ method: 'POST', url: '/auth/refresh', data: { refreshToken } }),
     ).catch((error) => (asFailure(error).status === 401 ? null : Promise.reject(error)));
 
+    // Asked first: once the account is gone from here, nothing would ask again if this failed.
+    const wasDeleted = !tokens && (await dispatch(isDeleted(stored.accessToken)));
+
     // Sign-out does not wait for the lock, and must not be undone by this reply.
     if ((await readAccount())?.refreshToken !== refreshToken) return;
     const account = tokens && toAccount(tokens);
@@ -87,7 +90,7 @@ export const renewTokens = (staleToken) => (dispatch, getState) =>
     if (account?.suspension && stored.suspension) account.suspension = stored.suspension;
     await dispatch(saveAccount(account));
     if (tokens) return;
-    if (await dispatch(isDeleted(stored.accessToken)).catch(() => false)) {
+    if (wasDeleted) {
       await eraseMemberData(selectUserId(getState()));
       dispatch(deletionShown());
     } else dispatch(noticeShown('You have been signed out. Sign in again to carry on.'));
