@@ -9,8 +9,8 @@ export async function securityHeaders(app) {
       directives: {
         defaultSrc: ["'none'"],
         scriptSrc: ["'self'"],
-        // Chromium counts a photo that is still loading as the page closes as a connection.
-        connectSrc: ["'self'", 'blob:'],
+        // Chromium counts a picture that is still loading as the page closes as a connection.
+        connectSrc: ["'self'", 'blob:', 'data:'],
         imgSrc: ["'self'", 'blob:', 'data:'],
         fontSrc: ["'self'"],
         manifestSrc: ["'self'"],
