@@ -1,5 +1,6 @@
-#!/usr/bin/env -S MALLOC_ARENA_MAX=2 node
-// Without that setting, glibc keeps the memory that photos have used, once for each thread.
+#!/usr/bin/env -S MALLOC_ARENA_MAX=2 node --heap-growing-percent=100
+// Without the first setting, glibc keeps the memory that photos have used, once for each thread.
+// Without the second, V8 stops a busy chat for a full collection every few seconds.
 import { createRequire } from 'node:module';
 import { parseArgs } from 'node:util';
 import { SETTINGS, readConfig } from './config.js';

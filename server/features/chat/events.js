@@ -1,5 +1,5 @@
 import { outgoingMessage, readMark } from '../../../src/utils/rules/schemas/chat.js';
-import { id } from '../../http/schemas.js';
+import { id as anyId } from '../../http/schemas.js';
 import { countUnread } from '../../people/matches.js';
 import { inTransaction } from '../../services/database/transaction.js';
 import { markRead, storeMessage } from './messages.js';
@@ -16,38 +16,31 @@ import { markRead, storeMessage } from './messages.js';
  *   Returns the acknowledgement.
  */
 
-const sendSchema = outgoingMessage.extend({ matchId: id });
-const readSchema = readMark.extend({ matchId: id });
+const sendSchema = outgoingMessage.extend({ matchId: anyId });
+const readSchema = readMark.extend({ matchId: anyId });
 
 /** @type {ClientEvent<typeof sendSchema>} */
 const send = {
   schema: sendSchema,
   limit: 'messages',
-  async handle(message, { services, socket, userId, lateCommits }) {
-    const sentAt = services.clock();
-    const stored = await storeMessage(services.db, userId, { ...message, sentAt }).catch(
-      (error) => {
-        const { id: sentId, matchId } = message;
-        lateCommits.add(socket, {
-          id: sentId,
-          matchId,
-          senderId: userId,
-          sentAt: sentAt.toISOString(),
-        });
-        throw error;
-      },
-    );
-    if (!stored) return { id: message.id, error: 'match_not_active' };
+  async handle({ id, matchId, text }, { services, socket, userId: senderId, lateCommits }) {
+    const now = services.clock();
+    const stored = await storeMessage(services.db, senderId, {
+      id,
+      matchId,
+      text,
+      sentAt: now,
+    }).catch((error) => {
+      lateCommits.add(socket, { id, matchId, senderId, sentAt: now.toISOString() });
+      throw error;
+    });
+    if (!stored) return { id, error: 'match_not_active' };
 
-    const ack = { id: message.id, sentAt: stored.sentAt.toISOString(), seq: stored.seq };
-    if (stored.recipientId) {
-      services.live.messageSent(socket, stored.recipientId, {
-        ...message,
-        ...ack,
-        senderId: userId,
-      });
-    }
-    return ack;
+    const { seq, recipientId } = stored;
+    const sentAt = stored.sentAt.toISOString();
+    if (recipientId)
+      services.live.messageSent(socket, recipientId, { id, matchId, text, sentAt, seq, senderId });
+    return { id, sentAt, seq };
   },
 };
 

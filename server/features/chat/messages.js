@@ -46,7 +46,7 @@ export async function storeMessage(db, senderId, { id, matchId, text, sentAt }) 
     );
     const [stored] = /** @type {{seq: number, recipientId: string}[]} */ (rows);
     // Even a repeat is refused once the match has ended, so that every ending looks the same.
-    return stored && { ...stored, sentAt };
+    return stored && { seq: stored.seq, recipientId: stored.recipientId, sentAt };
   } catch (error) {
     // A repeat. The whole statement was undone, so the numbers have no gap.
     if (codeOf(error) !== UNIQUE_VIOLATION) throw error;

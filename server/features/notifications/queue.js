@@ -50,8 +50,13 @@ export const queueLike = ({ db, clock }, { fromId, toId }) =>
 export const QUEUE_MESSAGE = `
   insert into notifications (channel_id, kind, match_id, queued_at, due_at)
   select channels.id, 'message', numbered.id, active_at, ${dueAfter('active_at', 3)}
-  from numbered join channels on user_id = recipient_id ${LOCK_CHANNELS}
+  from numbered join channels on user_id = recipient_id
+  where recipient_unread = 1 or not exists (
+    select from notifications
+    where channel_id = channels.id and kind = 'message' and match_id = numbered.id
+      and (sent_at is null or sent_at > active_at - interval '${QUIET_MINUTES} minutes')
+    offset 0
+  )
+  ${LOCK_CHANNELS}
   on conflict (channel_id, kind, match_id) do update
-  set queued_at = excluded.queued_at, due_at = excluded.due_at, sent_at = null, tries = 0
-  where (select recipient_unread = 1 from numbered)
-    or notifications.sent_at <= excluded.queued_at - interval '${QUIET_MINUTES} minutes'`;
+  set queued_at = excluded.queued_at, due_at = excluded.due_at, sent_at = null, tries = 0`;
