@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import {
   BioField,
   BirthDateField,
@@ -39,6 +40,8 @@ export function EditForm({ profile, header, onSaved }) {
   const { form, isChanged } = useEditForm(profile, onSaved);
   const leaving = useLeaveGuard(isChanged);
   const obstacle = obstacleIn(form);
+  // The page opens with its top, and the rest follows a moment later.
+  const isWhole = useDeferredValue(true, false);
 
   return (
     <Screen
@@ -59,15 +62,19 @@ export function EditForm({ profile, header, onSaved }) {
       <PhotosField form={form} field="photoIds" keepsOne />
       <PromptsField form={form} />
       <BioField form={form} />
-      <PhotosField form={form} field="galleryIds" />
-      <NameField form={form} />
-      <PronounsField form={form} />
-      <BirthDateField form={form} />
-      <LocationField form={form} />
-      <IntentField form={form} />
-      {GROUP_NAMES.map((group) => (
-        <IdentityField key={group} form={form} group={group} />
-      ))}
+      {isWhole && (
+        <>
+          <PhotosField form={form} field="galleryIds" />
+          <NameField form={form} />
+          <PronounsField form={form} />
+          <BirthDateField form={form} />
+          <LocationField form={form} />
+          <IntentField form={form} />
+          {GROUP_NAMES.map((group) => (
+            <IdentityField key={group} form={form} group={group} />
+          ))}
+        </>
+      )}
       <ConfirmSheet {...leaving} {...(form.isBusy ? LEAVE : DISCARD)} />
     </Screen>
   );
