@@ -1,4 +1,4 @@
-#!/usr/bin/env -S MALLOC_ARENA_MAX=2 node --heap-growing-percent=100
+#!/usr/bin/env -S MALLOC_ARENA_MAX=2 node --heap-growing-percent=50
 // Without the first setting, glibc keeps the memory that photos have used, once for each thread.
 // Without the second, V8 stops a busy chat for a full collection every few seconds.
 import { createRequire } from 'node:module';
