@@ -186,9 +186,15 @@ test('a link opens only after a question that shows its real host', async () => 
   const opened = () => page.evaluate(() => window.opened);
   await page.getByRole('link').click();
   await seen(page.getByText('elsewhere.example', { exact: true }));
-  await page.press('Cancel');
+  // Focus returns to the link while the key that closed the sheet is still down.
+  await page.button('Cancel').focus();
+  await page.keyboard.down('Enter');
   await gone(page.heading('Open this link?'));
-  assert.deepEqual(await opened(), []);
+  await page.getByRole('link').focus();
+  await page.keyboard.down('Enter');
+  await page.keyboard.up('Enter');
+  await nextFrame(page);
+  assert.deepEqual([await page.heading('Open this link?').count(), await opened()], [0, []]);
 
   await page.getByRole('link').press('Enter');
   await page.press('Open');

@@ -6,8 +6,13 @@ import { COLUMN_WIDTH } from '../../utils/theme/tokens';
 function Link({ text, onPress }) {
   // With an `href`, a browser would offer ways to open it that skip our question.
   const enterKey = Platform.OS === 'web' && {
-    /** @param {KeyboardEvent} event */
-    onKeyUp: ({ key }) => key === 'Enter' && onPress(),
+    /** @param {KeyboardEvent} event Only a fresh press: the one that closes the sheet may end here. */
+    onKeyDown(event) {
+      if (event.key !== 'Enter' || event.repeat) return;
+      // Or it would go on to press whatever the sheet focuses.
+      event.preventDefault();
+      onPress();
+    },
   };
   return (
     <Text role="link" onPress={onPress} style={styles.link} {...enterKey}>
