@@ -1,11 +1,16 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { keepPlace, useStackOptions } from '../components/navigation/navigationOptions';
 import { Mark } from '../components/ui/Mark';
+import { useLiveHistory } from '../utils/device/useLiveHistory';
 import { documentTitle, linkingFrom } from '../utils/navigation/routes';
-import { useLiveHistory } from '../utils/navigation/useLiveHistory';
 import { selectHasProfile, selectSuspension, selectUserId } from '../utils/state/account';
 import { useAppSelector } from '../utils/state/hooks';
 import { useTheme } from '../utils/theme/useTheme';
@@ -39,7 +44,8 @@ function Screens() {
     return { ...base, colors: { ...base.colors, background: colors.bg } };
   }, [colors, isDark]);
   const linking = useMemo(() => linkingFrom(home), [home]);
-  const container = useLiveHistory(linking);
+  const container = useNavigationContainerRef();
+  useLiveHistory(container, linking.config);
   const Page = home === 'Tabs' ? PageBesideRail : LaterPage;
 
   return (

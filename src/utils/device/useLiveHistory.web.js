@@ -1,20 +1,14 @@
-import {
-  getPathFromState,
-  getStateFromPath,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 /**
  * A browser's history keeps the addresses of pages that have gone, such as onboarding's after
  * Finish. Back passes over them.
- * @param {{enabled?: boolean, config?: any}} linking
- * @returns The ref for the NavigationContainer.
+ * @param {import('@react-navigation/native').NavigationContainerRefWithCurrent<any>} container
+ * @param {any} config
  */
-export function useLiveHistory({ enabled, config }) {
-  const container = useNavigationContainerRef();
+export function useLiveHistory(container, config) {
   useEffect(() => {
-    if (!enabled) return undefined;
     function skipIfDead() {
       const shown = container.getRootState();
       const asked = getStateFromPath(location.pathname, config)?.routes ?? [];
@@ -27,6 +21,5 @@ export function useLiveHistory({ enabled, config }) {
     const onMoved = () => setTimeout(skipIfDead);
     window.addEventListener('popstate', onMoved);
     return () => window.removeEventListener('popstate', onMoved);
-  }, [config, container, enabled]);
-  return container;
+  }, [config, container]);
 }
