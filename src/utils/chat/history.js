@@ -1,7 +1,7 @@
 import { endMatch } from '../api/matches';
 import { find } from '../session/request';
 import { olderPagesDropped, pageArrived, selectConversation } from './conversations';
-import { PAGE_SIZE, gapsIn } from './messages';
+import { PAGE_SIZE } from './messages';
 
 /** @import { MessagePage } from '../rules/schemas/replies' */
 /** @import { Thunk } from '../store' */
@@ -27,17 +27,12 @@ export const fetchPage = (matchId, before) => async (dispatch, getState) => {
 };
 
 /**
- * Fetches a chat's latest page, and then whatever is missing between that and what was held.
+ * Fetches the newest page of a gap. If the gap is too wide, what came before it is given up instead.
  * @param {string} matchId
- * @param {number} [backTo] An earlier message that is wanted too.
+ * @param {{after: number, before: number}} gap
  * @returns {Thunk<Promise<void>>}
  */
-export const catchUp = (matchId, backTo) => async (dispatch, getState) => {
-  const newestGap = () => gapsIn(selectConversation(getState(), matchId).messages, backTo).at(-1);
-  await dispatch(fetchPage(matchId));
-  // Each gap is asked for once, as a server restored from a backup may have nothing to fill it.
-  for (let asked, gap; (gap = newestGap()) && gap.before !== asked; asked = gap.before) {
-    if (gap.before - gap.after > WIDEST_GAP) dispatch(olderPagesDropped(matchId));
-    else await dispatch(fetchPage(matchId, gap.before));
-  }
+export const narrowGap = (matchId, gap) => async (dispatch) => {
+  if (gap.before - gap.after > WIDEST_GAP) dispatch(olderPagesDropped(matchId));
+  else await dispatch(fetchPage(matchId, gap.before));
 };

@@ -1,6 +1,6 @@
 // A chat's messages are numbered from 1 with no gaps, so a gap in what we hold is something missed.
 
-/** @import { Message } from '../rules/schemas/replies' */
+/** @import { Match, Message } from '../rules/schemas/replies' */
 
 export const PAGE_SIZE = 50;
 
@@ -16,6 +16,12 @@ export function merge(held, incoming) {
   for (const message of fresh) bySeq.set(message.seq, message);
   return [...bySeq.values()].sort((a, b) => a.seq - b.seq);
 }
+
+/**
+ * The number of the last message that the server has as read.
+ * @param {Pick<Match, 'lastMessage' | 'unreadCount'>} match
+ */
+export const readUpTo = ({ lastMessage, unreadCount }) => (lastMessage?.seq ?? 0) - unreadCount;
 
 /**
  * Each run of missing messages, as the numbers on either side of it.

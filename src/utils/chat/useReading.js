@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { selectUserId } from '../state/account';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { selectIsForeground } from '../state/network';
+import { readUpTo } from './messages';
 import { markedRead } from './readMarks';
 
 /** @import { Match, Message } from '../rules/schemas/replies' */
@@ -17,7 +18,8 @@ const seqOf = (row) => (row.kind === 'message' && 'seq' in row.message ? row.mes
  * @param {Message[]} messages
  * @param {number} readableTo
  */
-export function useReading({ id: matchId, lastMessage, unreadCount }, messages, readableTo) {
+export function useReading(match, messages, readableTo) {
+  const matchId = match.id;
   const dispatch = useAppDispatch();
   const userId = useAppSelector(selectUserId);
   const isForeground = useAppSelector(selectIsForeground);
@@ -40,7 +42,7 @@ export function useReading({ id: matchId, lastMessage, unreadCount }, messages, 
     if (view.inView !== inView || view.isFollowing !== isFollowing) setView(view);
   }
 
-  const [readBefore] = useState((lastMessage?.seq ?? 0) - unreadCount);
+  const [readBefore] = useState(readUpTo(match));
   const readTo = Math.max(readBefore, seenTo);
   const later = messages.filter(({ seq }) => seq > readTo);
   const unread = later.filter(({ senderId }) => senderId !== userId);
