@@ -52,6 +52,18 @@ test('its members go on chatting and matching, and others can join', async () =>
   assert.equal((await dee.ids('/discover'))[0], joined.id);
 });
 
+test('its members are found by their identities', async () => {
+  const viewer = await server.join();
+  const everyone = await viewer.all('/discover');
+  const codes = new Set(everyone.flatMap(({ aceIdentities }) => aceIdentities));
+  assert.ok(codes.size > 1);
+  for (const code of codes) {
+    await viewer.ok('PUT', '/filters', { aceIdentities: [code] });
+    const holders = everyone.filter(({ aceIdentities }) => aceIdentities.includes(code));
+    assert.deepEqual(await viewer.all('/discover'), holders);
+  }
+});
+
 test('data from a newer version is refused, in plain words', async () => {
   const config = readConfig(await emptyStorage());
   const { db, close } = await openDatabase(config);

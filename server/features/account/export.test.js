@@ -34,6 +34,7 @@ test('the ZIP holds my data, my photos and my chats, and no secret or stranger',
   const text = String(files['data.json']);
   for (const mine of [a.email, 'Zoë 🍰', 'from me', 'to me']) assert.ok(text.includes(mine), mine);
   assert.doesNotMatch(text, new RegExp(`${b.email}|${others.a.id}|between others|hash`, 'i'));
+  assert.doesNotMatch(text, /joinNumber|Bits"/);
 });
 
 test('an export does not tell when someone liked me', async () => {
@@ -56,7 +57,7 @@ test('an export is the same after an unmatch, a block or a deletion by the other
     await end(pair);
     const text = JSON.stringify(await exportOf(pair.a));
     assert.doesNotMatch(text, new RegExp(`${pair.b.id}|Hidden|their words`));
-    texts.push(text.replace(/[\da-f-]{36}|\d{4}-[\d-]+T[\d:.]+Z|(?<="joinNumber":)\d+/g, ''));
+    texts.push(text.replace(/[\da-f-]{36}|\d{4}-[\d-]+T[\d:.]+Z/g, ''));
   }
   assert.deepEqual(texts, [texts[0], texts[0], texts[0]]);
 });

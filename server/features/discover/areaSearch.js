@@ -1,6 +1,6 @@
 // Broad filters are met by the most recent members, and narrow ones by few members at all. The
 // planner cannot tell which it has, so this looks first, at a bounded cost.
-import { amongAll, amongNearby, amongRecent, sample } from './ways.js';
+import { amongAll, amongFew, amongNearby, amongRecent, sample } from './ways.js';
 
 /** @import { Place } from '../../services/cursors.js' */
 /** @import { Database } from '../../services/database/database.js' */
@@ -10,34 +10,37 @@ import { amongAll, amongNearby, amongRecent, sample } from './ways.js';
 /** @typedef {(db: Database, searcher: Searcher, page: Page) => Promise<Place[]>} Search */
 
 /**
- * How many members each way may read. Past a thirtieth of them, gathering beats reading down the list.
+ * How many members each way may read. Past an eighth of them, gathering beats reading down the list.
  * @param {number} members
  */
 export const budgetsFor = (members) => ({
-  nearby: 500,
-  recent: 1000,
-  wider: Math.max(2000, Math.round(members / 30)),
+  few: 500,
+  sampled: 1000,
+  recent: Math.max(20_000, members / 64),
+  wider: Math.max(20_000, members / 8),
   gathered: 80,
 });
 
-/** Gathering by identity merges long lists and reads the table, so each fit costs this many by place. */
-const IDENTITY_COST = 3;
-/** With fewer in the sample, the place index is quicker than reading down the list. */
-const WORTH_READING_ON = 6;
+/** With fewer found in a first look, reading on down the list is unlikely to pay. */
+const WORTH_READING_ON = 2;
+/** Gathering by identity costs as much as reading this share of all members by place… */
+const MERGING_COST = 0.1;
+/** …and then as much as this many more for each one that fits, since it reads the table. */
+const FETCHING_COST = 10;
 
 /** @type {Search} */
 async function searchAnywhere(db, searcher, page) {
-  for (const most of [page.budgets.recent, page.budgets.wider]) {
+  for (const most of new Set([page.budgets.recent, page.budgets.wider])) {
     const rows = await amongRecent(db, searcher, page, most);
     if (rows.length === page.limit) return rows;
-    if (rows.length === 0) break;
+    if (rows.length < WORTH_READING_ON) break;
   }
-  return amongAll(db, searcher, page, 'identity');
+  return amongAll(db, searcher, page);
 }
 
 /** @type {Search} */
 async function searchWithin(db, searcher, page) {
-  const few = await amongNearby(db, searcher, page);
+  const few = await amongFew(db, searcher, page);
   if (few) return few;
 
   const { near, wanted, fitting } = await sample(db, searcher, page);
@@ -45,7 +48,8 @@ async function searchWithin(db, searcher, page) {
     const rows = await amongRecent(db, searcher, page, page.budgets.wider);
     if (rows.length === page.limit) return rows;
   }
-  return amongAll(db, searcher, page, near <= IDENTITY_COST * wanted ? 'place' : 'identity');
+  const identityCost = MERGING_COST * page.budgets.sampled + FETCHING_COST * wanted;
+  return (near <= identityCost ? amongNearby : amongAll)(db, searcher, page);
 }
 
 /** @type {Search} The members of one area that Discover shows next, most recently active first. */

@@ -5,9 +5,11 @@ import { EARTH_RADIUS_KM, boundingBoxes, radians } from '../../../src/utils/rule
 import { GROUP_NAMES, admittedCodes } from '../../../src/utils/rules/identities.js';
 import { admittedIntents } from '../../../src/utils/rules/intent.js';
 import { LIMITS } from '../../../src/utils/rules/limits.js';
+import { bitsColumn, wantedBits } from './termBits.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Position } from '../../../src/utils/rules/distance.js' */
+/** @import { GroupName } from '../../../src/utils/rules/identities.js' */
 /** @import { Intent } from '../../../src/utils/rules/intent.js' */
 /** @import { Filters } from '../../../src/utils/rules/schemas/filters.js' */
 
@@ -78,6 +80,10 @@ export function isInNearbyTile(centre, km, bind) {
   return sql`array[(floor(lat / 5) * 100 + floor(lng / 5))::int] && ${bind(tiles, 'int[]')}`;
 }
 
+/** One member in this many is a mark. Their small index tells how far back in time a count reaches. */
+export const MARK_EVERY = sql.lit(64);
+export const IS_MARK = sql`join_number % ${MARK_EVERY} = 0`;
+
 /**
  * The exact test, by the haversine.
  * @param {Position} centre
@@ -105,20 +111,31 @@ export const isInArea = (searcher, { beyondKm, withinKm }, bind) => sql`(
   and not ${beyondKm ? isWithin(searcher, beyondKm, bind) : sql`false`}
 )`;
 
+/** @typedef {(name: GroupName, codes: string[], bind: Bind) => RawBuilder<unknown>} HasAny True if there are no codes. */
+
+/** @type {HasAny} As the activity and place indexes can answer it. */
+function byBits(name, codes, bind) {
+  const [held, wanted] = [sql.ref(bitsColumn(name)), wantedBits(name, codes)];
+  // The first test follows from the second, but an index can make it. Rare terms have high bits.
+  const lowest = wanted & -wanted;
+  return sql`${held} >= ${bind(lowest, 'int')} and ${held} & ${bind(wanted, 'int')} <> 0`;
+}
+
+/** @type {HasAny} As the identity index can answer it. */
+export const byLists = (name, codes, bind) =>
+  codes.length === 0 ? sql`true` : sql`${sql.ref(name)} && ${bind(codes, 'text[]')}`;
+
 /**
  * Every filter but distance.
  * @param {Searcher} searcher
  * @param {Bind} bind
  */
-export function isWanted({ intent, filters, now }, bind) {
+export function isWanted({ intent, filters, now }, bind, hasAny = byBits) {
   const { ageMin, ageMax } = filters;
   const tooOld = ageMax < LIMITS.ageFilter.max ? latestBirthDate(ageMax + 1, now) : '-infinity';
   const tests = [
     // They share an entry with each list that I filled in.
-    ...GROUP_NAMES.map((name) => {
-      const codes = admittedCodes(name, filters[name]);
-      return sql`(${bind(codes.length === 0, 'boolean')} or ${sql.ref(name)} && ${bind(codes, 'text[]')})`;
-    }),
+    ...GROUP_NAMES.map((name) => hasAny(name, admittedCodes(name, filters[name]), bind)),
     // Their age is in my range, whose top means "and over".
     sql`birth_date <= ${bind(latestBirthDate(ageMin, now), 'date')} and birth_date > ${bind(tooOld, 'date')}`,
     // Their intent fits mine, and my filter.
@@ -126,6 +143,13 @@ export function isWanted({ intent, filters, now }, bind) {
   ];
   return sql.join(tests, sql` and `);
 }
+
+/**
+ * Everyone I have liked or passed. A match is always someone I liked.
+ * @param {RawBuilder<unknown>} me
+ */
+export const decidedBy = (me) =>
+  sql`select to_id from likes where from_id = ${me} union all select to_id from passes where from_id = ${me}`;
 
 /**
  * Not me, nobody I have decided on, and nobody that an earlier page held.
@@ -139,8 +163,6 @@ export function isStillToCome({ userId }, after, bind) {
     bind(after?.at.toISOString() ?? 'infinity', 'timestamptz'),
     bind(after?.tie ?? 0, 'int'),
   ];
-  // A match is always someone I liked.
-  return sql`(last_active_at, join_number) < (${at}, ${tie}) and user_id <> ${me} and user_id not in (
-    select to_id from likes where from_id = ${me} union all select to_id from passes where from_id = ${me}
-  )`;
+  return sql`(last_active_at, join_number) < (${at}, ${tie}) and user_id <> ${me}
+    and user_id not in (${decidedBy(me)})`;
 }

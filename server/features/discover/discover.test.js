@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { sql } from 'kysely';
 import { BERLIN, assertRefused } from '../../testing/client.js';
 import { HOUR, MINUTE, startTestServer } from '../../testing/testServer.js';
-import { isInNearbyBands, isInNearbyTile, shown } from './criteria.js';
+import { IS_MARK, isInNearbyBands, isInNearbyTile, shown } from './criteria.js';
 
 const server = await startTestServer({ accessTokenSeconds: 86_400 });
 // To the start of an hour, so that only a test turns it.
@@ -115,19 +115,22 @@ test('a cursor reveals nothing, and works only for its viewer and list', async (
   assertRefused(await viewer.request('GET', '/discover?cursor=x'), 'cursor');
 });
 
-test('bands and tiles are written as their indexes have them', async (t) => {
+test('marks, bands and tiles are written as their indexes have them', async (t) => {
   const db = await server.services.db.startTransaction().execute();
   t.after(() => db.rollback().execute());
   // With so few members, the planner would as soon read the whole table, or a whole index.
   await sql`set local enable_seqscan = off`.execute(db);
+  const planOf = async (condition) =>
+    (await sql`explain select from profiles where ${condition}`.execute(db)).rows
+      .flatMap(Object.values)
+      .join('\n');
+  assert.match(await planOf(IS_MARK), /profiles_marks/);
   for (const [isNear, index, rival] of [
     [isInNearbyBands, 'profiles_by_place', 'profiles_by_activity'],
     [isInNearbyTile, 'profiles_by_identity', 'profiles_by_place'],
   ]) {
     await sql`drop index ${sql.id(rival)}`.execute(db);
-    const { rows } =
-      await sql`explain select from profiles where ${isNear(BERLIN, 50, shown)}`.execute(db);
-    const plan = rows.flatMap(Object.values).join('\n');
+    const plan = await planOf(isNear(BERLIN, 50, shown));
     assert.match(plan, new RegExp(`${index} .*\n *Index Cond: .*floor`));
   }
 });

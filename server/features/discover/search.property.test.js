@@ -14,6 +14,7 @@ import { startSession } from '../auth/sessions.js';
 import { blockMember } from '../blocks/block.js';
 import { readSearcher } from './page.js';
 import { searchMembers } from './search.js';
+import { amongAll } from './ways.js';
 
 let now = new Date();
 const server = await startTestServer({ clock: () => now });
@@ -171,7 +172,8 @@ async function store({ place: [lat, lng], members, ties }) {
     displayName: 'Member',
     locationUpdatedAt: now,
     lastActiveAt: startOfHour(new Date(now - hoursIdle * HOUR)),
-    joinNumber: (index * 53) % MEMBERS,
+    // So that one in four is a mark.
+    joinNumber: ((index * 53) % MEMBERS) * 16,
   }));
   await db
     .insertInto('users')
@@ -220,19 +222,27 @@ async function store({ place: [lat, lng], members, ties }) {
   return { everyone, has: (kind, from, to) => facts.has(`${kind} ${from.userId} ${to.userId}`) };
 }
 
+const BUDGETS = { few: 25, sampled: 16, recent: 128, wider: 640, gathered: 3 };
+
 /** Small pages and small budgets, so that all the ways of searching meet at many edges. */
-async function idsOnSmallBudgets(viewerId) {
-  const searcher = await readSearcher(server.services, viewerId);
+async function idsOnSmallBudgets(searcher) {
   const rows = [];
   for (;;) {
     const page = await searchMembers(db, searcher, {
       after: rows.at(-1),
       limit: 7,
-      budgets: { nearby: 25, recent: 16, wider: 40, gathered: 3 },
+      budgets: BUDGETS,
     });
     rows.push(...page);
     if (page.length < 7) return rows.map(({ id }) => id);
   }
+}
+
+/** Within a distance, the identity index is seldom the chosen way. */
+async function idsGathered(searcher) {
+  const area = { beyondKm: null, withinKm: searcher.filters.maxDistanceKm };
+  const rows = await amongAll(db, searcher, { area, limit: MEMBERS, budgets: BUDGETS });
+  return rows.map(({ id }) => id).sort();
 }
 
 test('Discover pages through exactly the members that the rule describes, in order', async () => {
@@ -253,10 +263,10 @@ test('Discover pages through exactly the members that the rule describes, in ord
           items.map(({ id, withinKm }) => [id, withinKm]),
           expected,
         );
-        assert.deepEqual(
-          await idsOnSmallBudgets(me.userId),
-          expected.map(([id]) => id),
-        );
+        const searcher = await readSearcher(server.services, me.userId);
+        const ids = expected.map(([id]) => id);
+        assert.deepEqual(await idsOnSmallBudgets(searcher), ids);
+        assert.deepEqual(await idsGathered(searcher), ids.toSorted());
         lengths.push(expected.length);
       }
     }),

@@ -1,8 +1,11 @@
 // The ways to find who fits in one area. They differ in cost, and never in whom they find.
 import { sql } from 'kysely';
-import { GROUP_NAMES } from '../../../src/utils/rules/identities.js';
 import { IS_LISTED, THEM, visibleTo } from '../../people/visibility.js';
 import {
+  IS_MARK,
+  MARK_EVERY,
+  byLists,
+  decidedBy,
   hidden,
   isInArea,
   isInBox,
@@ -18,17 +21,10 @@ import {
 /** @import { Database } from '../../services/database/database.js' */
 /** @import { Area, Searcher } from './criteria.js' */
 
-/** The activity and place indexes hold all of these, so reading either never touches the table. */
-const COLUMNS = sql.join(
-  ['userId', 'lastActiveAt', 'joinNumber', 'lat', 'lng', 'birthDate', 'intent', ...GROUP_NAMES].map(
-    (column) => sql.ref(column),
-  ),
-);
-
 const ORDER = sql`last_active_at desc, join_number desc`;
 const PLACE = sql`user_id as id, last_active_at as at, join_number as tie`;
 
-/** @typedef {{area: Area, after?: Place, limit: number, budgets: Record<'nearby' | 'recent' | 'wider' | 'gathered', number>}} Page */
+/** @typedef {{area: Area, after?: Place, limit: number, budgets: Record<'few' | 'sampled' | 'recent' | 'wider' | 'gathered', number>}} Page */
 
 /**
  * @param {Database} db
@@ -51,44 +47,73 @@ const firstVisible = ({ userId, now }, places, limit) => sql`
   order by at desc, tie desc limit ${hidden(limit, 'int')}`;
 
 /**
- * Reads everyone in the area, unless there are too many.
+ * All in the area who fit, in order, from the place index.
+ * @param {Searcher} searcher
+ * @param {Page} page
+ * @param {RawBuilder<unknown>} [onlyIf]
+ */
+const nearbyFits = (searcher, { area, after }, onlyIf = sql`true`) => sql`
+  select ${PLACE} from (
+    select user_id, last_active_at, join_number, lat, lng from profiles
+    where ${onlyIf} and ${isInNearbyBands(searcher, area.withinKm, hidden)} and ${isWanted(searcher, hidden)}
+    offset 0
+  ) as near
+  where ${isInArea(searcher, area, hidden)} and ${isStillToCome(searcher, after, hidden)} order by ${ORDER}`;
+
+/**
+ * Reads everyone in the area.
  * @param {Database} db
  * @param {Searcher} searcher
  * @param {Page} page
  */
-export async function amongNearby(db, searcher, { area, after, limit, budgets }) {
-  const isNear = isInNearbyBands(searcher, area.withinKm, hidden);
-  const most = sql.lit(budgets.nearby);
-  const fits = sql`
-    select ${PLACE} from (select ${COLUMNS} from profiles where is_few and ${isNear} offset 0) as near
-    where ${isWanted(searcher, hidden)} and ${isInArea(searcher, area, hidden)} and ${isStillToCome(searcher, after, hidden)} order by ${ORDER}`;
+export const amongNearby = (db, searcher, page) =>
+  rowsOf(db, firstVisible(searcher, nearbyFits(searcher, page), page.limit));
+
+/**
+ * The same, but gives nothing if the area has more than a few members.
+ * @param {Database} db
+ * @param {Searcher} searcher
+ * @param {Page} page
+ */
+export async function amongFew(db, searcher, page) {
+  const isNear = isInNearbyBands(searcher, page.area.withinKm, hidden);
+  const most = sql.lit(page.budgets.few);
+  const fits = nearbyFits(searcher, page, sql`is_few`);
   const rows = await rowsOf(
     db,
     sql`
     select page.* from (
       select count(*) < ${most} as is_few from (select from profiles where ${isNear} limit ${most}) as near
     ) as census
-    left join lateral (${firstVisible(searcher, fits, limit)}) as page on true
+    left join lateral (${firstVisible(searcher, fits, page.limit)}) as page on true
     where is_few order by at desc, tie desc`,
   );
   return rows.length > 0 ? rows.filter(({ id }) => id) : undefined;
 }
 
 /**
- * Reads down the list of the most recently active, and stops at a full page.
+ * Reads down the list of the most recently active, and stops at a full page or after about `most`
+ * that I have yet to decide on. That limit becomes a time, since counting rows would cost more than
+ * the index takes to turn them away.
  * @param {Database} db
  * @param {Searcher} searcher
  * @param {Page} page
  * @param {number} most
  */
 export function amongRecent(db, searcher, { area, after, limit }, most) {
+  const newest = hidden(after?.at.toISOString() ?? 'infinity', 'timestamptz');
+  const decided = sql`(select count(*) from (${decidedBy(hidden(searcher.userId, 'uuid'))}) as decided)`;
+  const depth = sql`(${hidden(Math.round(most), 'int')} + ${decided}) / ${MARK_EVERY}`;
+  const oldest = sql`coalesce((
+    select last_active_at from profiles
+    where ${IS_MARK} and last_active_at <= ${newest}
+    order by last_active_at desc offset ${depth} limit 1
+  ), '-infinity')`;
   const fits = sql`
-    select ${PLACE} from (
-      select ${COLUMNS} from profiles where ${isStillToCome(searcher, after, hidden)}
-      order by ${ORDER} limit ${hidden(most, 'int')}
-    ) as recent
-    where ${isInBox(searcher, area.withinKm, hidden)}
-      and ${isWanted(searcher, hidden)} and ${isInArea(searcher, area, hidden)}
+    select ${PLACE} from profiles
+    where last_active_at between ${oldest} and ${newest}
+      and ${isInBox(searcher, area.withinKm, hidden)} and ${isWanted(searcher, hidden)}
+      and ${isInArea(searcher, area, hidden)} and ${isStillToCome(searcher, after, hidden)}
     order by ${ORDER}`;
   return rowsOf(db, firstVisible(searcher, fits, limit));
 }
@@ -99,18 +124,16 @@ export function amongRecent(db, searcher, { area, after, limit }, most) {
  * @param {Database} db
  * @param {Searcher} searcher
  * @param {Page} page
- * @param {'place' | 'identity'} by
  */
-export async function amongAll(db, searcher, { area, after, limit, budgets }, by) {
-  const isNear = by === 'place' ? isInNearbyBands : isInNearbyTile;
+export async function amongAll(db, searcher, { area, after, limit, budgets }) {
   for (let count = budgets.gathered; ; count *= 10) {
     const fits = await rowsOf(
       db,
       sql`
       select ${PLACE} from (
         select user_id, last_active_at, join_number from profiles
-        where ${isNear(searcher, area.withinKm, shown)}
-          and ${isWanted(searcher, shown)} and ${isInArea(searcher, area, shown)}
+        where ${isInNearbyTile(searcher, area.withinKm, shown)}
+          and ${isWanted(searcher, shown, byLists)} and ${isInArea(searcher, area, shown)}
         offset 0
       ) as fits
       where ${isStillToCome(searcher, after, shown)} order by ${ORDER} limit ${sql.lit(count)}`,
@@ -137,7 +160,7 @@ export async function sample(db, searcher, { area, budgets }) {
       count(*) filter (where is_near and is_wanted)::int as fitting
     from (
       select ${isInBox(searcher, area.withinKm, hidden)} as is_near, ${isWanted(searcher, hidden)} as is_wanted
-      from profiles order by ${ORDER} limit ${hidden(budgets.recent, 'int')}
+      from profiles order by ${ORDER} limit ${hidden(budgets.sampled, 'int')}
     ) as recent`.execute(db);
   return /** @type {{near: number, wanted: number, fitting: number}} */ (rows[0]);
 }

@@ -1,4 +1,13 @@
+import { GROUP_NAMES } from '../../../src/utils/rules/identities.js';
+import { bitsColumn } from '../discover/termBits.js';
 import { profileRoutes } from './routes.js';
+
+/** A join number would tell how many have joined, and the bits only repeat the lists. */
+const LEFT_OUT = ['joinNumber', ...GROUP_NAMES.map(bitsColumn)];
+
+/** @param {object} row */
+const asExported = (row) =>
+  Object.fromEntries(Object.entries(row).filter(([column]) => !LEFT_OUT.includes(column)));
 
 /** @type {import('../features.js').Feature} */
 export const feature = {
@@ -10,7 +19,6 @@ export const feature = {
         .selectAll()
         .where('userId', '=', userId)
         .execute()
-        // Its join number would tell how many have joined.
-        .then((rows) => rows.map(({ joinNumber: _, ...profile }) => profile)),
+        .then((rows) => rows.map(asExported)),
   },
 };

@@ -1,6 +1,6 @@
 // The tables as Kysely sees them. The migrations explain each one.
 
-/** @import { Generated } from 'kysely' */
+/** @import { Generated, GeneratedAlways } from 'kysely' */
 /** @import { Filters } from '../../../src/utils/rules/schemas/filters.js' */
 /** @import { GroupName, OwnWordsField } from '../../../src/utils/rules/identities.js' */
 /** @import { Intent } from '../../../src/utils/rules/intent.js' */
@@ -43,7 +43,7 @@
 /**
  * @typedef {object} MemberTables
  * @property {{id: Generated<string>, email: string, mailbox: Generated<Buffer>, createdAt: Date}} users
- * @property {ProfileRow & Record<GroupName, Generated<string[]>> & Record<OwnWordsField, string | null>} profiles
+ * @property {ProfileRow & Record<GroupName, Generated<string[]>> & Record<`${GroupName}Bits`, GeneratedAlways<number>> & Record<OwnWordsField, string | null>} profiles
  * @property {{userId: string, countsFrom: Date}} activity
  * @property {Filters & {userId: string}} filters
  * @property {Gesture & {answered: Generated<boolean>}} likes

@@ -1,4 +1,5 @@
 // The words of each identity group, in the order shown. Rare terms wait behind "More".
+// The schema numbers a group's terms in this order, so adding or moving one takes a migration.
 
 /**
  * @typedef {object} Term
