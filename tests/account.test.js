@@ -126,8 +126,10 @@ test('an unexpected 401 is met with one renewal, shared by two tabs, which then 
   let renewals = 0;
   first.context().on('request', (request) => request.url().endsWith('/auth/refresh') && renewals++);
   server.advanceClock(16 * MINUTE);
-  await Promise.all(tabs.map((page) => page.tab('Likes').click()));
-  for (const page of tabs) await seen(page.heading('No likes waiting'));
+  // Only a reply can show someone new, where a list already held would show before the renewal.
+  await server.join({ displayName: 'Newest' });
+  await Promise.all(tabs.map((page) => page.press('Refresh')));
+  for (const page of tabs) await seen(page.card('Newest'));
   assert.equal(renewals, 1);
 
   await first.tab('Profile').click();
