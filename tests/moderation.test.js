@@ -180,6 +180,23 @@ test('the console turns away a member, outlasts its token, and says when a case 
   assert.equal(await desk.evaluate(() => localStorage.length), 0);
 });
 
+test("a large community's counts stay whole on a small phone", async () => {
+  const json = { openReports: 1234, members: 1_234_567, activeThisWeek: 281_234, isEstimate: true };
+  const page = await openConsole({
+    viewport: { width: 320, height: 640 },
+    prepare: (fresh) => fresh.route('**/moderation/counts', (route) => route.fulfill({ json })),
+  });
+  for (const count of ['1,234', 'About 1,200,000', 'About 280,000']) {
+    const isWhole = await page.getByText(count, { exact: true }).evaluate((node) => {
+      const range = new Range();
+      range.selectNodeContents(node);
+      return range.getClientRects().length === 1 && node.scrollWidth <= node.clientWidth;
+    });
+    assert.ok(isWhole, count);
+  }
+  assert.equal(await page.evaluate(() => document.documentElement.scrollWidth), 320);
+});
+
 const SETUPS = {
   laptop: LAPTOP,
   'small dark phone': { viewport: { width: 320, height: 640 }, colorScheme: 'dark' },

@@ -118,12 +118,14 @@ a.row:hover {
 .counts > div {
   display: flex;
   flex: 1 1 5.5rem;
+  min-width: min-content;
   flex-direction: column-reverse;
   justify-content: start;
   padding-block: 1rem;
 }
 .counts dd {
   font-size: 1.75rem;
+  white-space: nowrap;
 }
 .maker form {
   display: flex;
