@@ -56,17 +56,14 @@ const relationTo = (viewerId) => sql`case
 end`;
 
 /**
- * What the viewer may know of these members, in the order asked. Hidden members are left out.
- * Every profile that one member gets of another is made here. Moderators' are in reports/evidence.js.
- * @param {Pick<Services, 'db' | 'clock'>} services
+ * The members that the viewer may see. Every profile that one member gets of another is a row of
+ * this, through `toPublicProfile`. Moderators' are in reports/evidence.js.
+ * @param {Services['db']} db
  * @param {string} viewerId
- * @param {string[]} ids
- * @returns {Promise<PublicProfile[]>}
+ * @param {Date} now
  */
-export async function readPublicProfiles({ db, clock }, viewerId, ids) {
-  if (ids.length === 0) return [];
-  const now = clock();
-  const rows = await db
+export const visibleProfiles = (db, viewerId, now) =>
+  db
     .selectFrom('profiles')
     .innerJoin('profiles as viewer', (join) => join.on('viewer.userId', '=', viewerId))
     .select([
@@ -80,21 +77,44 @@ export async function readPublicProfiles({ db, clock }, viewerId, ids) {
       attachedPhotos.as('attached'),
       relationTo(viewerId).as('relation'),
     ])
-    .where('profiles.userId', '=', sql`any(${ids})`.$castTo())
-    .where(visibleTo(viewerId, now))
-    .execute();
+    .where(visibleTo(viewerId, now));
 
+/** @typedef {import('kysely').InferResult<ReturnType<typeof visibleProfiles>>[number]} VisibleRow */
+
+/**
+ * What the viewer may know of a member.
+ * @param {VisibleRow} row
+ * @param {Date} now
+ * @returns {PublicProfile}
+ */
+export const toPublicProfile = (
+  { birthDate, lat, lng, viewerLat, viewerLng, attached, ...shown },
+  now,
+) => ({
+  ...shown,
+  age: ageOn(birthDate, now),
+  distanceBand:
+    shown.relation === 'self'
+      ? null
+      : distanceBand(distanceKm({ lat, lng }, { lat: viewerLat, lng: viewerLng })),
+  ...photoGrids(attached),
+});
+
+/**
+ * These members' profiles, in the order asked. Hidden members are left out.
+ * @param {Pick<Services, 'db' | 'clock'>} services
+ * @param {string} viewerId
+ * @param {string[]} ids
+ */
+export async function readPublicProfiles({ db, clock }, viewerId, ids) {
+  if (ids.length === 0) return [];
+  const now = clock();
+  const rows = await visibleProfiles(db, viewerId, now)
+    .where('profiles.userId', '=', sql`any(${ids})`.$castTo())
+    .execute();
   return rows
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
-    .map(({ birthDate, lat, lng, viewerLat, viewerLng, attached, ...shown }) => ({
-      ...shown,
-      age: ageOn(birthDate, now),
-      distanceBand:
-        shown.id === viewerId
-          ? null
-          : distanceBand(distanceKm({ lat, lng }, { lat: viewerLat, lng: viewerLng })),
-      ...photoGrids(attached),
-    }));
+    .map((row) => toPublicProfile(row, now));
 }
 
 /**

@@ -2,12 +2,11 @@
 // planner cannot tell which it has, so this looks first, at a bounded cost.
 import { amongAll, amongFew, amongNearby, amongRecent, sample } from './ways.js';
 
-/** @import { Place } from '../../services/cursors.js' */
 /** @import { Database } from '../../services/database/database.js' */
 /** @import { Searcher } from './criteria.js' */
-/** @import { Page } from './ways.js' */
+/** @import { Found, Page } from './ways.js' */
 
-/** @typedef {(db: Database, searcher: Searcher, page: Page) => Promise<Place[]>} Search */
+/** @typedef {(db: Database, searcher: Searcher, page: Page) => Promise<Found[]>} Search */
 
 /**
  * How many members each way may read. Past an eighth of them, gathering beats reading down the list.

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { RINGS_KM } from '../../../src/utils/rules/distance.js';
 import { DEFAULT_FILTERS } from '../../../src/utils/rules/filters.js';
 import { MEMBER_COUNT } from '../../people/memberCount.js';
-import { readPublicProfiles } from '../../people/publicProfile.js';
+import { toPublicProfile } from '../../people/publicProfile.js';
 import { profileRequired } from '../profiles/ownProfile.js';
 import { searchMembers } from './search.js';
 
@@ -27,37 +27,22 @@ export async function readSearcher({ db, clock }, userId) {
 }
 
 /**
- * Who is on a page of Discover.
- * @param {Services} services
- * @param {string} viewerId
- * @param {string} [cursor]
- */
-export async function findPage(services, viewerId, cursor) {
-  const searcher = await readSearcher(services, viewerId);
-  const { order } = searcher.filters;
-  // A place in one order means nothing in the other.
-  const list = { list: `discover ${order}`, viewerId, cursor };
-  const page = await services.readPage(list, (after, limit) =>
-    searchMembers(services.db, searcher, { after, limit }),
-  );
-  return { ...page, order };
-}
-
-/**
  * @param {Services} services
  * @param {string} viewerId
  * @param {string} [cursor]
  * @returns {Promise<import('../../../src/utils/rules/schemas/replies.js').DiscoverPage>}
  */
 export async function readDiscoverPage(services, viewerId, cursor) {
-  const { rows, nextCursor, order } = await findPage(services, viewerId, cursor);
-  const rings = new Map(rows.map(({ id, ring }) => [id, RINGS_KM[ring]]));
-  const profiles = await readPublicProfiles(services, viewerId, [...rings.keys()]);
-  return {
-    items:
-      order === 'near'
-        ? profiles.map((profile) => ({ ...profile, withinKm: rings.get(profile.id) ?? null }))
-        : profiles,
-    nextCursor,
-  };
+  const searcher = await readSearcher(services, viewerId);
+  const { order } = searcher.filters;
+  // A place in one order means nothing in the other.
+  const list = { list: `discover ${order}`, viewerId, cursor };
+  const { rows, nextCursor } = await services.readPage(list, (after, limit) =>
+    searchMembers(services.db, searcher, { after, limit }),
+  );
+  const items = rows.map(({ member, ring }) => ({
+    ...toPublicProfile(member, searcher.now),
+    ...(order === 'near' && { withinKm: RINGS_KM[ring] ?? null }),
+  }));
+  return { items, nextCursor };
 }

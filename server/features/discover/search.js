@@ -31,7 +31,7 @@ export async function searchMembers(
   { after, limit, budgets = budgetsFor(searcher.members) },
 ) {
   const areas = areasOf(searcher.filters);
-  /** @type {(Place & {ring: number})[]} */
+  /** @type {(import('./ways.js').Found & {ring: number})[]} */
   const found = [];
   for (let ring = after?.ring ?? 0; ring < areas.length && found.length < limit; ring++) {
     const rows = await searchArea(db, searcher, {

@@ -1,6 +1,7 @@
 // The ways to find who fits in one area. They differ in cost, and never in whom they find.
 import { sql } from 'kysely';
-import { IS_LISTED, THEM, visibleTo } from '../../people/visibility.js';
+import { visibleProfiles } from '../../people/publicProfile.js';
+import { IS_LISTED, THEM } from '../../people/visibility.js';
 import {
   IS_MARK,
   MARK_EVERY,
@@ -25,26 +26,31 @@ const ORDER = sql`last_active_at desc, join_number desc`;
 const PLACE = sql`user_id as id, last_active_at as at, join_number as tie`;
 
 /** @typedef {{area: Area, after?: Place, limit: number, budgets: Record<'few' | 'sampled' | 'recent' | 'wider' | 'gathered', number>}} Page */
+/** @typedef {Place & {member: import('../../people/publicProfile.js').VisibleRow}} Found */
 
 /**
  * @param {Database} db
  * @param {RawBuilder<unknown>} query
  */
-const rowsOf = async (db, query) => /** @type {Place[]} */ ((await query.execute(db)).rows);
+const rowsOf = async (db, query) => /** @type {Found[]} */ ((await query.execute(db)).rows);
 
 /**
- * The first of these that Discover may show. Each "offset 0" holds the planner to testing them in
- * order, so that it stops at a full page.
+ * The first of these that Discover may show, with their profiles. Each "offset 0" holds the planner
+ * to testing them in order, so that it stops at a full page.
+ * @param {Database} db
  * @param {Searcher} searcher
  * @param {RawBuilder<unknown>} places Already in order.
  * @param {number} limit
  */
-const firstVisible = ({ userId, now }, places, limit) => sql`
-  select * from (${places} offset 0) as fit
-  where exists (
-    select from profiles where ${THEM} = fit.id and ${visibleTo(userId, now)} and ${IS_LISTED} offset 0
-  )
-  order by at desc, tie desc limit ${hidden(limit, 'int')}`;
+function firstVisible(db, { userId, now }, places, limit) {
+  const member = visibleProfiles(db, userId, now)
+    .where(THEM, '=', sql.ref('fit.id'))
+    .where(IS_LISTED)
+    .modifyEnd(sql`offset 0`);
+  return sql`
+    select fit.*, to_json(member) as member from (${places} offset 0) as fit, lateral ${member} as member
+    order by at desc, tie desc limit ${hidden(limit, 'int')}`;
+}
 
 /**
  * All in the area who fit, in order, from the place index.
@@ -67,7 +73,7 @@ const nearbyFits = (searcher, { area, after }, onlyIf = sql`true`) => sql`
  * @param {Page} page
  */
 export const amongNearby = (db, searcher, page) =>
-  rowsOf(db, firstVisible(searcher, nearbyFits(searcher, page), page.limit));
+  rowsOf(db, firstVisible(db, searcher, nearbyFits(searcher, page), page.limit));
 
 /**
  * The same, but gives nothing if the area has more than a few members.
@@ -85,7 +91,7 @@ export async function amongFew(db, searcher, page) {
     select page.* from (
       select count(*) < ${most} as is_few from (select from profiles where ${isNear} limit ${most}) as near
     ) as census
-    left join lateral (${firstVisible(searcher, fits, page.limit)}) as page on true
+    left join lateral (${firstVisible(db, searcher, fits, page.limit)}) as page on true
     where is_few order by at desc, tie desc`,
   );
   return rows.length > 0 ? rows.filter(({ id }) => id) : undefined;
@@ -115,7 +121,7 @@ export function amongRecent(db, searcher, { area, after, limit }, most) {
       and ${isInBox(searcher, area.withinKm, hidden)} and ${isWanted(searcher, hidden)}
       and ${isInArea(searcher, area, hidden)} and ${isStillToCome(searcher, after, hidden)}
     order by ${ORDER}`;
-  return rowsOf(db, firstVisible(searcher, fits, limit));
+  return rowsOf(db, firstVisible(db, searcher, fits, limit));
 }
 
 /**
@@ -127,23 +133,21 @@ export function amongRecent(db, searcher, { area, after, limit }, most) {
  */
 export async function amongAll(db, searcher, { area, after, limit, budgets }) {
   for (let count = budgets.gathered; ; count *= 10) {
-    const fits = await rowsOf(
-      db,
-      sql`
+    const gathering = sql`
       select ${PLACE} from (
         select user_id, last_active_at, join_number from profiles
         where ${isInNearbyTile(searcher, area.withinKm, shown)}
           and ${isWanted(searcher, shown, byLists)} and ${isInArea(searcher, area, shown)}
         offset 0
       ) as fits
-      where ${isStillToCome(searcher, after, shown)} order by ${ORDER} limit ${sql.lit(count)}`,
-    );
-    if (fits.length === 0) return fits;
+      where ${isStillToCome(searcher, after, shown)} order by ${ORDER} limit ${sql.lit(count)}`;
+    const { rows: fits } = await gathering.execute(db);
+    if (fits.length === 0) return [];
 
     const given = sql`
       select * from json_to_recordset(${hidden(JSON.stringify(fits), 'text')}::json)
         as given (id uuid, at timestamptz, tie int) order by at desc, tie desc`;
-    const rows = await rowsOf(db, firstVisible(searcher, given, limit));
+    const rows = await rowsOf(db, firstVisible(db, searcher, given, limit));
     if (rows.length === limit || fits.length < count) return rows;
   }
 }
