@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '../src/utils/rules/durations.js';
-import { isOnScreen, numbered, openChat } from './support/chats.js';
+import { isOnScreen, keysWith, numbered, openChat, storeHistory } from './support/chats.js';
 import { becomes, bubbles, gone, say, scrollBy, seen, tapSocket } from './support/steps.js';
 import { startSuite } from './support/suite.js';
 
@@ -54,6 +54,16 @@ test('with more unread than a page holds, a chat opens at the first of them', as
   await becomes(async () => (await unread()) < 130, true);
   await seen(page.button(`${await unread()} new messages`));
   assert.ok((await unread()) > 100);
+});
+
+test('a device that is hundreds of messages behind still opens at the first unread', async () => {
+  const { page, b, matchId, unread } = await openChat(suite, { earlier: numbered(1, 5) });
+  await becomes(unread, 0);
+  await becomes(async () => (await keysWith(page, 'chats')).length > 0, true);
+  await page.goto('about:blank');
+  await storeHistory(suite.server, matchId, b, numbered(1, 900), 120);
+  await page.goto(`/app/chats/${matchId}`);
+  await becomes(() => isOnScreen(page, 'message 781'), true);
 });
 
 test('messages that arrive together come into view, unless I am reading further up', async () => {

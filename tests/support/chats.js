@@ -7,12 +7,13 @@ export const numbered = (from, to) =>
   Array.from({ length: to - from + 1 }, (_, index) => `message ${from + index}`);
 
 /** Straight into the database, as sending hundreds would meet the server's limit. */
-async function storeHistory({ services: { db } }, matchId, sender, texts, unreadCount) {
+export async function storeHistory({ services: { db } }, matchId, sender, texts, unreadCount) {
   const sentAt = new Date();
   const rows = texts.map((text, index) => ({ seq: index + 1, id: `earlier-${index}`, text }));
   await db
     .insertInto('messages')
     .values(rows.map((row) => ({ ...row, matchId, senderId: sender.id, sentAt })))
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
   const { userA } = await db
     .selectFrom('matches')

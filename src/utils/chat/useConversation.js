@@ -48,7 +48,7 @@ export function useConversation(matchId, match = NOTHING_KNOWN) {
 
   const { failure, retry } = useRetried(fetchPage(matchId), [matchId, hasEnded]);
   // Each gap is asked for once, as a server restored from a backup may have nothing to fill it.
-  useRetried(gap && narrowGap(matchId, gap), [matchId, gap?.before]);
+  useRetried(gap && narrowGap(matchId, gap), [matchId, gap?.after, gap?.before]);
 
   const [older, setOlder] = useState(/** @type {'idle' | 'loading' | 'failed'} */ ('idle'));
   const hasOlder = messages[0]?.seq > 1;
